@@ -1,0 +1,26 @@
+import type { CategoryKind, IncidentCategoryIds } from "@/types/entities";
+
+export function isSingleSelectKind(kind: CategoryKind): kind is "location" | "resolution" {
+  return kind === "location" || kind === "resolution";
+}
+
+/** IDs of one kind as a list, for single-select and multi-select kinds alike. */
+export function getCategoryIds(categoryIds: IncidentCategoryIds, kind: CategoryKind): string[] {
+  if (isSingleSelectKind(kind)) {
+    const id = categoryIds[`${kind}Id`];
+    return id === null ? [] : [id];
+  }
+  return categoryIds[`${kind}Ids`];
+}
+
+/** Inverse of `getCategoryIds`. A single-select kind takes the first ID of its list. */
+export function buildCategoryIds(listIds: (kind: CategoryKind) => string[]): IncidentCategoryIds {
+  return {
+    behaviourIds: listIds("behaviour"),
+    precipitatorIds: listIds("precipitator"),
+    locationId: listIds("location")[0] ?? null,
+    responseIds: listIds("response"),
+    mitigatorIds: listIds("mitigator"),
+    resolutionId: listIds("resolution")[0] ?? null,
+  };
+}

@@ -1,0 +1,46 @@
+import type { DateRange, LocalDate } from "../dates";
+import type { Incident, Media, Note } from "../entities";
+import type { DaySummary, IncidentFilter, IncidentListItem, IncidentSort } from "../incidentQuery";
+import type { PageRequest } from "../pagination";
+
+export type IncidentInput = Omit<
+  Incident,
+  "localDate" | "receivedFrom" | "createdAt" | "updatedAt" | "revisionIds"
+>;
+
+/** Further writes in the transaction that saves the incident. */
+export interface SaveIncidentOptions {
+  /** Inserted or updated; a blank `body` deletes the note. */
+  note?: Pick<Note, "id" | "body">;
+  /** This draft's media is attached to the incident and the draft is deleted. */
+  draftId?: string;
+  /** Deletes the individual's running timer. */
+  shouldDeleteTimer?: boolean;
+}
+
+/** The rows that `restoreIncident` needs to undo a deletion. */
+export interface DeletedIncident {
+  incident: Incident;
+  notes: Note[];
+  media: Media[];
+  /** Paths enqueued for deletion. */
+  filePaths: string[];
+}
+
+export interface IncidentRepository {
+  getIncident(id: string): Promise<IncidentListItem | null>;
+  listIncidents(
+    filter: IncidentFilter,
+    sort: IncidentSort,
+    page: PageRequest,
+  ): Promise<IncidentListItem[]>;
+  countIncidents(filter: IncidentFilter): Promise<number>;
+  /** Logged days in `dateRange`, oldest first. Other days are omitted. */
+  listDaySummaries(individualId: string, dateRange: DateRange): Promise<DaySummary[]>;
+  /** True when any individual has an incident or a daily log on `date`. */
+  isDateLogged(date: LocalDate): Promise<boolean>;
+  /** Inserts or updates by ID. A changed `individualId` moves its notes and media too. */
+  saveIncident(input: IncidentInput, options?: SaveIncidentOptions): Promise<Incident>;
+  deleteIncident(id: string): Promise<DeletedIncident>;
+  restoreIncident(deletedIncident: DeletedIncident): Promise<void>;
+}

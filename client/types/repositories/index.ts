@@ -1,0 +1,24 @@
+import type { CategoryRepository } from "./categories";
+import type { DailyLogRepository } from "./dailyLogs";
+import type { DraftRepository } from "./drafts";
+import type { IncidentRepository } from "./incidents";
+import type { IndividualRepository } from "./individuals";
+import type { InterventionRepository } from "./interventions";
+import type { FileDeletionRepository, MediaRepository } from "./media";
+import type { NoteRepository } from "./notes";
+import type { RecordSetRepository } from "./records";
+import type { TimerRepository } from "./timers";
+
+export interface Repositories {
+  categories: CategoryRepository;
+  dailyLogs: DailyLogRepository;
+  drafts: DraftRepository;
+  fileDeletions: FileDeletionRepository;
+  incidents: IncidentRepository;
+  individuals: IndividualRepository;
+  interventions: InterventionRepository;
+  media: MediaRepository;
+  notes: NoteRepository;
+  records: RecordSetRepository;
+  timers: TimerRepository;
+}
