@@ -1,0 +1,23 @@
+import type { LaunchOptions } from "@playwright/test";
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome", "chrome.exe"];
+
+/** Returns `CHROMIUM_PATH`, or else the first Chromium executable on `PATH`. */
+export function findChromiumPath(): string {
+  const { CHROMIUM_PATH, PATH = "" } = process.env;
+  const executablePath =
+    CHROMIUM_PATH ||
+    EXECUTABLE_NAMES.flatMap((name) =>
+      PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
+    ).find(existsSync);
+  if (!executablePath) {
+    throw new Error(`CHROMIUM_PATH is unset and PATH has none of: ${EXECUTABLE_NAMES.join(", ")}`);
+  }
+  return executablePath;
+}
+
+export function getLaunchOptions(): LaunchOptions {
+  return { executablePath: findChromiumPath() };
+}
