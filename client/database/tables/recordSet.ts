@@ -1,0 +1,59 @@
+import { throwIfAborted } from "@/lib/errors";
+import type { RecordSet } from "@/types/entities";
+import type { ProgressOptions } from "@/types/progress";
+
+import type { SqlExecutor } from "../connection";
+import { upsertCategories } from "./categories";
+import { upsertDailyLogs } from "./dailyLogs";
+import { upsertIncidents } from "./incidents";
+import { upsertIndividuals } from "./individuals";
+import { upsertInterventions } from "./interventions";
+import { upsertMedia } from "./media";
+import { upsertNotes } from "./notes";
+
+const BATCH_SIZE = 1000;
+// Bounds the JSON parameter when every note has the maximum length.
+const NOTE_BATCH_SIZE = 100;
+
+/** Upserts in batches, parents before children. Progress and abort apply between batches. */
+export async function upsertRecordSet(
+  transaction: SqlExecutor,
+  recordSet: Partial<RecordSet>,
+  { onProgress, signal }: ProgressOptions = {},
+): Promise<void> {
+  const {
+    individuals = [],
+    categories = [],
+    incidents = [],
+    dailyLogs = [],
+    notes = [],
+    media = [],
+    interventions = [],
+  } = recordSet;
+  const recordLists = [individuals, categories, incidents, dailyLogs, notes, media, interventions];
+  const totalCount = recordLists.reduce((sum, records) => sum + records.length, 0);
+  let writtenCount = 0;
+
+  async function upsertBatches<Entity>(
+    records: Entity[],
+    upsertBatch: (transaction: SqlExecutor, batch: Entity[]) => Promise<void>,
+    batchSize: number = BATCH_SIZE,
+  ): Promise<void> {
+    for (let offset = 0; offset < records.length; offset += batchSize) {
+      throwIfAborted(signal);
+      const batch = records.slice(offset, offset + batchSize);
+      await upsertBatch(transaction, batch);
+      writtenCount += batch.length;
+      onProgress?.(writtenCount / totalCount);
+    }
+  }
+
+  await upsertBatches(individuals, upsertIndividuals);
+  await upsertBatches(categories, upsertCategories);
+  await upsertBatches(incidents, upsertIncidents);
+  await upsertBatches(dailyLogs, upsertDailyLogs);
+  await upsertBatches(notes, upsertNotes, NOTE_BATCH_SIZE);
+  await upsertBatches(media, upsertMedia);
+  await upsertBatches(interventions, upsertInterventions);
+  throwIfAborted(signal);
+}
