@@ -83,6 +83,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // React Navigation loads screens lazily through require() in getComponent.
+    files: ["client/navigation/**"],
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
+  {
     files: ["**/*.js"],
     languageOptions: { globals: { __dirname: "readonly" } },
   },

@@ -10,7 +10,7 @@ const LIGHT_COLORS = {
   primary: "#0F4A50",
   onPrimary: "#FFFFFF",
   primaryContainer: "#D9ECEB",
-  /** Mid tone for illustrations and chart marks; not for text. */
+  /** Mid tone for chart marks; not for text. */
   secondary: "#6FB8B1",
   success: "#1F7A54",
   error: "#B3261E",
@@ -20,12 +20,14 @@ const LIGHT_COLORS = {
   inversePrimary: "#7AD6CB",
   scrim: "rgba(0, 0, 0, 0.55)",
   illustrationSun: "#F4CB55",
+  illustrationWave: "#6FB8B1",
+  illustrationTile: "#FFFFFF",
   illustrationForeground: "#0F4A50",
 };
 
 export type ColorName = keyof typeof LIGHT_COLORS;
 
-interface ColorPair {
+export interface ColorPair {
   fill: string;
   text: string;
 }
@@ -69,6 +71,8 @@ export const DARK_THEME: Theme = {
     inversePrimary: "#0F4A50",
     scrim: "rgba(0, 0, 0, 0.65)",
     illustrationSun: "#F6D76F",
+    illustrationWave: "#6FB8B1",
+    illustrationTile: "#EAF3F3",
     illustrationForeground: "#0F4A50",
   },
   severityColors: {
@@ -96,6 +100,7 @@ export const RADII = { segment: 12, tile: 16, row: 18, card: 28, pill: 999 } as 
 export const SIZES = {
   touchTarget: 44,
   primaryButton: 52,
+  tabBar: 62,
   /** Bottom padding that keeps the last row of a list clear of the floating button. */
   floatingButtonClearance: 88,
 } as const;

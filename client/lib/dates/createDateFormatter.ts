@@ -4,7 +4,7 @@ import { REGION_CONVENTIONS } from "@/constants/regions";
 import type { DateRange, LocalDate, LocalTime } from "@/types/dates";
 import type { Region } from "@/types/settings";
 
-import { addDays, toDeviceDate } from "./localDate";
+import { addDays, REFERENCE_SUNDAY, toDeviceDate } from "./localDate";
 
 /** Examples show region GB. */
 export interface DateFormatter {
@@ -36,8 +36,6 @@ const NUMERIC_PATTERNS = {
   monthFirst: "MM/dd/yyyy",
   yearFirst: "yyyy-MM-dd",
 };
-// A Sunday without a DST transition in any time zone.
-const REFERENCE_SUNDAY = "2023-01-01";
 
 export function createDateFormatter(region: Region, today: LocalDate): DateFormatter {
   const { isMonthNameFirst, is24Hour, numericDateOrder } = REGION_CONVENTIONS[region];

@@ -5,6 +5,9 @@ import type { DateRange, LocalDate, LocalTime, Timestamp } from "@/types/dates";
 
 const MS_PER_DAY = 86_400_000;
 
+/** A Sunday without a DST transition in any time zone, for formatting a bare weekday or time. */
+export const REFERENCE_SUNDAY: LocalDate = "2023-01-01";
+
 /** Calendar date of `instant` in the device time zone. */
 export function toLocalDate(instant: Date | Timestamp): LocalDate {
   return lightFormat(instant, "yyyy-MM-dd");

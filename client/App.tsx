@@ -1,0 +1,55 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import { preventAutoHideAsync } from "expo-splash-screen";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { ErrorBoundary } from "react-error-boundary";
+
+import { AppFrame } from "@/components/AppFrame";
+import { LocaleProvider } from "@/contexts/LocaleContext";
+import { AdaptersContext, ServicesContext } from "@/contexts/ServicesContext";
+import { createQueryClient } from "@/hooks/createQueryClient";
+import { useStartup } from "@/hooks/useStartup";
+import { AppNavigation } from "@/navigation/AppNavigation";
+import { CrashScreen } from "@/screens/startup/CrashScreen";
+import { StartupFailureScreen } from "@/screens/startup/StartupFailureScreen";
+import type { RootServices } from "@/types/services";
+
+void preventAutoHideAsync();
+
+interface AppProps {
+  services: RootServices;
+}
+
+function StartupGate({ services }: AppProps): ReactNode {
+  const { isSettled, servicesQuery } = useStartup(services);
+  if (!isSettled) {
+    return null;
+  }
+  if (!servicesQuery.isSuccess) {
+    return (
+      <StartupFailureScreen error={servicesQuery.error} onRetry={() => servicesQuery.refetch()} />
+    );
+  }
+  return (
+    <ServicesContext value={servicesQuery.data}>
+      <AppNavigation />
+    </ServicesContext>
+  );
+}
+
+/** The root component. Each entry point supplies its own adapters and database through `services`. */
+export function App({ services }: AppProps): ReactElement {
+  const [queryClient] = useState(createQueryClient);
+  return (
+    <AdaptersContext value={services.adapters}>
+      <QueryClientProvider client={queryClient}>
+        <LocaleProvider>
+          <AppFrame>
+            <ErrorBoundary FallbackComponent={CrashScreen}>
+              <StartupGate services={services} />
+            </ErrorBoundary>
+          </AppFrame>
+        </LocaleProvider>
+      </QueryClientProvider>
+    </AdaptersContext>
+  );
+}

@@ -1,0 +1,28 @@
+import { StatusBar } from "expo-status-bar";
+import type { PropsWithChildren, ReactElement } from "react";
+import { useColorScheme } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+
+import { DARK_THEME, LIGHT_THEME } from "@/constants/theme";
+import { ThemeContext } from "@/contexts/ThemeContext";
+import { useSettingsStore } from "@/stores/settingsStore";
+
+/** The root view: active theme, status bar, and the gesture, safe area and keyboard providers. */
+export function AppFrame({ children }: PropsWithChildren): ReactElement {
+  const preference = useSettingsStore((settings) => settings.theme);
+  const systemScheme = useColorScheme();
+  const scheme = preference === "system" ? systemScheme : preference;
+  const theme = scheme === "dark" ? DARK_THEME : LIGHT_THEME;
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={theme.isDark ? "light" : "dark"} />
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>{children}</KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+import { StyleSheet, Text, type TextProps } from "react-native";
+
+import { type ColorName, FONT_FAMILIES, TEXT_STYLES } from "@/constants/theme";
+import { useTheme } from "@/contexts/ThemeContext";
+
+export interface AppTextProps extends TextProps {
+  variant?: keyof typeof TEXT_STYLES;
+  /** Overrides the weight of `variant`. */
+  weight?: keyof typeof FONT_FAMILIES;
+  color?: ColorName;
+  align?: "center" | "right";
+}
+
+export function AppText({
+  variant = "body",
+  weight,
+  color = "onSurface",
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      {...textProps}
+      style={[
+        styles.base,
+        styles[variant],
+        align && styles[align],
+        weight && { fontFamily: FONT_FAMILIES[weight] },
+        { color: colors[color] },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...TEXT_STYLES,
+  // Yoga defaults to flexShrink 0, which makes long text overflow a row instead of wrapping.
+  base: { flexShrink: 1 },
+  center: { textAlign: "center" },
+  right: { textAlign: "right" },
+});

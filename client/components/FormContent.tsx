@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode, Ref } from "react";
+import type { ScrollViewProps } from "react-native";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
+
+import { SIZES } from "@/constants/theme";
+
+import { BOTTOM_BAR_HEIGHT, BottomBar } from "./BottomBar";
+import { contentStyles } from "./ScrollContent";
+
+interface FormContentProps extends ScrollViewProps {
+  ref?: Ref<KeyboardAwareScrollViewRef>;
+  /** Content of the pinned bar, normally the primary button. */
+  footer: ReactNode;
+}
+
+/** A scrolling column and a pinned bar. The focused field and the bar stay above the keyboard. */
+export function FormContent({
+  footer,
+  contentContainerStyle,
+  ...scrollViewProps
+}: FormContentProps): ReactElement {
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={BOTTOM_BAR_HEIGHT + SIZES.touchTarget}
+        keyboardShouldPersistTaps="handled"
+        {...scrollViewProps}
+        contentContainerStyle={[contentStyles.column, contentContainerStyle]}
+      />
+      <BottomBar>{footer}</BottomBar>
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { type ReactElement, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { RADII, SPACING } from "@/constants/theme";
+import { useInsetColor } from "@/contexts/ThemeContext";
+
+/** Reads that finish sooner show no skeleton. */
+const SKELETON_DELAY_MS = 300;
+const BLOCK_HEIGHTS = [48, 180, 72, 72];
+
+export function LoadingView(): ReactElement {
+  const { t } = useTranslation();
+  const backgroundColor = useInsetColor();
+  const [isVisible, setIsVisible] = useState(false);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsVisible(true), SKELETON_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
+  return (
+    <View accessible role="progressbar" aria-label={t("common.loading")} style={styles.column}>
+      {isVisible &&
+        BLOCK_HEIGHTS.map((height, index) => (
+          <View key={index} style={[styles.block, { height, backgroundColor }]} />
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  block: { borderRadius: RADII.row },
+});

@@ -1,0 +1,95 @@
+import type { ReactElement, ReactNode, Ref } from "react";
+import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
+
+import { FONT_FAMILIES, RADII, SIZES, SPACING, TEXT_STYLES } from "@/constants/theme";
+import { useTheme } from "@/contexts/ThemeContext";
+import type { IconName } from "@/types/icons";
+
+import { AppText } from "./AppText";
+import { FieldError } from "./FieldError";
+import { Icon } from "./Icon";
+
+export interface TextFieldProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  label: string;
+  /** Keeps `label` as the accessible name only. */
+  isLabelHidden?: boolean;
+  hint?: string;
+  error?: string;
+  icon?: IconName;
+  /** An `IconButton` inside the end of the input. */
+  trailing?: ReactNode;
+}
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  hint,
+  error,
+  icon,
+  trailing,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const { colors, isDark } = useTheme();
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && <AppText variant="label">{label}</AppText>}
+      <View>
+        <TextInput
+          aria-label={label}
+          accessibilityHint={hint}
+          placeholderTextColor={colors.onSurfaceVariant}
+          selectionColor={colors.secondary}
+          cursorColor={colors.primary}
+          keyboardAppearance={isDark ? "dark" : "light"}
+          {...inputProps}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            icon && styles.withIcon,
+            Boolean(trailing) && styles.withTrailing,
+            {
+              color: colors.onSurface,
+              backgroundColor: colors.background,
+              borderColor: error ? colors.error : colors.outline,
+            },
+            style,
+          ]}
+        />
+        {icon && (
+          <View style={[styles.accessory, styles.icon]}>
+            <Icon name={icon} size={18} color="onSurfaceVariant" />
+          </View>
+        )}
+        <View style={[styles.accessory, styles.trailing]}>{trailing}</View>
+      </View>
+      <FieldError message={error} />
+      {hint !== undefined && (
+        <AppText variant="caption" color="onSurfaceVariant">
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  // A lineHeight misaligns single-line text on iOS, so only multiline inputs set one.
+  input: {
+    minHeight: SIZES.primaryButton,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.tile,
+    borderWidth: 1,
+    fontFamily: FONT_FAMILIES.medium,
+    fontSize: TEXT_STYLES.body.fontSize,
+  },
+  multiline: { minHeight: 120, lineHeight: TEXT_STYLES.body.lineHeight, textAlignVertical: "top" },
+  withIcon: { paddingLeft: SIZES.touchTarget },
+  withTrailing: { paddingRight: SIZES.primaryButton },
+  accessory: { position: "absolute", top: 0, bottom: 0, justifyContent: "center" },
+  icon: { left: SPACING.lg, pointerEvents: "none" },
+  trailing: { right: SPACING.xs },
+});

@@ -1,0 +1,43 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+
+import { requestConfirmation } from "@/stores/dialogStore";
+
+interface DiscardGuard {
+  /** Leaves the screen without a confirmation. Calls after the first do nothing. */
+  closeScreen: () => void;
+}
+
+/** Asks for confirmation before any navigation removes a screen that has unsaved changes. */
+export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => void): DiscardGuard {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isClosingRef = useRef(false);
+
+  usePreventRemove(hasChanges, async ({ data: { action } }) => {
+    if (!isClosingRef.current) {
+      const isConfirmed = await requestConfirmation({
+        title: t("common.discard.title"),
+        message: t("common.discard.message"),
+        confirmLabel: t("common.discard.confirm"),
+        cancelLabel: t("common.discard.cancel"),
+        isDestructive: true,
+      });
+      if (!isConfirmed) {
+        return;
+      }
+      onDiscard?.();
+    }
+    navigation.dispatch(action);
+  });
+
+  function closeScreen(): void {
+    if (!isClosingRef.current) {
+      isClosingRef.current = true;
+      navigation.goBack();
+    }
+  }
+
+  return { closeScreen };
+}

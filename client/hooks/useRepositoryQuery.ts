@@ -1,0 +1,37 @@
+import { useIsFocused } from "@react-navigation/native";
+import {
+  keepPreviousData,
+  type QueryKey,
+  useQuery,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+
+import { useServices } from "@/contexts/ServicesContext";
+import type { Repositories } from "@/types/repositories";
+
+import { LIVE_QUERY_KEY } from "./createQueryClient";
+
+interface RepositoryQueryOptions {
+  isEnabled?: boolean;
+  /** Returns the previous key's data while a changed key loads. */
+  shouldKeepPreviousData?: boolean;
+}
+
+/**
+ * Reads from the database and refetches after every write, but only while the screen is focused.
+ * `queryKey` must contain every value that `readData` depends on.
+ */
+export function useRepositoryQuery<Data>(
+  queryKey: QueryKey,
+  readData: (repositories: Repositories) => Promise<Data>,
+  { isEnabled = true, shouldKeepPreviousData = false }: RepositoryQueryOptions = {},
+): UseQueryResult<Data> {
+  const { repositories } = useServices();
+  return useQuery({
+    queryKey: [LIVE_QUERY_KEY, ...queryKey],
+    queryFn: () => readData(repositories),
+    enabled: isEnabled,
+    subscribed: useIsFocused(),
+    placeholderData: shouldKeepPreviousData ? keepPreviousData : undefined,
+  });
+}

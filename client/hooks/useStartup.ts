@@ -1,0 +1,50 @@
+import Feather from "@expo/vector-icons/Feather";
+import { Montserrat_400Regular } from "@expo-google-fonts/montserrat/400Regular";
+import { Montserrat_500Medium } from "@expo-google-fonts/montserrat/500Medium";
+import { Montserrat_600SemiBold } from "@expo-google-fonts/montserrat/600SemiBold";
+import { Montserrat_700Bold } from "@expo-google-fonts/montserrat/700Bold";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useFonts } from "expo-font";
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import { useEffect } from "react";
+
+import { openServices } from "@/lib/openServices";
+import { readSettings } from "@/lib/settings/settingsStorage";
+import { useSettingsStore } from "@/stores/settingsStore";
+import type { RootServices, Services } from "@/types/services";
+
+const FONTS = {
+  Montserrat_400Regular,
+  Montserrat_500Medium,
+  Montserrat_600SemiBold,
+  Montserrat_700Bold,
+  ...Feather.font,
+};
+
+interface Startup {
+  /** True once fonts, settings and the database have each loaded or failed. */
+  isSettled: boolean;
+  servicesQuery: UseQueryResult<Services>;
+}
+
+/** Loads fonts, settings and the database behind the splash screen. */
+export function useStartup(rootServices: RootServices): Startup {
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
+  const servicesQuery = useQuery({
+    queryKey: ["services"],
+    queryFn: async () => {
+      useSettingsStore.setState(await readSettings(rootServices.adapters));
+      return openServices(rootServices);
+    },
+    structuralSharing: false,
+  });
+  const isSettled = (areFontsLoaded || fontError !== null) && !servicesQuery.isPending;
+
+  useEffect(() => {
+    if (isSettled) {
+      hideSplashScreen();
+    }
+  }, [isSettled]);
+
+  return { isSettled, servicesQuery };
+}

@@ -1,0 +1,1 @@
+export const dailyLog = {} as const;

@@ -1,0 +1,9 @@
+export const errors = {
+  storageFull:
+    "Your phone is out of space, so nothing was saved. Free up some space and try again.",
+  actionFailed: "That didn’t work, and nothing was changed. Please try again.",
+  readFailedTitle: "This didn’t load",
+  readFailedMessage: "Your records are still on this phone. Please try again.",
+  crashTitle: "Something went wrong",
+  crashMessage: "Everything you saved is still on this phone.",
+} as const;

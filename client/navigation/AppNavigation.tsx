@@ -1,0 +1,46 @@
+import { PortalProvider } from "@gorhom/portal";
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import type { PropsWithChildren, ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { DialogHost } from "@/components/DialogHost";
+import { ToastHost } from "@/components/ToastHost";
+import { useTheme } from "@/contexts/ThemeContext";
+import { useSheetStore } from "@/stores/sheetStore";
+
+import { AppStack } from "./AppStack";
+
+/** Hides the screens from screen readers while a sheet covers them. */
+function ScreenLayer({ children }: PropsWithChildren): ReactElement {
+  const isCovered = useSheetStore(({ sheetIds }) => sheetIds.length > 0);
+  return (
+    <View aria-hidden={isCovered} collapsable={false} style={styles.layer}>
+      {children}
+    </View>
+  );
+}
+
+/** Stacks the app's layers, bottom to top: screens, sheets, toast. */
+export function AppNavigation(): ReactElement {
+  const { colors, isDark } = useTheme();
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <PortalProvider>
+        <ScreenLayer>
+          <AppStack />
+        </ScreenLayer>
+        <DialogHost />
+      </PortalProvider>
+      <ToastHost />
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { flex: 1 },
+});

@@ -1,0 +1,87 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Icon } from "@/components/Icon";
+import { Touchable } from "@/components/Touchable";
+import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { useTheme } from "@/contexts/ThemeContext";
+import type { IconName } from "@/types/icons";
+import type { IndividualTabParams } from "@/types/routes";
+
+type TabName = keyof IndividualTabParams;
+
+const TAB_ICONS: Record<TabName, IconName> = {
+  Calendar: "calendar",
+  Table: "list",
+  DailyLog: "sun",
+  Notes: "file-text",
+  Media: "image",
+  Stats: "bar-chart-2",
+};
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <View
+      role="tablist"
+      style={[styles.bar, { borderTopColor: colors.divider, paddingBottom: insets.bottom }]}
+    >
+      {state.routes.map((route, index) => {
+        const tabName = route.name as TabName;
+        const label = t(`individual.tabs.${tabName}`);
+        const isSelected = index === state.index;
+        const color = isSelected ? "primary" : "onSurfaceVariant";
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-label={label}
+            aria-selected={isSelected}
+            // Six labels leave no room to scale; iOS shows an enlarged label on a long press.
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
+            feedback="dim"
+            onPress={() => navigation.navigate(route.name, route.params)}
+            style={styles.tab}
+          >
+            <View
+              style={[
+                styles.indicator,
+                { backgroundColor: isSelected ? colors.primaryContainer : colors.background },
+              ]}
+            >
+              <Icon name={TAB_ICONS[tabName]} color={color} />
+            </View>
+            <AppText
+              variant="caption"
+              weight={isSelected ? "bold" : "medium"}
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1}
+              style={styles.label}
+            >
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: "row", borderTopWidth: 1 },
+  tab: { flex: 1, height: SIZES.tabBar, alignItems: "center", gap: 2, paddingTop: SPACING.sm },
+  indicator: {
+    width: 48,
+    height: 30,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADII.pill,
+  },
+  label: { fontSize: 11, letterSpacing: -0.2 },
+});

@@ -1,0 +1,7 @@
+import type { ReactElement } from "react";
+
+import { Screen } from "@/components/Screen";
+
+export function CaptureScreen(): ReactElement {
+  return <Screen title="Capture">{null}</Screen>;
+}

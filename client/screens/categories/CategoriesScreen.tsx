@@ -1,0 +1,7 @@
+import type { ReactElement } from "react";
+
+import { Screen } from "@/components/Screen";
+
+export function CategoriesScreen(): ReactElement {
+  return <Screen title="Categories">{null}</Screen>;
+}

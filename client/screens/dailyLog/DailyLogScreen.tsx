@@ -1,0 +1,3 @@
+export function DailyLogScreen(): null {
+  return null;
+}

@@ -1,0 +1,7 @@
+import type { ReactElement } from "react";
+
+import { Screen } from "@/components/Screen";
+
+export function ExportScreen(): ReactElement {
+  return <Screen title="Export">{null}</Screen>;
+}

@@ -1,0 +1,3 @@
+export function TableScreen(): null {
+  return null;
+}
