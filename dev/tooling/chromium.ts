@@ -6,11 +6,11 @@ const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome", "chro
 
 /** Returns `CHROMIUM_PATH`, or else the first Chromium executable on `PATH`. */
 export function findChromiumPath(): string {
-  const { CHROMIUM_PATH, PATH = "" } = process.env;
+  const directories: string[] = (process.env.PATH ?? "").split(path.delimiter);
   const executablePath =
-    CHROMIUM_PATH ||
+    process.env.CHROMIUM_PATH ||
     EXECUTABLE_NAMES.flatMap((name) =>
-      PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
+      directories.map((directory) => path.join(directory, name)),
     ).find(existsSync);
   if (!executablePath) {
     throw new Error(`CHROMIUM_PATH is unset and PATH has none of: ${EXECUTABLE_NAMES.join(", ")}`);

@@ -1,0 +1,36 @@
+import { lifecycleAdapter } from "@/device/lifecycle";
+import type {
+  HapticsAdapter,
+  LifecycleAdapter,
+  LifecycleState,
+  QuickActionsAdapter,
+  ScreenAdapter,
+  Unsubscribe,
+} from "@/types/adapters/system";
+
+import { lifecycleEvents, logActionEvents } from "../simulator/deviceEvents";
+import { updateDeviceState } from "../simulator/deviceState";
+
+/** A desktop browser has no vibration motor. */
+export const haptics: HapticsAdapter = { playEffect: () => {} };
+
+/** Reports both the tab's visibility and the simulated state. */
+export const lifecycle: LifecycleAdapter = {
+  subscribeToState(listener: (state: LifecycleState) => void): Unsubscribe {
+    const subscriptions = [
+      lifecycleAdapter.subscribeToState(listener),
+      lifecycleEvents.addListener(listener),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  },
+};
+
+export const quickActions: QuickActionsAdapter = {
+  registerLogAction: async (logActionTitle) => updateDeviceState({ logActionTitle }),
+  subscribeToLogAction: logActionEvents.addListener,
+};
+
+export const screen: ScreenAdapter = {
+  setKeepAwake: async (isKeptAwake) => updateDeviceState({ isKeptAwake }),
+  setContentProtection: async (isContentProtected) => updateDeviceState({ isContentProtected }),
+};

@@ -1,0 +1,13 @@
+const { getDefaultConfig } = require("expo/metro-config");
+const path = require("node:path");
+
+const config = getDefaultConfig(__dirname);
+
+// The default covers only the workspaces and node_modules.
+config.watchFolders.push(
+  ...["client", "assets"].map((directory) => path.resolve(__dirname, "..", directory)),
+);
+// expo-sqlite loads its WebAssembly module as an asset.
+config.resolver.assetExts.push("wasm");
+
+module.exports = config;

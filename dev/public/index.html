@@ -1,0 +1,40 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="color-scheme" content="light dark" />
+    <link rel="icon" href="data:," />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      /* A phone's scroll indicators take no layout width. */
+      #root * {
+        scrollbar-width: none;
+      }
+      #startup-status {
+        position: fixed;
+        inset: 0;
+        align-content: center;
+        margin: 32px;
+        font: 16px/24px system-ui;
+        text-align: center;
+      }
+    </style>
+  </head>
+  <body>
+    <p id="startup-status" role="status"></p>
+    <div id="root"></div>
+  </body>
+</html>
