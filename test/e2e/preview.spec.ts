@@ -1,0 +1,84 @@
+import { expect, getDeviceState, openApp, reloadApp, setDeviceSwitches, test } from "./support";
+import { listAxeViolations } from "./support/accessibilityAudit";
+
+test("keeps the sample data across a reload", async ({ page }) => {
+  await openApp(page, { scenario: "sample" });
+
+  await reloadApp(page);
+
+  await expect(page.getByText("Maya", { exact: true })).toBeVisible();
+});
+
+test("does not apply the URL parameters again on a reload", async ({ page }) => {
+  await openApp(page, { scenario: "empty", deniedPermissions: ["photos", "camera"] });
+  await setDeviceSwitches(page, { deniedPermissions: ["contacts"] });
+
+  await reloadApp(page);
+
+  expect(await getDeviceState(page)).toMatchObject({ deniedPermissions: ["contacts"] });
+});
+
+test("replaces the stored data with the next scenario", async ({ page }) => {
+  await openApp(page, { scenario: "sample" });
+
+  await openApp(page, { scenario: "large", incidentCount: 10 });
+
+  await expect(page.getByText("Maya", { exact: true })).toBeVisible();
+  await expect(page.getByText("Theo", { exact: true })).toBeHidden();
+});
+
+test("names an invalid URL parameter", async ({ page, expectedErrors }) => {
+  expectedErrors.push(/Invalid URL parameter/);
+
+  await page.goto("/?scenario=large&incidentCount=many");
+
+  await expect(page.getByRole("status")).toContainText("Invalid URL parameter incidentCount");
+});
+
+test("holds a second tab at a message until the first tab closes", async ({ page, context }) => {
+  await openApp(page, { scenario: "sample" });
+  const secondPage = await context.newPage();
+
+  await secondPage.goto("/");
+  await expect(secondPage.getByText("Ebbnote is open in another tab")).toBeVisible();
+  await page.close();
+
+  await expect(secondPage.getByText("Maya", { exact: true })).toBeVisible();
+});
+
+test.describe("in a wide window", () => {
+  test.use({ viewport: { width: 1280, height: 900 } });
+
+  test("passes the URL parameters to the framed app", async ({ page }) => {
+    await page.goto("/?deniedPermissions=camera");
+
+    await expect(page.getByRole("switch", { name: "Camera" })).toBeChecked();
+  });
+
+  test("loads the sample data from the panel", async ({ page }) => {
+    await page.goto("/");
+
+    await page.getByRole("button", { name: "Sample data" }).click();
+
+    await expect(page.frameLocator("iframe").getByText("Maya", { exact: true })).toBeVisible();
+  });
+
+  test("applies a panel switch to the framed app", async ({ page }) => {
+    await page.goto("/");
+    const appBody = page.frameLocator("iframe").locator("body[data-startup]");
+    await appBody.waitFor();
+
+    await page.getByRole("switch", { name: "Full disk" }).check();
+
+    await expect
+      .poll(() => appBody.evaluate(() => window.previewControls.getDeviceState()))
+      .toMatchObject({ isDiskFull: true });
+  });
+
+  test("has an accessible panel", async ({ page }) => {
+    await page.goto("/");
+    await page.frameLocator("iframe").getByRole("heading").first().waitFor();
+
+    expect(await listAxeViolations(page)).toEqual([]);
+  });
+});

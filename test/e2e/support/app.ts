@@ -1,0 +1,22 @@
+import { expect, type Page } from "@playwright/test";
+
+import type { PreviewOptions } from "../../../dev/simulator/previewOptions";
+
+async function waitForStartup(page: Page) {
+  // Loading a large scenario can exceed the action timeout; the test timeout still applies.
+  await page.locator("body[data-startup]").waitFor({ timeout: 0 });
+  expect(await page.locator("#startup-status").allTextContents()).toEqual([]);
+}
+
+/** Resolves once the database has opened or failed to. Without a `scenario`, stored data is kept. */
+export async function openApp(page: Page, options: PreviewOptions = {}) {
+  const parameters = Object.entries(options).map(([name, value]) => [name, String(value)]);
+  await page.goto(`/?${new URLSearchParams(parameters)}`);
+  await waitForStartup(page);
+}
+
+/** Equivalent to killing the process and launching the app again. */
+export async function reloadApp(page: Page) {
+  await page.reload();
+  await waitForStartup(page);
+}
