@@ -14,7 +14,7 @@ CREATE INDEX incident_categories_by_category
   ON incident_categories (category_id, individual_id, severity, local_date);
 
 -- Holds the candidates of the isMissingDetails filter.
-CREATE INDEX incidents_without_details ON incidents (individual_id, local_date, id)
+CREATE INDEX incidents_without_details ON incidents (individual_id, start_at, id, local_date)
   WHERE coalesce(location_id, resolution_id) IS NULL;
 
 CREATE INDEX notes_by_individual ON notes (individual_id, created_at, id);
