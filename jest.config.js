@@ -29,7 +29,7 @@ const createPhoneProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/test/{device,screens}/**/*.test.{ts,tsx}"],
   testEnvironmentOptions: { customExportConditions: ["require", "react-native"] },
-  setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/support/nativeMocks.ts"],
+  setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/support/moduleMocks.ts"],
 });
 
 module.exports = {

@@ -1,14 +1,12 @@
-import type { ParseKeys } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import type { ValidationKey } from "@/lib/validation/common";
 
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
-
-type ValidationKey = Extract<ParseKeys, `validation.${string}`>;
 
 interface FieldErrorProps {
   /** Translated text, or the `validation.*` key that a zod schema reports. */

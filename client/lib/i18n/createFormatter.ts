@@ -52,7 +52,7 @@ export function createFormatter(t: TFunction, region: Region, today: LocalDate):
         ? t("common.durationUnderMinute")
         : t("common.durationMin", { count: durationMin }),
     formatSeverity: (severity) =>
-      t("severity.level", { level: severity, name: t(`severity.names.${severity}`) }),
+      t("severity.level", { level: severity, name: t(`severity.names.level${severity}`) }),
     formatRangeSelection: (selection) =>
       typeof selection === "string"
         ? t(`dateRange.presets.${selection}`)

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { MAX_NAME_LENGTH } from "@/constants/limits";
 import { REGIONS } from "@/constants/regions";
 import { DEFAULT_SETTINGS } from "@/constants/settings";
+import { localTimeSchema } from "@/lib/validation/common";
 import type { Adapters } from "@/types/adapters";
 import type { Region, Settings } from "@/types/settings";
 
@@ -16,10 +17,7 @@ export function parseSettings(value: unknown, defaultRegion: Region): Settings {
       region: z.enum(REGIONS).catch(defaults.region),
       theme: z.enum(["system", "light", "dark"]).catch(defaults.theme),
       reminderOn: z.boolean().catch(defaults.reminderOn),
-      reminderTime: z
-        .string()
-        .regex(/^([01]\d|2[0-3]):[0-5]\d$/)
-        .catch(defaults.reminderTime),
+      reminderTime: localTimeSchema.catch(defaults.reminderTime),
       appLockOn: z.boolean().catch(defaults.appLockOn),
       lastBackupAt: z.number().nullable().catch(defaults.lastBackupAt),
       backupPromptDismissedAt: z.number().nullable().catch(defaults.backupPromptDismissedAt),

@@ -14,3 +14,9 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 130, height: 60 }),
 }));
+
+jest.mock("zustand", () => {
+  const zustand = jest.requireActual("zustand");
+  const { registerStore } = jest.requireActual("./storeRegistry");
+  return { ...zustand, create: (initializer) => registerStore(zustand.create(initializer)) };
+});
