@@ -10,6 +10,27 @@ const COLORS = {
   darkBackground: "#081719",
 };
 
+// Declared by ShortcutBadger, a dependency of expo-notifications. The app sets no badge.
+const LAUNCHER_BADGE_PERMISSIONS = [
+  "android.permission.READ_APP_BADGE",
+  "com.anddoes.launcher.permission.UPDATE_COUNT",
+  "com.htc.launcher.permission.READ_SETTINGS",
+  "com.htc.launcher.permission.UPDATE_SHORTCUT",
+  "com.huawei.android.launcher.permission.CHANGE_BADGE",
+  "com.huawei.android.launcher.permission.READ_SETTINGS",
+  "com.huawei.android.launcher.permission.WRITE_SETTINGS",
+  "com.majeur.launcher.permission.UPDATE_BADGE",
+  "com.oppo.launcher.permission.READ_SETTINGS",
+  "com.oppo.launcher.permission.WRITE_SETTINGS",
+  "com.sec.android.provider.badge.permission.READ",
+  "com.sec.android.provider.badge.permission.WRITE",
+  "com.sonyericsson.home.permission.BROADCAST_BADGE",
+  "com.sonymobile.home.permission.PROVIDER_INSERT_BADGE",
+  "com.vivo.notification.permission.BADGE_ICON",
+  "me.everything.badger.permission.BADGE_COUNT_READ",
+  "me.everything.badger.permission.BADGE_COUNT_WRITE",
+];
+
 // Declared by the project template or by libraries. DETECT_SCREEN_CAPTURE must stay, because
 // expo-screen-capture registers its callback at startup without checking for it.
 const UNUSED_ANDROID_PERMISSIONS = [
@@ -20,6 +41,8 @@ const UNUSED_ANDROID_PERMISSIONS = [
   "android.permission.SYSTEM_ALERT_WINDOW",
   "android.permission.WRITE_CONTACTS",
   "com.google.android.c2dm.permission.RECEIVE",
+  "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
+  ...LAUNCHER_BADGE_PERMISSIONS,
 ];
 
 // A development build loads its bundle from Metro over the network.
