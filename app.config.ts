@@ -90,6 +90,7 @@ const config: ExpoConfig = {
     // Mods run in reverse order, so this must precede expo-notifications.
     "./plugins/withoutPushEntitlement",
     "./plugins/withoutAndroidBackup",
+    // Omits ML Kit, provided that package.json lists expo-camera under buildFromSource.
     ["expo-camera", { barcodeScannerEnabled: false }],
     ["expo-media-library", { granularPermissions: [], preventAutomaticLimitedAccessAlert: true }],
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: COLORS.primary }],
