@@ -10,6 +10,7 @@ export interface CategoryRepository {
   addCategory(input: CategoryInput): Promise<Category>;
   /** Throws `duplicateLabel` when another category of the kind has the label. */
   updateCategory(id: string, changes: Pick<Category, "label" | "icon">): Promise<void>;
+  /** Categories absent from `orderedIds` sort last. Appends no revision ID. */
   reorderCategories(kind: CategoryKind, orderedIds: string[]): Promise<void>;
   setArchived(id: string, archived: boolean): Promise<void>;
   countIncidents(id: string): Promise<number>;

@@ -39,8 +39,12 @@ export interface IncidentRepository {
   listDaySummaries(individualId: string, dateRange: DateRange): Promise<DaySummary[]>;
   /** True when any individual has an incident or a daily log on `date`. */
   isDateLogged(date: LocalDate): Promise<boolean>;
-  /** Inserts or updates by ID. A changed `individualId` moves its notes and media too. */
+  /**
+   * Inserts or updates by ID, omitting the IDs of deleted categories. A changed `individualId`
+   * moves its notes, media and drafts too.
+   */
   saveIncident(input: IncidentInput, options?: SaveIncidentOptions): Promise<Incident>;
+  /** Cascades to its notes, media and drafts. Rejects when no incident has `id`. */
   deleteIncident(id: string): Promise<DeletedIncident>;
   restoreIncident(deletedIncident: DeletedIncident): Promise<void>;
 }
