@@ -4,6 +4,7 @@ import type { SqlDriver } from "@/types/sql";
 import { createConnection } from "./connection";
 import { initializeDatabase } from "./initializeDatabase";
 import { purgeDeletedText } from "./purgeDeletedText";
+import { createBackupRepository } from "./repositories/backup";
 import { createCategoryRepository } from "./repositories/categories";
 import { createDailyLogRepository } from "./repositories/dailyLogs";
 import { createDraftRepository } from "./repositories/drafts";
@@ -28,6 +29,7 @@ export async function openRepositories(driver: SqlDriver): Promise<Repositories>
   await purgeDeletedText(connection);
 
   return {
+    backup: createBackupRepository(connection),
     categories: createCategoryRepository(connection),
     dailyLogs: createDailyLogRepository(connection),
     drafts: createDraftRepository(connection),

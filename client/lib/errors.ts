@@ -4,6 +4,11 @@ export type AppErrorCode =
   | "duplicateLabel"
   | "databaseCorrupt"
   | "databaseTooNew"
+  | "backupTooNew"
+  | "backupTooLarge"
+  | "backupUnverified"
+  | "foreignArchive"
+  | "previewOutdated"
   | "wrongPassword"
   | "invalidArchive"
   | "unsafeArchiveEntry";

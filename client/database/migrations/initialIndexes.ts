@@ -27,4 +27,6 @@ CREATE INDEX media_by_thumbnail ON media (thumb_uri);
 CREATE INDEX interventions_by_individual ON interventions (individual_id, date);
 CREATE INDEX drafts_by_individual ON drafts (individual_id);
 CREATE INDEX tombstones_by_individual ON tombstones (individual_id);
+CREATE INDEX aliases_by_individual ON aliases (individual_id);
+CREATE INDEX aliases_by_category ON aliases (category_id);
 `;

@@ -136,6 +136,14 @@ CREATE TABLE tombstones (
   individual_id TEXT REFERENCES individuals ON DELETE CASCADE
 ) STRICT, WITHOUT ROWID;
 
+-- The ID that another device uses for a local individual or category.
+CREATE TABLE aliases (
+  id TEXT PRIMARY KEY,
+  individual_id TEXT REFERENCES individuals ON DELETE CASCADE,
+  category_id TEXT REFERENCES categories ON DELETE CASCADE,
+  CHECK ((individual_id IS NULL) <> (category_id IS NULL))
+) STRICT, WITHOUT ROWID;
+
 CREATE TABLE file_deletions (id INTEGER PRIMARY KEY, path TEXT NOT NULL UNIQUE) STRICT;
 
 -- Not empty while the file may still contain text of a deleted individual.

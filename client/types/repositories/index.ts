@@ -1,3 +1,4 @@
+import type { BackupRepository } from "./backup";
 import type { CategoryRepository } from "./categories";
 import type { DailyLogRepository } from "./dailyLogs";
 import type { DraftRepository } from "./drafts";
@@ -10,6 +11,7 @@ import type { RecordSetRepository } from "./records";
 import type { TimerRepository } from "./timers";
 
 export interface Repositories {
+  backup: BackupRepository;
   categories: CategoryRepository;
   dailyLogs: DailyLogRepository;
   drafts: DraftRepository;
