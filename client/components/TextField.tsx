@@ -19,6 +19,8 @@ export interface TextFieldProps extends TextInputProps {
   icon?: IconName;
   /** An `IconButton` inside the end of the input. */
   trailing?: ReactNode;
+  /** Stretches a multiline input to the remaining height of its parent. */
+  shouldFillParent?: boolean;
 }
 
 export function TextField({
@@ -28,14 +30,16 @@ export function TextField({
   error,
   icon,
   trailing,
+  shouldFillParent = false,
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors, isDark } = useTheme();
+  const fillStyle = shouldFillParent && styles.fill;
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, fillStyle]}>
       {!isLabelHidden && <AppText variant="label">{label}</AppText>}
-      <View>
+      <View style={fillStyle}>
         <TextInput
           aria-label={label}
           accessibilityHint={hint}
@@ -47,6 +51,7 @@ export function TextField({
           style={[
             styles.input,
             inputProps.multiline && styles.multiline,
+            fillStyle,
             icon && styles.withIcon,
             Boolean(trailing) && styles.withTrailing,
             {
@@ -87,6 +92,7 @@ const styles = StyleSheet.create({
     fontSize: TEXT_STYLES.body.fontSize,
   },
   multiline: { minHeight: 120, lineHeight: TEXT_STYLES.body.lineHeight, textAlignVertical: "top" },
+  fill: { flex: 1, minHeight: 0 },
   withIcon: { paddingLeft: SIZES.touchTarget },
   withTrailing: { paddingRight: SIZES.primaryButton },
   accessory: { position: "absolute", top: 0, bottom: 0, justifyContent: "center" },
