@@ -15,6 +15,7 @@ import { createInterventionRepository } from "./repositories/interventions";
 import { createMediaRepository } from "./repositories/media";
 import { createNoteRepository } from "./repositories/notes";
 import { createRecordSetRepository } from "./repositories/records";
+import { createStatisticsRepository } from "./repositories/statistics";
 import { createTimerRepository } from "./repositories/timers";
 
 /** Takes ownership of `driver` and closes it when initialization fails. */
@@ -40,6 +41,7 @@ export async function openRepositories(driver: SqlDriver): Promise<Repositories>
     media: createMediaRepository(connection),
     notes: createNoteRepository(connection),
     records: createRecordSetRepository(connection),
+    statistics: createStatisticsRepository(connection),
     timers: createTimerRepository(connection),
   };
 }

@@ -1,5 +1,5 @@
 import type { DateRange, LocalDate } from "./dates";
-import type { Incident, Severity } from "./entities";
+import type { CategoryKind, Incident, Severity } from "./entities";
 
 /** Conditions combine with AND. A list matches any of its values; an empty list matches all. */
 export interface IncidentFilter {
@@ -13,6 +13,8 @@ export interface IncidentFilter {
   responseIds?: string[];
   mitigatorIds?: string[];
   resolutionIds?: string[];
+  /** Categories that an incident must carry in addition to matching the lists above. */
+  requiredCategoryIds?: Partial<Record<CategoryKind, string>>;
   /** Weekday of the local date; 0 is Sunday. */
   weekday?: number;
   /** Local hours, excluding `endHour`. Never matches an incident whose time is unknown. */

@@ -53,6 +53,10 @@ export function buildIncidentCondition(filter: IncidentFilter): SqlFragment {
     if (categoryIds?.length) {
       addCondition(buildCategoryCondition(kind), JSON.stringify(categoryIds));
     }
+    const requiredId = filter.requiredCategoryIds?.[kind];
+    if (requiredId !== undefined) {
+      addCondition(buildCategoryCondition(kind), JSON.stringify([requiredId]));
+    }
   }
   if (isMissingDetails) {
     addCondition(IS_MISSING_DETAILS);

@@ -27,11 +27,12 @@ export function computeDailyRate(input: DailyRateInput): DailyRate {
   };
 }
 
-/** `loggedDays` must be the individual's whole history, oldest first. */
+/** Without `firstLoggedDate`, `loggedDays` must be the individual's whole history, oldest first. */
 export function summarisePeriod(
   loggedDays: readonly Pick<LoggedDay, "date" | "incidentCount">[],
   dateRange: DateRange,
   today: LocalDate,
+  firstLoggedDate: LocalDate | null = loggedDays[0]?.date ?? null,
 ): PeriodSummary {
   const days = loggedDays.filter(({ date }) => isDateInRange(date, dateRange) && date <= today);
   return {
@@ -41,7 +42,7 @@ export function summarisePeriod(
       incidentCount: sumBy(days, ({ incidentCount }) => incidentCount),
       loggedDayCount: days.length,
       dateRange,
-      firstLoggedDate: loggedDays[0]?.date ?? null,
+      firstLoggedDate,
       today,
     }),
   };

@@ -10,7 +10,9 @@ export function getDayType(date: LocalDate): "weekday" | "weekend" {
   return weekday === SATURDAY || weekday === SUNDAY ? "weekend" : "weekday";
 }
 
-export function countByExposure(observations: readonly Observation[]): ExposureCounts {
+export function countByExposure(
+  observations: readonly Pick<Observation, "isExposed" | "incidentCount">[],
+): ExposureCounts {
   const exposed = { dayCount: 0, incidentCount: 0 };
   const unexposed = { dayCount: 0, incidentCount: 0 };
   for (const { isExposed, incidentCount } of observations) {

@@ -8,6 +8,7 @@ import type { InterventionRepository } from "./interventions";
 import type { FileDeletionRepository, MediaRepository } from "./media";
 import type { NoteRepository } from "./notes";
 import type { RecordSetRepository } from "./records";
+import type { StatisticsRepository } from "./statistics";
 import type { TimerRepository } from "./timers";
 
 export interface Repositories {
@@ -22,5 +23,6 @@ export interface Repositories {
   media: MediaRepository;
   notes: NoteRepository;
   records: RecordSetRepository;
+  statistics: StatisticsRepository;
   timers: TimerRepository;
 }
