@@ -12,6 +12,8 @@ import { deleteAllVolumes } from "../storage/blobStore";
 
 const DEFAULT_INCIDENT_COUNT = 10_000;
 const PHOTO_WIDTHS_PX = { sample: 900, large: 96 };
+// File access is slow in a browser. These last only as long as the loading connection.
+const BULK_WRITE_PRAGMAS = "PRAGMA journal_mode = MEMORY; PRAGMA cache_size = -500000";
 
 async function resetDevice(): Promise<void> {
   localStorage.clear();
@@ -29,7 +31,8 @@ async function loadScenario(scenario: Scenario, incidentCount: number): Promise<
   const driver = await openSqlDriver();
   const repositories = await openRepositories(driver);
   if (scenario !== "empty") {
-    showProgress(0);
+    showStartupStatus("Loading sample data…");
+    await driver.executeScript(BULK_WRITE_PRAGMAS);
     const categories = await repositories.categories.listCategories();
     const records =
       scenario === "sample"

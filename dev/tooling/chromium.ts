@@ -19,5 +19,9 @@ export function findChromiumPath(): string {
 }
 
 export function getLaunchOptions(): LaunchOptions {
-  return { executablePath: findChromiumPath() };
+  // The app uses no WebGL, and compositing without an emulated GPU takes less CPU time.
+  return {
+    executablePath: findChromiumPath(),
+    args: ["--disable-gpu", "--disable-software-rasterizer"],
+  };
 }

@@ -32,6 +32,9 @@ export function DateTimePicker({
         onChange={(event) => setFields({ ...fields, [mode]: event.target.value })}
         {...(mode === "date" && dateLimits)}
       />
+      {mode === "date" && fields.date && (
+        <p>{toDeviceDate(fields.date).toLocaleDateString(undefined, { dateStyle: "full" })}</p>
+      )}
     </SystemDialog>
   );
 }
