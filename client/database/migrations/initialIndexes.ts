@@ -22,6 +22,7 @@ CREATE INDEX notes_by_incident ON notes (incident_id) WHERE incident_id IS NOT N
 CREATE INDEX media_by_individual ON media (individual_id, captured_at, id);
 CREATE INDEX media_by_incident ON media (incident_id, type) WHERE incident_id IS NOT NULL;
 CREATE INDEX media_by_draft ON media (draft_id) WHERE draft_id IS NOT NULL;
+CREATE INDEX media_pending_compression ON media (captured_at, id) WHERE is_compression_pending = 1;
 CREATE INDEX media_by_file ON media (file_uri);
 CREATE INDEX media_by_thumbnail ON media (thumb_uri);
 CREATE INDEX interventions_by_individual ON interventions (individual_id, date);

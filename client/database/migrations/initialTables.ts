@@ -111,6 +111,7 @@ CREATE TABLE media (
   captured_at INTEGER NOT NULL,
   size_bytes INTEGER NOT NULL CHECK (size_bytes >= 0),
   is_compression_pending INTEGER NOT NULL CHECK (is_compression_pending IN (0, 1)),
+  compression_attempt_count INTEGER NOT NULL DEFAULT 0,
   revision_ids TEXT NOT NULL CHECK (json_type(revision_ids) = 'array'),
   CHECK (incident_id IS NULL OR draft_id IS NULL)
 ) STRICT;
