@@ -4,6 +4,7 @@ import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { DialogHost } from "@/components/DialogHost";
+import { MediaJobHost } from "@/components/media/MediaJobHost";
 import { ToastHost } from "@/components/ToastHost";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useSheetStore } from "@/stores/sheetStore";
@@ -34,6 +35,7 @@ export function AppNavigation(): ReactElement {
         <ScreenLayer>
           <AppStack />
         </ScreenLayer>
+        <MediaJobHost />
         <DialogHost />
       </PortalProvider>
       <ToastHost />

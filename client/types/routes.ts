@@ -19,7 +19,12 @@ export type IndividualTabParams = {
 export type AppStackParams = {
   Home: undefined;
   IndividualEditor:
-    | { individualId?: string; contact?: { id: string; name: string; photoUri: string | null } }
+    | {
+        individualId?: string;
+        contact?: { id: string; name: string; photoUri: string | null };
+        /** Set by `ProfilePhotoCapture`. Relative to the document directory. */
+        capturedPhotoUri?: string;
+      }
     | undefined;
   ContactImport: undefined;
   SeverityDescriptions: { individualId: string };
@@ -40,6 +45,7 @@ export type AppStackParams = {
   NoteEditor: { individualId: string; noteId?: string; draftId?: string };
 
   Capture: { owner: MediaOwner };
+  ProfilePhotoCapture: undefined;
   MediaViewer: { filter: MediaFilter; mediaId: string };
 
   FactorDetail: { individualId: string; factor: "gluten" | "casein" | "sleep" };

@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { usePendingSelection } from "@/hooks/usePendingSelection";
+import { useVideoCompression } from "@/hooks/useVideoCompression";
+import { useMediaStore } from "@/stores/mediaStore";
+
+import { Button } from "../Button";
+import { ProgressBar } from "../ProgressBar";
+import { Sheet } from "../Sheet";
+
+/**
+ * Runs the media work that belongs to no screen. An import's progress is modal, so that its draft
+ * cannot be saved or discarded before the last row is inserted.
+ */
+export function MediaJobHost(): ReactNode {
+  const { t } = useTranslation();
+  const importJob = useMediaStore((state) => state.importJob);
+  usePendingSelection();
+  useVideoCompression();
+
+  if (importJob === null) {
+    return null;
+  }
+  return (
+    <Sheet
+      title={t("media.import.title")}
+      description={t("media.import.description")}
+      onClose={importJob.cancelJob}
+      footer={<Button variant="tonal" label={t("common.cancel")} onPress={importJob.cancelJob} />}
+    >
+      <ProgressBar label={t("media.import.progress")} fraction={importJob.fraction} />
+    </Sheet>
+  );
+}
