@@ -1,1 +1,55 @@
-export const table = {} as const;
+export const table = {
+  columns: {
+    date: { label: "Date", name: "date" },
+    severity: { label: "Sev.", name: "severity" },
+    location: { label: "Location", name: "location" },
+    precipitators: { label: "Precipitators", name: "precipitators" },
+    duration: { label: "Min", name: "duration in minutes" },
+  },
+  sortBy: "Sort by {{column}}",
+  sortedBy: {
+    ascending: "Sorted by {{column}}, ascending",
+    descending: "Sorted by {{column}}, descending",
+  },
+  filters: {
+    title: "Filter incidents",
+    dateRange: "Date range, {{range}}",
+    more: "More",
+    moreName: "More filters",
+    severityName: "Filter by severity",
+    withCount: "{{label}} · {{count}}",
+    nameWithCount: "{{name}}, {{count}} selected",
+    missingDetails: "Needs details",
+    missingDetailsDescription: "Only incidents with no choices or note yet",
+    clear: "Clear filters",
+    show_one: "Show {{count, number}} incident",
+    show_other: "Show {{count, number}} incidents",
+  },
+  row: {
+    addDetails: "Add details",
+    receivedFrom: "From {{name}}",
+    moreLabels: "{{label}} +{{count}}",
+    underMinute: "<1",
+    photoCount_one: "{{count}} photo",
+    photoCount_other: "{{count}} photos",
+    videoCount_one: "{{count}} video",
+    videoCount_other: "{{count}} videos",
+  },
+  empty: {
+    title: "No incidents yet",
+    message: "Each incident you add gets a row here, ready to sort and filter.",
+    add: "Add the first incident",
+  },
+  noResults: {
+    title: "No incidents match",
+    message: "Try a longer date range or fewer filters.",
+    showAll: "Show all incidents",
+  },
+  emptyList: {
+    title: "No incidents here",
+    message: "They may have been changed or deleted.",
+    completeTitle: "All filled in",
+    completeMessage: "Every incident has its details now.",
+    back: "Go back",
+  },
+} as const;

@@ -1,0 +1,4 @@
+/** Removes `value` when `values` includes it, and appends it otherwise. */
+export function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {
+  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
+}
