@@ -117,6 +117,8 @@ export function AppStack(): ReactElement {
         />
         <Stack.Screen
           name="IncidentEditor"
+          // Without an ID, navigating from an open editor would only replace its parameters.
+          getId={({ params }) => params.draftId ?? params.incidentId}
           getComponent={() =>
             require("@/screens/incidentEditor/IncidentEditorScreen").IncidentEditorScreen
           }

@@ -79,7 +79,7 @@ async function commitDraft(
 export async function saveIncident(
   transaction: SqlExecutor,
   input: IncidentInput,
-  { note, draftId, shouldDeleteTimer }: SaveIncidentOptions = {},
+  { notes = [], draftId, shouldDeleteTimer }: SaveIncidentOptions = {},
 ): Promise<Incident> {
   const values = incidentInputSchema.parse(input);
   const storedIncident = await selectIncidentById(transaction, values.id);
@@ -98,7 +98,7 @@ export async function saveIncident(
   if (storedIncident && storedIncident.individualId !== incident.individualId) {
     await reviseMovedChildren(transaction, incident.id);
   }
-  if (note) {
+  for (const note of notes) {
     await saveIncidentNote(transaction, incident, note);
   }
   if (draftId !== undefined) {

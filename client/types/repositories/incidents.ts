@@ -10,8 +10,8 @@ export type IncidentInput = Omit<
 
 /** Further writes in the transaction that saves the incident. */
 export interface SaveIncidentOptions {
-  /** Inserted or updated; a blank `body` deletes the note. */
-  note?: Pick<Note, "id" | "body">;
+  /** Each is inserted or updated; a blank `body` deletes it. Unlisted notes are unchanged. */
+  notes?: Pick<Note, "id" | "body">[];
   /** This draft's media is attached to the incident and the draft is deleted. */
   draftId?: string;
   /** Deletes the individual's running timer. */

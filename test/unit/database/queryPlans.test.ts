@@ -27,7 +27,7 @@ it.each([
     "saveIncident",
     ({ incidents }, individualId) =>
       incidents.saveIncident(buildIncident({ individualId }), {
-        note: buildNote(),
+        notes: [buildNote()],
         draftId: "draft",
       }),
   ],

@@ -57,7 +57,7 @@ it("stores one incident and one note after three concurrent saves", async () => 
   const id = createId();
   const note = buildNote();
 
-  await Promise.all([1, 2, 3].map(() => saveNewIncident({ id }, { note })));
+  await Promise.all([1, 2, 3].map(() => saveNewIncident({ id }, { notes: [note] })));
 
   expect(await repositories.individuals.countRecords(individualId)).toMatchObject({
     incidentCount: 1,
@@ -108,12 +108,12 @@ describe("categories", () => {
   });
 });
 
-describe("note option", () => {
+describe("notes option", () => {
   it("does not revise an unchanged note", async () => {
     const incident = await saveNewIncident();
     const note = await insertNote(repositories, { incidentId: incident.id });
 
-    await repositories.incidents.saveIncident({ ...incident, severity: 5 }, { note });
+    await repositories.incidents.saveIncident({ ...incident, severity: 5 }, { notes: [note] });
 
     expect(await repositories.notes.getNote(note.id)).toEqual(note);
   });
@@ -122,7 +122,7 @@ describe("note option", () => {
     const incident = await saveNewIncident();
     const { id } = await insertNote(repositories, { incidentId: incident.id });
 
-    await repositories.incidents.saveIncident(incident, { note: { id, body: " \n" } });
+    await repositories.incidents.saveIncident(incident, { notes: [{ id, body: " \n" }] });
 
     expect(await repositories.notes.getNote(id)).toBeNull();
   });
@@ -130,7 +130,7 @@ describe("note option", () => {
   it("rolls back the incident when the note cannot be written", async () => {
     injectDiskFull(driver, /INSERT INTO notes/);
 
-    await expect(saveNewIncident({}, { note: buildNote() })).rejects.toMatchObject({
+    await expect(saveNewIncident({}, { notes: [buildNote()] })).rejects.toMatchObject({
       code: "storageFull",
     });
 
@@ -165,7 +165,7 @@ it("moves notes and media to the new individual as a revision", async () => {
   const note = await insertNote(repositories, { incidentId: incident.id });
   const media = await insertMedia(repositories, { incidentId: incident.id });
 
-  await repositories.incidents.saveIncident({ ...incident, individualId }, { note });
+  await repositories.incidents.saveIncident({ ...incident, individualId }, { notes: [note] });
 
   expect(await repositories.notes.getNote(note.id)).toMatchObject({
     individualId,
