@@ -36,6 +36,15 @@ CREATE TRIGGER ${tableName}_enqueue_${column} AFTER DELETE ON ${tableName}
 BEGIN ${enqueueOldPath} END;`;
 }
 
+// Another device can store the same daily log under a different ID, but with the same revision IDs.
+const DAILY_LOG_REVISION_TRIGGER = `
+CREATE TRIGGER daily_logs_insert_revision_tombstones AFTER DELETE ON daily_logs
+WHEN ${HAS_INDIVIDUAL} BEGIN
+  INSERT INTO tombstones (id, individual_id)
+  SELECT value, OLD.individual_id FROM json_each(OLD.revision_ids) WHERE true
+  ON CONFLICT DO NOTHING;
+END;`;
+
 const CASCADE_TRIGGERS = `
 CREATE TRIGGER incidents_move_children AFTER UPDATE OF individual_id ON incidents
 WHEN NEW.individual_id <> OLD.individual_id BEGIN
@@ -62,6 +71,7 @@ export const INITIAL_TRIGGERS = [
   buildTombstoneTriggers("categories", { condition: "true", individualId: "NULL" }),
   buildTombstoneTriggers("incidents"),
   buildTombstoneTriggers("daily_logs"),
+  DAILY_LOG_REVISION_TRIGGER,
   buildTombstoneTriggers("notes"),
   buildTombstoneTriggers("interventions"),
   buildTombstoneTriggers("media", { condition: `OLD.draft_id IS NULL AND ${HAS_INDIVIDUAL}` }),

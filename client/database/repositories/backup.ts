@@ -1,7 +1,36 @@
+import { scaleProgress } from "@/lib/scaleProgress";
+import type { MergeChanges } from "@/types/merge";
+import type { ProgressOptions } from "@/types/progress";
 import type { BackupRepository } from "@/types/repositories/backup";
 
-import type { Connection } from "../connection";
-import { selectRow } from "../statements";
+import type { Connection, SqlExecutor } from "../connection";
+import {
+  IS_CATEGORY_USED,
+  measureRecords,
+  readSnapshot,
+  streamSnapshot,
+} from "../queries/snapshot";
+import { JSON_LIST, selectRow, selectValues } from "../statements";
+import { insertAliases } from "../tables/aliases";
+import { selectMedia } from "../tables/media";
+import { upsertRecordSet } from "../tables/recordSet";
+import { upsertTombstones } from "../tables/tombstones";
+
+async function writeChanges(
+  transaction: SqlExecutor,
+  changes: MergeChanges,
+  options: ProgressOptions,
+): Promise<void> {
+  // The user did not delete a replaced default category, so its tombstone is deleted too.
+  for (const tableName of ["categories", "tombstones"]) {
+    await transaction.executeStatement(`DELETE FROM ${tableName} WHERE id IN ${JSON_LIST}`, [
+      JSON.stringify(changes.replacedCategoryIds),
+    ]);
+  }
+  await upsertRecordSet(transaction, changes, options);
+  await insertAliases(transaction, changes.aliases);
+  await upsertTombstones(transaction, changes.tombstones);
+}
 
 export function createBackupRepository(connection: Connection): BackupRepository {
   return {
@@ -15,5 +44,40 @@ export function createBackupRepository(connection: Connection): BackupRepository
       );
       return recordCount;
     },
+
+    measureRecords: (individualId) => measureRecords(connection, individualId),
+
+    listExchangeTexts: (individualId, hasNotes) =>
+      selectValues<string>(
+        connection,
+        `SELECT label FROM categories WHERE ${IS_CATEGORY_USED}
+         UNION SELECT label FROM interventions WHERE individual_id = ?1
+         UNION SELECT received_from FROM incidents
+           WHERE individual_id = ?1 AND received_from IS NOT NULL
+         UNION SELECT value FROM individuals, json_each(severity_descriptions)
+           WHERE individuals.id = ?1
+         UNION SELECT name || ' ' || dose FROM daily_logs
+           JOIN medication_doses ON daily_log_id = daily_logs.id WHERE individual_id = ?1
+         UNION ALL SELECT body FROM notes WHERE individual_id = ?1 AND ?2`,
+        [individualId, Number(hasNotes)],
+      ),
+
+    listAllMedia: () => selectMedia(connection, ""),
+
+    streamSnapshot: (scope, consumeBatch, options) =>
+      connection.runTransaction((transaction) =>
+        streamSnapshot(transaction, scope, consumeBatch, options),
+      ),
+
+    readSnapshot: (options) =>
+      connection.runTransaction((transaction) => readSnapshot(transaction, options)),
+
+    mergeSnapshot: (createPlan, options = {}) =>
+      connection.runTransaction(async (transaction) => {
+        const local = await readSnapshot(transaction, scaleProgress(options, 0, 0.2));
+        const plan = await createPlan(local, scaleProgress(options, 0.2, 0.3));
+        await writeChanges(transaction, plan.changes, scaleProgress(options, 0.3, 1));
+        return plan;
+      }),
   };
 }

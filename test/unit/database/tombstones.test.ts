@@ -24,7 +24,6 @@ const listTombstones = () =>
 
 it.each([
   ["an incident", insertIncident, (id) => repositories.incidents.deleteIncident(id)],
-  ["a daily log", insertDailyLog, (id) => repositories.dailyLogs.deleteDailyLog(id)],
   ["a note", insertNote, (id) => repositories.notes.deleteNote(id)],
   ["a photo", insertMedia, (id) => repositories.media.deleteMedia(id)],
   [
@@ -38,6 +37,17 @@ it.each([
   await deleteRecord(id);
 
   expect(await listTombstones()).toEqual([{ id, ownerId: individualId }]);
+});
+
+it("records the ID and the revision IDs of a deleted daily log", async () => {
+  const { id, revisionIds } = await insertDailyLog(repositories, { individualId });
+
+  await repositories.dailyLogs.deleteDailyLog(id);
+
+  expect(await listTombstones()).toEqual([
+    { id, ownerId: individualId },
+    { id: revisionIds[0], ownerId: individualId },
+  ]);
 });
 
 it("records the deletion of a category without an individual", async () => {

@@ -1,0 +1,46 @@
+import { normalizeLabel } from "@/lib/text";
+import type { DailyLog, MedicationDose } from "@/types/entities";
+
+/** Ignores case and the spaces in an amount, so "2 mg" equals "2MG". */
+export function getDoseKey({ name, dose, time }: MedicationDose): string {
+  return JSON.stringify([normalizeLabel(name), normalizeLabel(dose).replace(/\s/g, ""), time]);
+}
+
+type DoseMatcher = (first: MedicationDose, second: MedicationDose) => boolean;
+
+/** In order of precedence. The last two pair versions of one dose whose values disagree. */
+const DOSE_MATCHERS: DoseMatcher[] = [
+  (first, second) => getDoseKey(first) === getDoseKey(second),
+  (first, second) => first.id === second.id,
+  (first, second) =>
+    first.time !== null &&
+    first.time === second.time &&
+    normalizeLabel(first.name) === normalizeLabel(second.name),
+];
+
+/** Pairs doses one to one, so a dose that one log lists twice is still listed twice. */
+function combineDoses(preferred: MedicationDose[], other: MedicationDose[]): MedicationDose[] {
+  const unpairedPreferred = new Set(preferred);
+  const unpairedOther = new Set(other);
+  for (const isMatch of DOSE_MATCHERS) {
+    for (const dose of [...unpairedPreferred]) {
+      const match = [...unpairedOther].find((candidate) => isMatch(dose, candidate));
+      if (match) {
+        unpairedPreferred.delete(dose);
+        unpairedOther.delete(match);
+      }
+    }
+  }
+  return [...preferred, ...unpairedOther];
+}
+
+/** Keeps every known value of both logs; `preferred` decides only those that disagree. */
+export function combineDailyLogs(preferred: DailyLog, other: DailyLog): DailyLog {
+  return {
+    ...preferred,
+    gluten: preferred.gluten === "unknown" ? other.gluten : preferred.gluten,
+    casein: preferred.casein === "unknown" ? other.casein : preferred.casein,
+    sleep: preferred.sleep === "unknown" ? other.sleep : preferred.sleep,
+    medicationDoses: combineDoses(preferred.medicationDoses, other.medicationDoses),
+  };
+}

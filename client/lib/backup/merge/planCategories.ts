@@ -1,0 +1,83 @@
+import { getCategoryIds } from "@/lib/categories/incidentCategoryIds";
+import type { Category, Incident } from "@/types/entities";
+
+import { getCategoryKey } from "../recordKeys";
+import { indexById } from "../snapshot";
+import { createLinkLookup } from "./aliases";
+import { countOutcome, type MergeContext } from "./context";
+import { mergeRecord, type MergeRules, mergeVersions } from "./mergeRecord";
+
+const RULES: MergeRules<"categories"> = {
+  table: "categories",
+  getContent: ({ label, icon, archived }) => [label, icon, archived],
+};
+
+interface CategoryMatches {
+  /** In write order: a rename can free the label that a later one takes. */
+  updatedCategories: Category[];
+  unmatchedCategories: Category[];
+}
+
+/**
+ * Matches by ID, then by an earlier link, then by kind and label. Only an ID match is updated: a
+ * category that this device created itself also labels the incidents of its other individuals.
+ */
+export function matchCategories(context: MergeContext): CategoryMatches {
+  const localCategories = indexById(context.local.categories);
+  const idsByKey = new Map(context.local.categories.map((row) => [getCategoryKey(row), row.id]));
+  const findLinked = createLinkLookup(context, localCategories);
+  const matches: CategoryMatches = { updatedCategories: [], unmatchedCategories: [] };
+
+  function updateCategory(local: Category, incoming: Category): void {
+    const isLabelTaken = (idsByKey.get(getCategoryKey(incoming)) ?? local.id) !== local.id;
+    const merged = mergeVersions(context, RULES, local, {
+      ...incoming,
+      kind: local.kind,
+      label: isLabelTaken ? local.label : incoming.label,
+      order: local.order,
+    });
+    if (merged) {
+      idsByKey.delete(getCategoryKey(local));
+      idsByKey.set(getCategoryKey(merged), merged.id);
+      matches.updatedCategories.push(merged);
+    }
+  }
+
+  for (const incoming of context.incoming.categories) {
+    const local = localCategories.get(incoming.id);
+    if (local) {
+      updateCategory(local, incoming);
+    }
+  }
+  for (const incoming of context.incoming.categories.filter(({ id }) => !localCategories.has(id))) {
+    const localId = findLinked(incoming.id)?.id ?? idsByKey.get(getCategoryKey(incoming));
+    if (localId === undefined) {
+      matches.unmatchedCategories.push(incoming);
+    } else {
+      context.localIds.set(incoming.id, localId);
+      countOutcome(context, "categories", "unchanged");
+    }
+  }
+  return matches;
+}
+
+function isReferenced({ id, kind }: Category, incidents: Incident[]): boolean {
+  return incidents.some((incident) => getCategoryIds(incident, kind).includes(id));
+}
+
+/** A locally deleted category that one of `incidents` references is added as archived. */
+export function planNewCategories(
+  context: MergeContext,
+  unmatchedCategories: Category[],
+  incidents: Incident[],
+): Category[] {
+  const orderOffset = context.summary.isFreshRestore
+    ? 0
+    : Math.max(0, ...context.local.categories.map(({ order }) => order + 1));
+
+  return unmatchedCategories.flatMap((incoming) => {
+    const category = { ...incoming, order: orderOffset + incoming.order };
+    const added = mergeRecord(context, RULES, undefined, category);
+    return added ?? (isReferenced(category, incidents) ? { ...category, archived: true } : []);
+  });
+}

@@ -1,0 +1,44 @@
+import type { Snapshot, SnapshotRow, SnapshotTable } from "@/types/backup";
+import type { RecordTable } from "@/types/merge";
+
+export const RECORD_TABLES: readonly RecordTable[] = [
+  "individuals",
+  "incidents",
+  "dailyLogs",
+  "notes",
+  "media",
+  "interventions",
+  "categories",
+];
+
+export const SNAPSHOT_TABLES: readonly SnapshotTable[] = [
+  ...RECORD_TABLES,
+  "aliases",
+  "tombstones",
+];
+
+export function createEmptySnapshot(): Snapshot {
+  return {
+    individuals: [],
+    incidents: [],
+    dailyLogs: [],
+    notes: [],
+    media: [],
+    interventions: [],
+    categories: [],
+    aliases: [],
+    tombstones: [],
+  };
+}
+
+/** `rows` must belong to `table`. */
+export function appendRows(snapshot: Snapshot, table: SnapshotTable, rows: SnapshotRow[]): void {
+  const tableRows: SnapshotRow[] = snapshot[table];
+  for (const row of rows) {
+    tableRows.push(row);
+  }
+}
+
+export function indexById<Row extends { id: string }>(rows: Row[]): Map<string, Row> {
+  return new Map(rows.map((row) => [row.id, row]));
+}

@@ -1,0 +1,79 @@
+import { scaleProgress } from "@/lib/scaleProgress";
+import { readSettings } from "@/lib/settings/settingsStorage";
+import type { BackupManifest, BackupScope } from "@/types/backup";
+import type { Individual } from "@/types/entities";
+import type { ProgressOptions } from "@/types/progress";
+import type { BatchConsumer } from "@/types/repositories/backup";
+import type { Services } from "@/types/services";
+
+import { copyMediaFiles, type EntryUriResolver } from "./copyMediaFiles";
+import { formatRecordFileName, MANIFEST_NAME } from "./format/entryNames";
+import { FORMAT_VERSION } from "./format/limits";
+import { appendRows, createEmptySnapshot } from "./snapshot";
+
+const MAX_ROWS_PER_FILE = 1000;
+
+export interface BackupReport {
+  /** Media whose file was missing from this device. */
+  missingMediaCount: number;
+}
+
+function redactIndividual(individual: Individual, scope: BackupScope): Individual {
+  return scope.kind === "exchange"
+    ? { ...individual, contactId: null, photoUri: scope.hasMedia ? individual.photoUri : null }
+    : individual;
+}
+
+/** Writes every entry of the archive as an unencrypted file. */
+export async function writeBackupEntries(
+  services: Services,
+  scope: BackupScope,
+  resolveEntryUri: EntryUriResolver,
+  options: ProgressOptions,
+): Promise<BackupReport> {
+  const { adapters, repositories } = services;
+  const writeJson = (name: string, value: unknown): Promise<void> =>
+    adapters.fileSystem.writeText(resolveEntryUri(name), JSON.stringify(value));
+  let fileCount = 0;
+  let recordCount = 0;
+
+  const writeRows: BatchConsumer = async (table, rows) => {
+    for (let offset = 0; offset < rows.length; offset += MAX_ROWS_PER_FILE) {
+      const fileRows = rows.slice(offset, offset + MAX_ROWS_PER_FILE);
+      fileCount += 1;
+      recordCount += fileRows.length;
+      await writeJson(formatRecordFileName(table, fileCount, fileRows.length), fileRows);
+    }
+  };
+
+  // Files are copied after the transaction, so that a slow copy does not block saving an incident.
+  const fileOwners = createEmptySnapshot();
+  await repositories.backup.streamSnapshot(
+    scope,
+    async (table, rows) =>
+      table === "individuals" || table === "media"
+        ? appendRows(fileOwners, table, rows)
+        : writeRows(table, rows),
+    scaleProgress(options, 0, scope.hasMedia ? 0.5 : 1),
+  );
+  const { media, missingMediaCount } = scope.hasMedia
+    ? await copyMediaFiles(services, fileOwners, resolveEntryUri, scaleProgress(options, 0.5, 1))
+    : { media: fileOwners.media, missingMediaCount: 0 };
+  await writeRows("media", media);
+  await writeRows(
+    "individuals",
+    fileOwners.individuals.map((individual) => redactIndividual(individual, scope)),
+  );
+
+  await writeJson(MANIFEST_NAME, {
+    format: "ebbnote",
+    version: FORMAT_VERSION,
+    kind: scope.kind,
+    createdAt: Date.now(),
+    hasMedia: scope.hasMedia,
+    senderName: scope.kind === "exchange" ? scope.senderName : null,
+    settings: scope.kind === "full" ? await readSettings(adapters) : undefined,
+    recordCount,
+  } satisfies BackupManifest);
+  return { missingMediaCount };
+}
