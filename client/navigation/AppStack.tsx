@@ -132,6 +132,12 @@ export function AppStack(): ReactElement {
           getComponent={() => require("@/screens/capture/CaptureScreen").CaptureScreen}
         />
         <Stack.Screen
+          name="ProfilePhotoCapture"
+          getComponent={() =>
+            require("@/screens/capture/ProfilePhotoCaptureScreen").ProfilePhotoCaptureScreen
+          }
+        />
+        <Stack.Screen
           name="MediaViewer"
           getComponent={() => require("@/screens/mediaViewer/MediaViewerScreen").MediaViewerScreen}
         />

@@ -33,7 +33,6 @@ export const media = {
   capture: {
     title: "Camera",
     mode: "Camera mode",
-    close: "Close camera",
     flip: "Flip camera",
     takePhoto: "Take photo",
     startRecording: "Start recording",
@@ -80,6 +79,10 @@ export const media = {
     general: "General",
     generalDescription: "Not part of an incident",
     incident: "One incident",
+    photoCount_one: "{{count, number}} photo",
+    photoCount_other: "{{count, number}} photos",
+    videoCount_one: "{{count, number}} video",
+    videoCount_other: "{{count, number}} videos",
     showOlder: "Show older incidents",
   },
   viewer: {

@@ -1,0 +1,16 @@
+import { useEffect } from "react";
+
+import { useAdapters } from "@/contexts/ServicesContext";
+
+/** Prevents the screen from locking while `isEnabled` is true. */
+export function useKeepAwake(isEnabled: boolean): void {
+  const { screen } = useAdapters();
+  useEffect(() => {
+    if (!isEnabled) {
+      return undefined;
+    }
+    const logFailure = (error: unknown): void => console.warn("setKeepAwake failed", error);
+    screen.setKeepAwake(true).catch(logFailure);
+    return () => void screen.setKeepAwake(false).catch(logFailure);
+  }, [isEnabled, screen]);
+}
