@@ -8,6 +8,10 @@ export function VideoPlayer({ uri, isActive, accessibilityLabel }: VideoPlayerPr
   const player = useVideoPlayer(uri);
 
   useEffect(() => {
+    player.play();
+  }, [player]);
+
+  useEffect(() => {
     if (!isActive) {
       player.pause();
     }

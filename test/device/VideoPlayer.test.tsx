@@ -5,7 +5,7 @@ import { VideoPlayer } from "@/device/VideoPlayer";
 
 jest.mock("expo-video", () => ({ useVideoPlayer: jest.fn(), VideoView: jest.fn() }));
 
-const player = { pause: jest.fn() } satisfies Partial<NativePlayer>;
+const player = { play: jest.fn(), pause: jest.fn() } satisfies Partial<NativePlayer>;
 const props = { uri: "file:///a.mp4", accessibilityLabel: "Video" };
 
 beforeEach(() => {
@@ -16,6 +16,10 @@ beforeEach(() => {
 
 it("loads the URI", () => {
   expect(useVideoPlayer).toHaveBeenCalledWith("file:///a.mp4");
+});
+
+it("starts playing when mounted", () => {
+  expect(player.play).toHaveBeenCalledTimes(1);
 });
 
 it("pauses when it becomes inactive", () => {

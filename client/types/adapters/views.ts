@@ -21,7 +21,7 @@ export interface CameraProps {
   onError: (error: Error) => void;
 }
 
-/** Fills its parent and shows playback controls. */
+/** Fills its parent, starts playing when mounted and shows playback controls. */
 export interface VideoPlayerProps {
   uri: string;
   /** Playback pauses when false. */
