@@ -29,6 +29,14 @@ export const durationMinSchema = z
   .max(MAX_DURATION_MIN, DURATION_MESSAGE)
   .nullable();
 
+/** Minutes as typed. Blank text is an unknown duration. */
+export const durationTextSchema = z
+  .string()
+  .trim()
+  .regex(/^\d*$/, DURATION_MESSAGE)
+  .transform((text) => (text === "" ? null : Number(text)))
+  .pipe(durationMinSchema);
+
 export const incidentSchema = revisionedRecordSchema.extend({
   individualId: idSchema,
   startAt: timestampSchema,
