@@ -1,3 +1,87 @@
-export function TableScreen(): null {
-  return null;
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useRef, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { QueryView } from "@/components/QueryView";
+import { NEWEST_FIRST } from "@/constants/incidentSort";
+import { SIZES } from "@/constants/theme";
+import { useCurrentIndividual } from "@/contexts/IndividualContext";
+import { useToday } from "@/contexts/LocaleContext";
+import { useCategoryLabels } from "@/hooks/useCategories";
+import { useIncidentCount, useIncidentPages } from "@/hooks/useIncidentPages";
+import { getNextSort } from "@/lib/incidents/getNextSort";
+import type { IncidentListItem, IncidentSortColumn } from "@/types/incidentQuery";
+
+import { EmptyTableView } from "./EmptyTableView";
+import { INITIAL_TABLE_FILTER, type TableFilter, toIncidentFilter } from "./tableFilter";
+import { TableFilterBar } from "./TableFilterBar";
+import { TableHeader } from "./TableHeader";
+import { useIsTableStacked } from "./tableLayout";
+import { TableRow } from "./TableRow";
+
+export function TableScreen(): ReactElement {
+  const { id: individualId } = useCurrentIndividual();
+  const today = useToday();
+  const isStacked = useIsTableStacked();
+  const listRef = useRef<FlashListRef<IncidentListItem>>(null);
+  const [tableFilter, setTableFilter] = useState(INITIAL_TABLE_FILTER);
+  const [sort, setSort] = useState(NEWEST_FIRST);
+  const incidentFilter = toIncidentFilter(tableFilter, individualId, today);
+  const categoryLabels = useCategoryLabels();
+  const incidentCount = useIncidentCount(incidentFilter);
+  const incidentsQuery = useIncidentPages(incidentFilter, sort);
+
+  function scrollToTop(): void {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function changeFilter(changes: Partial<TableFilter>): void {
+    setTableFilter((currentFilter) => ({ ...currentFilter, ...changes }));
+    scrollToTop();
+  }
+
+  function sortByColumn(column: IncidentSortColumn): void {
+    setSort((currentSort) => getNextSort(currentSort, column));
+    scrollToTop();
+  }
+
+  // Stacked controls can fill a small screen, so they scroll with the rows instead of being pinned.
+  const controls = (
+    <>
+      <TableFilterBar filter={tableFilter} matchCount={incidentCount} onChange={changeFilter} />
+      {incidentCount !== 0 && (
+        <TableHeader sort={sort} isStacked={isStacked} onPressColumn={sortByColumn} />
+      )}
+    </>
+  );
+
+  return (
+    <QueryView query={incidentsQuery}>
+      {(incidents) => (
+        <>
+          {!isStacked && controls}
+          <FlashList
+            ref={listRef}
+            testID="incident-table"
+            data={incidents}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => (
+              <TableRow incident={item} categoryLabels={categoryLabels} isStacked={isStacked} />
+            )}
+            ListHeaderComponent={isStacked ? controls : null}
+            ListEmptyComponent={<EmptyTableView onChangeFilter={changeFilter} />}
+            onEndReached={incidentsQuery.loadNextPage}
+            onEndReachedThreshold={1}
+            // The default would follow the first visible row to its index in the new sort order.
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={styles.content}
+          />
+        </>
+      )}
+    </QueryView>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: SIZES.floatingButtonClearance },
+});

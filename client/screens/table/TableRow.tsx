@@ -1,0 +1,72 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Touchable } from "@/components/Touchable";
+import { SPACING } from "@/constants/theme";
+import { useFormatter } from "@/contexts/LocaleContext";
+import { useTheme } from "@/contexts/ThemeContext";
+import { listCategoryLabels } from "@/lib/categories/listCategoryLabels";
+import { isMissingDetails } from "@/lib/incidents/isMissingDetails";
+import type { IncidentListItem } from "@/types/incidentQuery";
+
+import { type CellValues, ColumnCells, StackedCells } from "./TableCells";
+
+interface TableRowProps {
+  incident: IncidentListItem;
+  categoryLabels: ReadonlyMap<string, string>;
+  isStacked: boolean;
+}
+
+export function TableRow({ incident, categoryLabels, isStacked }: TableRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const formatter = useFormatter();
+  const navigation = useNavigation();
+  const { id: incidentId, individualId, severity, durationMin, receivedFrom } = incident;
+  const values: CellValues = {
+    date: formatter.formatShortDate(incident.localDate),
+    time: formatter.formatStartTime(incident),
+    severity,
+    location: listCategoryLabels(incident, "location", categoryLabels)[0],
+    precipitators: listCategoryLabels(incident, "precipitator", categoryLabels),
+    durationMin,
+    sender: receivedFrom ? t("table.row.receivedFrom", { name: receivedFrom }) : undefined,
+    detailsPrompt: isMissingDetails(incident) ? t("table.row.addDetails") : undefined,
+  };
+  const accessibleName = [
+    values.date,
+    values.time,
+    formatter.formatSeverity(severity),
+    values.location,
+    ...values.precipitators,
+    durationMin !== null && formatter.formatDuration(durationMin),
+    values.sender,
+    values.detailsPrompt,
+  ]
+    .filter(Boolean)
+    .join(", ");
+
+  return (
+    <Touchable
+      testID="table-row"
+      aria-label={accessibleName}
+      feedback="dim"
+      onPress={() => navigation.navigate("IncidentEditor", { individualId, incidentId })}
+      style={[styles.row, { borderColor: colors.divider }]}
+    >
+      {isStacked ? <StackedCells {...values} /> : <ColumnCells {...values} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    justifyContent: "center",
+    marginHorizontal: SPACING.sm,
+    paddingVertical: SPACING.sm,
+    borderBottomWidth: 1,
+  },
+});

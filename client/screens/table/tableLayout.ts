@@ -1,0 +1,20 @@
+import { StyleSheet, useWindowDimensions } from "react-native";
+
+import { SPACING } from "@/constants/theme";
+
+/** The narrowest window in which five columns fit the default labels at font scale 1. */
+const MIN_COLUMN_LAYOUT_WIDTH = 360;
+
+/** True when the columns do not fit, so each row stacks its values on several lines. */
+export function useIsTableStacked(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / Math.max(fontScale, 1) < MIN_COLUMN_LAYOUT_WIDTH;
+}
+
+export const columnStyles = StyleSheet.create({
+  date: { width: "21%", paddingLeft: SPACING.sm },
+  severity: { width: "13%" },
+  location: { width: "26%", paddingRight: SPACING.xs },
+  precipitators: { width: "27%" },
+  duration: { width: "13%", paddingRight: SPACING.sm },
+});
