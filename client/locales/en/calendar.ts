@@ -1,1 +1,25 @@
-export const calendar = {} as const;
+export const calendar = {
+  previousMonth: "Previous month",
+  nextMonth: "Next month",
+  goToDate: "Go to a date",
+  monthButton: "{{month}}, go to a date",
+  backToToday: "Back to today",
+  highestSeverity: "Highest severity",
+  noIncidents: "No incidents",
+  intervention: "Change",
+  day: {
+    incidents_one: "{{count}} incident, highest severity {{severity}}",
+    incidents_other: "{{count}} incidents, highest severity {{severity}}",
+    noIncidents: "no incidents",
+    notLogged: "not logged",
+    intervention: "a change started",
+  },
+  allIncidents: "See all incidents this day",
+  dailyLog: {
+    title: "Daily log",
+    empty: "Add food, sleep or medication",
+    gluten: { none: "No gluten", some: "Some gluten", high: "High gluten" },
+    casein: { none: "No casein", some: "Some casein", high: "High casein" },
+    sleep: { poor: "Poor sleep", ok: "OK sleep", good: "Good sleep" },
+  },
+} as const;
