@@ -1,0 +1,79 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/Button";
+import { DayStatusRow, NO_INCIDENTS } from "@/components/DayStatusRow";
+import { IncidentRow } from "@/components/IncidentRow";
+import { ListRow } from "@/components/ListRow";
+import { useCurrentIndividual } from "@/contexts/IndividualContext";
+import { useFormatter, useToday } from "@/contexts/LocaleContext";
+import { useServiceMutation } from "@/hooks/useServiceMutation";
+
+import { DailyLogRow } from "./DailyLogRow";
+import type { DayRecords } from "./useCalendarRecords";
+
+interface DayRecordListProps {
+  records: DayRecords;
+  categoryLabels: ReadonlyMap<string, string>;
+}
+
+export function DayRecordList({ records, categoryLabels }: DayRecordListProps): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const navigation = useNavigation();
+  const today = useToday();
+  const { id: individualId } = useCurrentIndividual();
+  const { date, incidents, hasMoreIncidents, dailyLog, interventions } = records;
+  const isLoggable = date <= today || dailyLog !== null;
+  const emptyLogCreation = useServiceMutation(({ repositories }) =>
+    repositories.dailyLogs.saveDailyLog(individualId, date, {}),
+  );
+
+  function openIncidentList(): void {
+    navigation.navigate("IncidentList", {
+      title: formatter.formatLongDate(date),
+      filter: { individualId, dateRange: { startDate: date, endDate: date } },
+    });
+  }
+
+  return (
+    <>
+      {incidents.length === 0 && isLoggable && (
+        <DayStatusRow
+          summary={dailyLog ? NO_INCIDENTS : undefined}
+          onLogNoIncidents={() => emptyLogCreation.mutateIfIdle()}
+        />
+      )}
+      {incidents.map((incident) => (
+        <IncidentRow
+          key={incident.id}
+          incident={incident}
+          categoryLabels={categoryLabels}
+          isDateHidden
+        />
+      ))}
+      {hasMoreIncidents && (
+        <Button
+          variant="text"
+          isCompact
+          label={t("calendar.allIncidents")}
+          onPress={openIncidentList}
+        />
+      )}
+      {isLoggable && <DailyLogRow date={date} dailyLog={dailyLog} />}
+      {interventions.map(({ id: interventionId, label }) => (
+        <ListRow
+          key={interventionId}
+          icon="flag"
+          title={label}
+          subtitle={t("calendar.intervention")}
+          hasChevron
+          onPress={() =>
+            navigation.navigate("InterventionEditor", { individualId, interventionId })
+          }
+        />
+      ))}
+    </>
+  );
+}
