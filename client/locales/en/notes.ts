@@ -6,9 +6,8 @@ export const notes = {
   kinds: { general: "General note", incident: "Incident note" },
   emptyTitle: "No notes yet",
   emptyMessage: "Keep what a tap can’t say: a call with school, a good day, a question to ask.",
-  noResultsTitle: "No notes match",
-  noResultsMessage: "Try a shorter word, or check the spelling.",
-  emptyScope: {
+  noResults: {
+    search: { title: "No notes match", message: "Try a shorter word, or check the spelling." },
     general: {
       title: "No general notes",
       message: "Use one for anything that isn’t about a single incident.",
@@ -27,11 +26,16 @@ export const notes = {
     label: "Note",
     placeholder: "What would you like to remember?",
     openIncident: "Open the incident",
+    draftRestored: "Your unsaved text is back. Save it to keep it.",
     missingTitle: "This note has been deleted",
     missingMessage: "Go back to see the other notes.",
   },
   saved: "Note saved",
   delete: "Delete note",
+  deleteChanged: {
+    title: "Delete this note?",
+    message: "The changes you haven’t saved will go too, and Undo can’t bring those back.",
+  },
   deleted: "Note deleted",
   restored: "Note restored",
   share: {

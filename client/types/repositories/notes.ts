@@ -5,7 +5,7 @@ export type NoteInput = Pick<Note, "id" | "individualId" | "incidentId" | "body"
 
 export interface NoteFilter {
   individualId: string;
-  /** Literal substring of the body. */
+  /** Literal substring of the body, compared as `toSearchTerm` folds it. */
   searchText?: string;
   scope?: "general" | "incident";
 }
@@ -13,6 +13,8 @@ export interface NoteFilter {
 export interface NoteListItem extends Omit<Note, "body" | "revisionIds"> {
   /** Bounded substring of the body that contains the first match of `searchText`. */
   excerpt: string;
+  /** Number of code points of the body that precede `excerpt`. */
+  excerptOffset: number;
   incident: (IncidentStart & Pick<Incident, "severity">) | null;
 }
 

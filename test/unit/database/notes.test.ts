@@ -95,3 +95,25 @@ it("returns a bounded excerpt around the first match", async () => {
 
   expect(excerpt).toBe(`${"😀".repeat(40)}Dentist${"x".repeat(193)}`);
 });
+
+it.each([
+  ["émile", "Played with Émile"],
+  ["ZOË", "Sat next to zoë"],
+  ["школа", "ШКОЛА"],
+  ["didn’t", "She didn't sleep"],
+  ["didn't", "She didn’t sleep"],
+  [" dentist ", "Dentist"],
+])("finds %p in %p", async (searchText, body) => {
+  const { id } = await insertNote(repositories, { individualId, body });
+  await insertNote(repositories, { individualId, body: "Unrelated" });
+
+  expect(getIds(await listNotes({ searchText }))).toEqual([id]);
+});
+
+it("places the excerpt at a match that differs in non-ASCII case", async () => {
+  await insertNote(repositories, { individualId, body: `${"x".repeat(900)}Émile` });
+
+  expect(await listNotes({ searchText: "émile" })).toMatchObject([
+    { excerpt: `${"x".repeat(40)}Émile`, excerptOffset: 860 },
+  ]);
+});

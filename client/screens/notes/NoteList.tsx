@@ -1,0 +1,70 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet } from "react-native";
+
+import { Button } from "@/components/Button";
+import { MessageView } from "@/components/MessageView";
+import { SIZES, SPACING } from "@/constants/theme";
+import type { NoteFilter, NoteListItem } from "@/types/repositories/notes";
+
+import { NoteRow } from "./NoteRow";
+
+interface NoteListProps {
+  notes: NoteListItem[];
+  searchTerm: string;
+  scope: NoteFilter["scope"];
+  onEndReached: () => void;
+  onClearFilters: () => void;
+}
+
+export function NoteList({
+  notes,
+  searchTerm,
+  scope,
+  onEndReached,
+  onClearFilters,
+}: NoteListProps): ReactElement {
+  const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<NoteListItem>>(null);
+  const emptyReason = searchTerm === "" && scope !== undefined ? scope : "search";
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [searchTerm, scope]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="note-list"
+      data={notes}
+      keyExtractor={(note) => note.id}
+      renderItem={({ item }) => <NoteRow note={item} searchTerm={searchTerm} />}
+      // The default keeps the previous first row in view, which hides a note added above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={2}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
+      contentContainerStyle={styles.content}
+      ListEmptyComponent={
+        <MessageView
+          isInline
+          icon={emptyReason === "search" ? "search" : "file-text"}
+          title={t(`notes.noResults.${emptyReason}.title`)}
+          message={t(`notes.noResults.${emptyReason}.message`)}
+        >
+          <Button variant="text" label={t("notes.showAll")} onPress={onClearFilters} />
+        </MessageView>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SIZES.floatingButtonClearance,
+  },
+});
