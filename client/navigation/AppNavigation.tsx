@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { DialogHost } from "@/components/DialogHost";
 import { MediaJobHost } from "@/components/media/MediaJobHost";
+import { ReminderHost } from "@/components/ReminderHost";
 import { ToastHost } from "@/components/ToastHost";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useSheetStore } from "@/stores/sheetStore";
@@ -36,6 +37,7 @@ export function AppNavigation(): ReactElement {
           <AppStack />
         </ScreenLayer>
         <MediaJobHost />
+        <ReminderHost />
         <DialogHost />
       </PortalProvider>
       <ToastHost />
