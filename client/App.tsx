@@ -9,6 +9,7 @@ import { AdaptersContext, ServicesContext } from "@/contexts/ServicesContext";
 import { createQueryClient } from "@/hooks/createQueryClient";
 import { useStartup } from "@/hooks/useStartup";
 import { AppNavigation } from "@/navigation/AppNavigation";
+import { AppLockGate } from "@/screens/appLock/AppLockGate";
 import { CrashScreen } from "@/screens/startup/CrashScreen";
 import { StartupFailureScreen } from "@/screens/startup/StartupFailureScreen";
 import type { RootServices } from "@/types/services";
@@ -24,15 +25,17 @@ function StartupGate({ services }: AppProps): ReactNode {
   if (!isSettled) {
     return null;
   }
-  if (!servicesQuery.isSuccess) {
-    return (
-      <StartupFailureScreen error={servicesQuery.error} onRetry={() => servicesQuery.refetch()} />
-    );
-  }
+  // The failure screen can share the database file, so the lock covers it too.
   return (
-    <ServicesContext value={servicesQuery.data}>
-      <AppNavigation />
-    </ServicesContext>
+    <AppLockGate>
+      {servicesQuery.isSuccess ? (
+        <ServicesContext value={servicesQuery.data}>
+          <AppNavigation />
+        </ServicesContext>
+      ) : (
+        <StartupFailureScreen error={servicesQuery.error} onRetry={() => servicesQuery.refetch()} />
+      )}
+    </AppLockGate>
   );
 }
 

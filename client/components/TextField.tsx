@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode, Ref } from "react";
+import { type ReactElement, type ReactNode, type Ref, useContext } from "react";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
 import { FONT_FAMILIES, RADII, SIZES, SPACING, TEXT_STYLES } from "@/constants/theme";
+import { IsLockedContext } from "@/contexts/AppLockContext";
 import { useTheme } from "@/contexts/ThemeContext";
 import type { IconName } from "@/types/icons";
 
@@ -35,6 +36,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors, isDark } = useTheme();
+  const isLocked = useContext(IsLockedContext);
   const fillStyle = shouldFillParent && styles.fill;
   return (
     <View style={[styles.field, fillStyle]}>
@@ -48,6 +50,7 @@ export function TextField({
           cursorColor={colors.primary}
           keyboardAppearance={isDark ? "dark" : "light"}
           {...inputProps}
+          {...(isLocked && { readOnly: true, tabIndex: -1 })}
           style={[
             styles.input,
             inputProps.multiline && styles.multiline,

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useContext } from "react";
 import {
   Pressable,
   type PressableProps,
@@ -13,6 +13,7 @@ import Animated, {
   withSpring,
 } from "react-native-reanimated";
 
+import { IsLockedContext } from "@/contexts/AppLockContext";
 import { useAdapters } from "@/contexts/ServicesContext";
 
 const PRESSED_SCALE = 0.97;
@@ -62,18 +63,22 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactElement {
   const { haptics } = useAdapters();
+  const isLocked = useContext(IsLockedContext);
   const isMotionReduced = useReducedMotion();
   const FeedbackPressable =
     feedback === "spring" && !isMotionReduced ? SpringPressable : DimPressable;
 
   function handlePress(): void {
-    haptics.playEffect("selection");
-    onPress();
+    if (!isLocked) {
+      haptics.playEffect("selection");
+      onPress();
+    }
   }
 
   return (
     <FeedbackPressable
       {...pressableProps}
+      {...(isLocked && { tabIndex: -1 })}
       role={role}
       onPress={handlePress}
       style={[style, pressableProps.disabled && styles.disabled]}

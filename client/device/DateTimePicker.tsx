@@ -5,8 +5,6 @@ import DateTimePickerModal from "react-native-modal-datetime-picker";
 import { DARK_THEME, LIGHT_THEME } from "@/constants/theme";
 import type { DateTimePickerProps } from "@/types/adapters/views";
 
-import { lifecycleAdapter } from "./lifecycle";
-
 // iOS confirms the initial date unchanged, even when it is outside the allowed range.
 function clampDate(date: Date, minimumDate?: Date, maximumDate?: Date): Date {
   if (minimumDate && date < minimumDate) {
@@ -37,17 +35,6 @@ export function DateTimePicker({
   useEffect(() => {
     callbacksRef.current = { onConfirm, onCancel };
   }, [onConfirm, onCancel]);
-
-  // The dialog is a native window, which would stay above the app lock overlay.
-  useEffect(
-    () =>
-      lifecycleAdapter.subscribeToState((state) => {
-        if (state === "background") {
-          callbacksRef.current.onCancel();
-        }
-      }),
-    [],
-  );
 
   const { colors } = isDark ? DARK_THEME : LIGHT_THEME;
   // iOS has no is24Hour prop; the locale selects the clock format.

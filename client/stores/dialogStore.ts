@@ -54,6 +54,15 @@ export function closeDialog(): void {
   useDialogStore.setState({ dialog: null });
 }
 
+/** Closes an open date or time picker as though the user had cancelled it. */
+export function cancelPicker(): void {
+  const { dialog } = useDialogStore.getState();
+  if (dialog?.type === "date" || dialog?.type === "time") {
+    closeDialog();
+    dialog.resolve(null);
+  }
+}
+
 export function showActionMenu(options: ActionMenuOptions): void {
   openDialog({ type: "actionMenu", ...options });
 }
