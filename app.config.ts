@@ -1,5 +1,7 @@
 import type { ExpoConfig } from "expo/config";
 
+import { version } from "./package.json";
+
 const APPLICATION_ID = "app.ebbnote";
 
 // Expo evaluates this file without resolving TypeScript imports, so it repeats these theme colours.
@@ -51,7 +53,7 @@ const isDevelopment = process.env.APP_VARIANT === "development";
 const config: ExpoConfig = {
   name: "Ebbnote",
   slug: "ebbnote",
-  version: "1.0.0",
+  version,
   platforms: ["ios", "android"],
   orientation: "portrait",
   userInterfaceStyle: "automatic",

@@ -1,1 +1,39 @@
-export const settings = {} as const;
+export const settings = {
+  title: "Settings",
+  appearance: "Appearance",
+  themes: { system: "System", light: "Light", dark: "Dark" },
+  menu: {
+    region: "Region",
+    categories: "Categories",
+    appLock: "App lock",
+    backup: "Back up",
+    restore: "Restore",
+    import: "Import a spreadsheet",
+    export: "Export",
+    help: "Help",
+  },
+  on: "On",
+  off: "Off",
+  neverBackedUp: "Not yet",
+  daysAgo: "{{dayCount}} days ago",
+  mediaUsage_zero: "No photos or videos stored",
+  mediaUsage_one: "{{count, number}} photo or video uses {{size}}",
+  mediaUsage_other: "{{count, number}} photos and videos use {{size}}",
+  version: "Ebbnote {{version}}",
+  region: {
+    introduction:
+      "Sets how dates and times look, the first day of the week and spelling. Your records stay the same.",
+    example: "{{numericDate}} · {{dayMonth}} · {{time}}",
+    weekStart: "Weeks start on {{weekday}}",
+    names: {
+      AU: "Australia",
+      CA: "Canada",
+      GB: "United Kingdom",
+      IE: "Ireland",
+      IN: "India",
+      NZ: "New Zealand",
+      US: "United States",
+      ZA: "South Africa",
+    },
+  },
+} as const;
