@@ -6,6 +6,8 @@ import { initializeDatabase } from "./initializeDatabase";
 import { purgeDeletedText } from "./purgeDeletedText";
 import { createBackupRepository } from "./repositories/backup";
 import { createCategoryRepository } from "./repositories/categories";
+import { createCsvExportRepository } from "./repositories/csvExport";
+import { createCsvImportRepository } from "./repositories/csvImport";
 import { createDailyLogRepository } from "./repositories/dailyLogs";
 import { createDraftRepository } from "./repositories/drafts";
 import { createFileDeletionRepository } from "./repositories/fileDeletions";
@@ -32,6 +34,8 @@ export async function openRepositories(driver: SqlDriver): Promise<Repositories>
   return {
     backup: createBackupRepository(connection),
     categories: createCategoryRepository(connection),
+    csvExport: createCsvExportRepository(connection),
+    csvImport: createCsvImportRepository(connection),
     dailyLogs: createDailyLogRepository(connection),
     drafts: createDraftRepository(connection),
     fileDeletions: createFileDeletionRepository(connection),

@@ -57,6 +57,12 @@ CREATE TABLE incident_categories (
   PRIMARY KEY (incident_id, category_id)
 ) STRICT, WITHOUT ROWID;
 
+-- Identifies the CSV row of an imported incident, even after the incident is edited.
+CREATE TABLE import_fingerprints (
+  incident_id TEXT PRIMARY KEY REFERENCES incidents ON DELETE CASCADE,
+  fingerprint TEXT NOT NULL
+) STRICT, WITHOUT ROWID;
+
 CREATE TABLE daily_logs (
   id TEXT PRIMARY KEY,
   individual_id TEXT NOT NULL REFERENCES individuals ON DELETE CASCADE,

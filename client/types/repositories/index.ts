@@ -1,5 +1,7 @@
 import type { BackupRepository } from "./backup";
 import type { CategoryRepository } from "./categories";
+import type { CsvExportRepository } from "./csvExport";
+import type { CsvImportRepository } from "./csvImport";
 import type { DailyLogRepository } from "./dailyLogs";
 import type { DraftRepository } from "./drafts";
 import type { IncidentRepository } from "./incidents";
@@ -14,6 +16,8 @@ import type { TimerRepository } from "./timers";
 export interface Repositories {
   backup: BackupRepository;
   categories: CategoryRepository;
+  csvExport: CsvExportRepository;
+  csvImport: CsvImportRepository;
   dailyLogs: DailyLogRepository;
   drafts: DraftRepository;
   fileDeletions: FileDeletionRepository;

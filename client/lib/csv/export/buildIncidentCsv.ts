@@ -1,0 +1,72 @@
+import { getCategoryIds } from "@/lib/categories/incidentCategoryIds";
+import { getStartTime } from "@/lib/dates/incidentStart";
+import type { CategoryKind } from "@/types/entities";
+import type { ProgressOptions } from "@/types/progress";
+import type { Repositories } from "@/types/repositories";
+import type { IncidentWithNoteText } from "@/types/repositories/csvExport";
+
+import { formatLevel, readIndividualNames } from "./exportValues";
+import type { CsvExport, ExportScope } from "./types";
+import { forEachBatch } from "../batches";
+import { formatMedications } from "../cells/medications";
+import {
+  assembleFile,
+  createExcerpt,
+  type ExportCell,
+  INCIDENT_HEADERS,
+  joinValues,
+  serializeRows,
+} from "../exportFormat";
+import { createDayKey, readDailyLogs } from "../readDailyLogs";
+
+/** In the order of `INCIDENT_HEADERS`. */
+const COLUMN_KINDS: CategoryKind[] = [
+  "location",
+  "behaviour",
+  "precipitator",
+  "response",
+  "mitigator",
+  "resolution",
+];
+
+/** One row per incident, oldest first. */
+export async function buildIncidentCsv(
+  repositories: Repositories,
+  scope: ExportScope,
+  options: ProgressOptions = {},
+): Promise<CsvExport> {
+  const names = await readIndividualNames(repositories, scope);
+  const dailyLogs = await readDailyLogs(repositories, [...names.keys()], scope.dateRange);
+  const categories = await repositories.categories.listCategories();
+  const labels = new Map(categories.map(({ id, label }) => [id, label]));
+  const userTexts = new Set<string>();
+
+  function buildRow(incident: IncidentWithNoteText): ExportCell[] {
+    const dailyLog = dailyLogs.get(createDayKey(incident.individualId, incident.localDate));
+    const categoryCells = COLUMN_KINDS.map((kind) =>
+      joinValues(getCategoryIds(incident, kind).map((id) => labels.get(id) ?? "")),
+    );
+    const medications = formatMedications(dailyLog?.medicationDoses ?? []);
+    const excerpt = createExcerpt(incident.noteText);
+    [...categoryCells, medications, excerpt].forEach((text) => userTexts.add(text));
+    return [
+      names.get(incident.individualId) ?? null,
+      incident.localDate,
+      getStartTime(incident),
+      incident.durationMin,
+      incident.severity,
+      ...categoryCells,
+      formatLevel(dailyLog?.gluten),
+      formatLevel(dailyLog?.casein),
+      medications,
+      excerpt,
+    ];
+  }
+
+  const chunks: string[] = [];
+  await forEachBatch(await repositories.csvExport.listIncidentIds(scope), options, async (ids) => {
+    const incidents = await repositories.csvExport.listIncidentsById(ids);
+    chunks.push(serializeRows(incidents.map(buildRow)));
+  });
+  return { text: assembleFile(INCIDENT_HEADERS, chunks), userTexts: [...userTexts] };
+}

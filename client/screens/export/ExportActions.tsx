@@ -1,0 +1,93 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/Button";
+import { Notice } from "@/components/Notice";
+import { ProgressBar } from "@/components/ProgressBar";
+import { useFormatter, useToday } from "@/contexts/LocaleContext";
+import { useRepositoryQuery } from "@/hooks/useRepositoryQuery";
+import { countExportRecords } from "@/lib/csv/export/countExportRecords";
+import type { ExportLayout } from "@/lib/csv/export/types";
+import { resolveDateRange } from "@/lib/dates/resolveDateRange";
+import type { DateRangeSelection } from "@/types/dates";
+
+import { useShareCsv } from "./useShareCsv";
+
+interface ExportActionsProps {
+  /** Undefined for every individual. */
+  individualId: string | undefined;
+  subjectName: string;
+  rangeSelection: DateRangeSelection;
+  layout: ExportLayout;
+}
+
+/** The number of records that the file will hold, and the button that shares it. */
+export function ExportActions({
+  individualId,
+  subjectName,
+  rangeSelection,
+  layout,
+}: ExportActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const today = useToday();
+  const sharing = useShareCsv(layout, subjectName);
+  const { data, isError, refetch } = useRepositoryQuery(
+    ["exportCounts", individualId, rangeSelection, today],
+    async (repositories) => {
+      const loggedRange = await repositories.individuals.getLoggedRange(individualId);
+      const scope = {
+        individualId,
+        dateRange: resolveDateRange(rangeSelection, today, loggedRange),
+      };
+      return { scope, ...(await countExportRecords(repositories, scope)) };
+    },
+  );
+
+  if (sharing.isPending) {
+    return (
+      <>
+        <ProgressBar label={t("csvExport.preparing")} fraction={sharing.fraction} />
+        <Button variant="tonal" label={t("common.cancel")} onPress={sharing.abortMutation} />
+      </>
+    );
+  }
+  if (isError) {
+    return (
+      <>
+        <Notice
+          tone="error"
+          title={t("errors.readFailedTitle")}
+          message={t("errors.readFailedMessage")}
+        />
+        <Button icon="refresh-cw" label={t("common.retry")} onPress={() => refetch()} />
+      </>
+    );
+  }
+
+  const isByDay = layout === "days";
+  const count = isByDay ? data?.loggedDayCount : data?.incidentCount;
+  const countKey = isByDay ? "csvExport.loggedDayCount" : "common.incidentCount";
+  return (
+    <>
+      {count === 0 ? (
+        <Notice
+          title={t(isByDay ? "csvExport.noLoggedDays" : "csvExport.noIncidents")}
+          message={t("csvExport.emptyRangeHint")}
+        />
+      ) : (
+        <Notice
+          icon="file-text"
+          title={count === undefined ? t("common.loading") : t(countKey, { count })}
+          message={`${subjectName} · ${formatter.formatRangeSelection(data?.scope.dateRange ?? rangeSelection)}`}
+        />
+      )}
+      <Button
+        icon="share"
+        label={t("csvExport.submit")}
+        disabled={!count}
+        onPress={() => data && sharing.mutateIfIdle(data.scope)}
+      />
+    </>
+  );
+}
