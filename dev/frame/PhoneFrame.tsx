@@ -12,8 +12,9 @@ import { ReminderList } from "./ReminderList";
 import type { Scenario } from "../simulator/previewOptions";
 import { createThemeVariables } from "../views/createThemeVariables";
 
-// The app in the iframe applies the URL parameters.
-const INITIAL_APP_URL = `/index.html${location.search}`;
+// The app in the iframe applies the URL parameters. The extra one makes its URL differ from this
+// page's, because a browser can refuse to nest a page in itself.
+const INITIAL_APP_URL = `/?framed&${location.search.slice(1)}`;
 
 /** The app in a phone-sized iframe, beside the panel that controls the simulated device. */
 export function PhoneFrame(): ReactElement {
@@ -30,7 +31,7 @@ export function PhoneFrame(): ReactElement {
 
   function loadScenario(scenario: Scenario): void {
     setIsInBackground(false);
-    getAppWindow().location.replace(`/index.html?scenario=${scenario}`);
+    getAppWindow().location.replace(`/?scenario=${scenario}`);
   }
 
   function suspendApp(): void {

@@ -6,13 +6,13 @@ interface EventChannel<Payload> {
   addListener(listener: (payload: Payload) => void): Unsubscribe;
 }
 
-/** An event without a listener is queued for the first one, like the event that launches an app. */
-function createEventChannel<Payload>(): EventChannel<Payload> {
+/** `shouldQueue` keeps an event for the first listener, like the event that launches an app. */
+function createEventChannel<Payload>({ shouldQueue = false } = {}): EventChannel<Payload> {
   const listeners = new Set<(payload: Payload) => void>();
   const queuedPayloads: Payload[] = [];
   return {
     emitEvent(payload: Payload): void {
-      if (listeners.size === 0) {
+      if (shouldQueue && listeners.size === 0) {
         queuedPayloads.push(payload);
       }
       [...listeners].forEach((listener) => listener(payload));
@@ -26,5 +26,5 @@ function createEventChannel<Payload>(): EventChannel<Payload> {
 }
 
 export const lifecycleEvents = createEventChannel<LifecycleState>();
-export const logActionEvents = createEventChannel<void>();
-export const reminderTapEvents = createEventChannel<ReminderTap>();
+export const logActionEvents = createEventChannel<void>({ shouldQueue: true });
+export const reminderTapEvents = createEventChannel<ReminderTap>({ shouldQueue: true });
