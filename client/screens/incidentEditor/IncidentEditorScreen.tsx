@@ -1,7 +1,47 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 
+import { Button } from "@/components/Button";
+import { MessageView } from "@/components/MessageView";
+import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
+import { useCategories } from "@/hooks/useCategories";
+import { useSnapshotQuery } from "@/hooks/useSnapshotQuery";
+import { readEditorSnapshot } from "@/lib/incidents/editorSnapshot";
+import type { StackScreenProps } from "@/types/routes";
 
-export function IncidentEditorScreen(): ReactElement {
-  return <Screen title="IncidentEditor">{null}</Screen>;
+import { IncidentForm } from "./IncidentForm";
+
+export function IncidentEditorScreen({
+  navigation,
+  route: { params },
+}: StackScreenProps<"IncidentEditor">): ReactElement {
+  const { t } = useTranslation();
+  const { data: categories } = useCategories();
+  const snapshotQuery = useSnapshotQuery((repositories) =>
+    readEditorSnapshot(repositories, params),
+  );
+  const snapshot = snapshotQuery.data;
+
+  if (snapshot) {
+    return <IncidentForm snapshot={snapshot} categories={categories ?? snapshot.categories} />;
+  }
+  return (
+    <Screen
+      isEditor
+      title={t(params.incidentId ? "incidentEditor.editTitle" : "incidentEditor.newTitle")}
+    >
+      <QueryView query={snapshotQuery}>
+        {() => (
+          <MessageView
+            icon="trash-2"
+            title={t("incidentEditor.missingTitle")}
+            message={t("incidentEditor.missingMessage")}
+          >
+            <Button label={t("common.back")} onPress={() => navigation.goBack()} />
+          </MessageView>
+        )}
+      </QueryView>
+    </Screen>
+  );
 }

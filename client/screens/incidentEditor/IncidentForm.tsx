@@ -1,0 +1,129 @@
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
+import type { ReactElement } from "react";
+import { type FieldErrors, useForm, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet } from "react-native";
+
+import { FormContent } from "@/components/FormContent";
+import { MediaAttachments } from "@/components/media/MediaAttachments";
+import { Screen } from "@/components/Screen";
+import { Section } from "@/components/Section";
+import { SPACING } from "@/constants/theme";
+import { useAdapters } from "@/contexts/ServicesContext";
+import { useAddMedia } from "@/hooks/useAddMedia";
+import { useIndividuals } from "@/hooks/useIndividuals";
+import type { EditorSnapshot } from "@/lib/incidents/editorSnapshot";
+import { incidentFormSchema, type IncidentFormValues } from "@/lib/incidents/incidentForm";
+import type { Category, Individual } from "@/types/entities";
+
+import { CategoryGrids } from "./CategoryGrids";
+import { EditorFooter } from "./EditorFooter";
+import { EditorMenu } from "./EditorMenu";
+import { EditorNotices } from "./EditorNotices";
+import type { IncidentFormApi } from "./formTypes";
+import { NoteFields } from "./NoteFields";
+import { SeverityField } from "./SeverityField";
+import { TimingFields } from "./TimingFields";
+import { useDeleteIncident } from "./useDeleteIncident";
+import { useFieldScroll } from "./useFieldScroll";
+import { useIncidentDraft } from "./useIncidentDraft";
+import { type SaveOptions, useSaveIncident } from "./useSaveIncident";
+
+interface IncidentFormProps {
+  snapshot: EditorSnapshot;
+  categories: Category[];
+}
+
+export function IncidentForm({ snapshot, categories }: IncidentFormProps): ReactElement {
+  const { incidentId, draftId, savedIncident, initialValues } = snapshot;
+  const { t } = useTranslation();
+  const { haptics } = useAdapters();
+  const individuals = useIndividuals().data ?? [];
+  const form: IncidentFormApi = useForm({
+    resolver: standardSchemaResolver(incidentFormSchema),
+    defaultValues: initialValues,
+    mode: "onChange",
+  });
+  const { control, handleSubmit, setFocus, setValue } = form;
+  const individualId = useWatch({ control, name: "individualId" });
+  const draft = useIncidentDraft(snapshot, form);
+  const saveMutation = useSaveIncident(snapshot, draft);
+  const deleteIncident = useDeleteIncident(snapshot, draft);
+  const { scrollViewRef, recordLayout, scrollToField } = useFieldScroll();
+  const { openMenu: openMediaMenu } = useAddMedia(async () => {
+    await draft.saveDraft();
+    return { individualId, incidentId: null, draftId };
+  });
+
+  const noteIds = Object.keys(initialValues.noteBodies);
+  const individual = individuals.find(({ id }) => id === individualId);
+  const title = t("incidentEditor.titleWithName", {
+    title: t(savedIncident ? "incidentEditor.editTitle" : "incidentEditor.newTitle"),
+    name: individual?.name ?? "",
+  });
+
+  function revealError(errors: FieldErrors<IncidentFormValues>): void {
+    haptics.playEffect("error");
+    Keyboard.dismiss();
+    scrollToField(errors.start ? "start" : "severity");
+  }
+
+  function submitForm(options?: SaveOptions): void {
+    void handleSubmit((values) => saveMutation.mutateIfIdle({ values, ...options }), revealError)();
+  }
+
+  function moveIncident(targetIndividual: Individual): void {
+    if (savedIncident) {
+      submitForm({ targetIndividual });
+    } else {
+      setValue("individualId", targetIndividual.id);
+    }
+  }
+
+  return (
+    <Screen
+      isEditor
+      title={title}
+      trailing={
+        <EditorMenu
+          title={title}
+          otherIndividuals={individuals.filter(({ id }) => id !== individualId)}
+          onLogAnother={() => submitForm({ shouldLogAnother: true })}
+          onMove={moveIncident}
+          onDelete={savedIncident ? deleteIncident : undefined}
+        />
+      }
+    >
+      <FormContent
+        ref={scrollViewRef}
+        contentContainerStyle={styles.content}
+        footer={
+          <EditorFooter
+            snapshot={snapshot}
+            isSaving={saveMutation.isPending}
+            onAddMedia={openMediaMenu}
+            onWriteNote={() => setFocus(`noteBodies.${noteIds[0]}`)}
+            onSave={() => submitForm()}
+          />
+        }
+      >
+        <EditorNotices snapshot={snapshot} />
+        <TimingFields control={control} onLayout={(event) => recordLayout("start", event)} />
+        <SeverityField
+          control={control}
+          individual={individual}
+          onLayout={(event) => recordLayout("severity", event)}
+        />
+        <CategoryGrids control={control} categories={categories} />
+        <NoteFields control={control} noteIds={noteIds} />
+        <Section title={t("incidentEditor.media.title")}>
+          <MediaAttachments incidentId={incidentId} draftId={draftId} onAdd={openMediaMenu} />
+        </Section>
+      </FormContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.xl },
+});
