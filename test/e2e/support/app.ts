@@ -20,3 +20,11 @@ export async function reloadApp(page: Page) {
   await page.reload();
   await waitForStartup(page);
 }
+
+/** From the home screen, opens an individual and optionally one of their tabs. */
+export async function openIndividual(page: Page, name: string, tabName?: string) {
+  await page.getByRole("button", { name: new RegExp(`^Open ${name}`) }).click();
+  if (tabName) {
+    await page.getByRole("tab", { name: tabName }).click();
+  }
+}
