@@ -16,8 +16,16 @@ export interface AddMediaActions {
   openLibrary: () => void;
 }
 
+interface AddMediaOptions {
+  /** Replaces the sheet that explains a denied photo permission. */
+  onLibraryDenied?: () => void;
+}
+
 /** `prepareOwner` runs before the camera or picker opens, and must persist a draft that it names. */
-export function useAddMedia(prepareOwner: () => MediaOwner | Promise<MediaOwner>): AddMediaActions {
+export function useAddMedia(
+  prepareOwner: () => MediaOwner | Promise<MediaOwner>,
+  { onLibraryDenied }: AddMediaOptions = {},
+): AddMediaActions {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showSourceMenu = useMediaSourceMenu();
@@ -32,10 +40,12 @@ export function useAddMedia(prepareOwner: () => MediaOwner | Promise<MediaOwner>
   }
 
   function openLibrary(): void {
-    libraryGate.runIfGranted(() =>
-      startImport(async (services, options) =>
-        importFromLibrary(services, await prepareOwner(), options),
-      ),
+    libraryGate.runIfGranted(
+      () =>
+        startImport(async (services, options) =>
+          importFromLibrary(services, await prepareOwner(), options),
+        ),
+      onLibraryDenied,
     );
   }
 

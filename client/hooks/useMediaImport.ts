@@ -11,7 +11,10 @@ import { useServiceMutation } from "./useServiceMutation";
 
 type ImportTask = (services: Services, options: ProgressOptions) => Promise<ImportOutcome[]>;
 
-function runImportJob(services: Services, task: ImportTask): Promise<ImportOutcome[]> {
+async function runImportJob(services: Services, task: ImportTask): Promise<ImportOutcome[]> {
+  if (useMediaStore.getState().importJob !== null) {
+    return [];
+  }
   const controller = new AbortController();
 
   function endJob(): void {
@@ -32,7 +35,7 @@ function runImportJob(services: Services, task: ImportTask): Promise<ImportOutco
   return task(services, { signal: controller.signal, onProgress: reportProgress }).finally(endJob);
 }
 
-/** Returns a function that runs an import behind the progress sheet and reports its outcomes. */
+/** Returns a function that runs one import at a time behind the progress sheet. */
 export function useMediaImport(): (task: ImportTask) => void {
   const { t } = useTranslation();
   return useServiceMutation(runImportJob, {
@@ -42,5 +45,5 @@ export function useMediaImport(): (task: ImportTask) => void {
         showToast(toast);
       }
     },
-  }).mutateIfIdle;
+  }).mutate;
 }

@@ -8,8 +8,8 @@ import { useErrorToast } from "./useErrorToast";
 import { usePermission } from "./usePermission";
 
 interface PermissionGate {
-  /** Requests the permission, then runs `action` or explains the denial in a sheet. */
-  runIfGranted: (action: () => void) => void;
+  /** Requests the permission, then runs `action` or `onDenied`, which defaults to an explanation. */
+  runIfGranted: (action: () => void, onDenied?: () => void) => void;
   /** Disables `action` and explains why while the permission is denied. */
   guardMenuAction: (action: MenuAction) => MenuAction;
   settingsAction: MenuAction;
@@ -33,11 +33,8 @@ export function usePermissionGate(kind: PermissionKind): PermissionGate {
 
   return {
     settingsAction,
-    runIfGranted: (action) =>
-      void requestAccess().then(
-        (isGranted) => (isGranted ? action() : showDenial()),
-        showErrorToast,
-      ),
+    runIfGranted: (action, onDenied = showDenial) =>
+      void requestAccess().then((isGranted) => (isGranted ? action() : onDenied()), showErrorToast),
     guardMenuAction: (action) =>
       isDenied ? { ...action, isDisabled: true, description: title } : action,
   };

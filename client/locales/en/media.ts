@@ -56,7 +56,7 @@ export const media = {
       "Your phone is out of space. Leave Ebbnote open, free up some space, then come back and try again.",
     failed: "Something went wrong while saving it. It’s still here, so you can try again.",
     retry: "Try again",
-    share: "Send it somewhere else",
+    share: "Send it elsewhere",
     discard: "Discard",
     discardTitle: { photo: "Discard this photo?", video: "Discard this video?" },
     discardMessage: "It hasn’t been saved, and you can’t get it back.",

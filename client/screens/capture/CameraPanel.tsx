@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement, Ref } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "@/components/Button";
@@ -62,19 +62,21 @@ export function CameraPanel({
     <>
       <View style={[styles.viewfinder, { backgroundColor: colors.surface }]}>
         {(isFocused || !isIdle) && <Camera ref={cameraRef} {...settings.cameraProps} />}
-        {mode === "video" && !isSaving && (
-          <RecordingTimer startedAt={activeCapture?.startedAt ?? null} isMuted={isMuted} />
-        )}
-        {settings.isMicrophoneBlocking && (
-          <PermissionNotice kind="microphone">
-            <Button
-              isCompact
-              icon="mic-off"
-              label={t("media.capture.recordMuted")}
-              onPress={settings.acceptMutedRecording}
-            />
-          </PermissionNotice>
-        )}
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.overlay}>
+          {mode === "video" && !isSaving && (
+            <RecordingTimer startedAt={activeCapture?.startedAt ?? null} isMuted={isMuted} />
+          )}
+          {settings.isMicrophoneBlocking && (
+            <PermissionNotice kind="microphone">
+              <Button
+                isCompact
+                icon="mic-off"
+                label={t("media.capture.recordMuted")}
+                onPress={settings.acceptMutedRecording}
+              />
+            </PermissionNotice>
+          )}
+        </ScrollView>
       </View>
       <View style={[styles.controls, { marginBottom: insets.bottom }]}>
         {hasVideoMode && (
@@ -113,13 +115,8 @@ export function CameraPanel({
 }
 
 const styles = StyleSheet.create({
-  viewfinder: {
-    flex: 1,
-    justifyContent: "space-between",
-    padding: SPACING.md,
-    borderRadius: RADII.card,
-    overflow: "hidden",
-  },
+  viewfinder: { flex: 1, borderRadius: RADII.card, overflow: "hidden" },
+  overlay: { flexGrow: 1, justifyContent: "space-between", gap: SPACING.md, padding: SPACING.md },
   controls: { height: CONTROLS_HEIGHT, justifyContent: "center", gap: SPACING.lg },
   modePicker: { alignSelf: "center", width: 200, minHeight: 46 },
   shutterRow: { alignItems: "center", justifyContent: "center" },

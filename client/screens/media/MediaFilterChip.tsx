@@ -3,34 +3,18 @@ import { useTranslation } from "react-i18next";
 
 import { Chip } from "@/components/Chip";
 import { useFormatter } from "@/contexts/LocaleContext";
-import { useRepositoryQuery } from "@/hooks/useRepositoryQuery";
 
-import type { GallerySelection } from "./gallerySelection";
 import { MediaFilterSheet } from "./MediaFilterSheet";
+import type { GalleryFilter } from "./useGalleryFilter";
 
-interface MediaFilterChipProps {
-  selection: GallerySelection;
-  onSelect: (selection: GallerySelection) => void;
-}
-
-function useSelectionLabel(selection: GallerySelection): string {
+export function MediaFilterChip({ filter }: { filter: GalleryFilter }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { data: incident } = useRepositoryQuery(
-    ["galleryIncident", selection],
-    async ({ incidents }) =>
-      typeof selection === "string" ? null : incidents.getIncident(selection.incidentId),
-  );
-  if (typeof selection === "string") {
-    return t(`media.filter.${selection}`);
-  }
-  return incident ? formatter.formatRelativeDate(incident.localDate) : t("media.filter.incident");
-}
-
-export function MediaFilterChip({ selection, onSelect }: MediaFilterChipProps): ReactElement {
-  const { t } = useTranslation();
-  const label = useSelectionLabel(selection);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { selection, setSelection, incident } = filter;
+  const label = incident
+    ? formatter.formatRelativeDate(incident.localDate)
+    : t(`media.filter.${typeof selection === "string" ? selection : "incident"}`);
   return (
     <>
       <Chip
@@ -45,7 +29,7 @@ export function MediaFilterChip({ selection, onSelect }: MediaFilterChipProps): 
           selection={selection}
           onSelect={(nextSelection) => {
             setIsSheetOpen(false);
-            onSelect(nextSelection);
+            setSelection(nextSelection);
           }}
           onClose={() => setIsSheetOpen(false)}
         />

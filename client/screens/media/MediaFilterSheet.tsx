@@ -14,7 +14,7 @@ import { useCategoryLabels } from "@/hooks/useCategories";
 import { useRepositoryQuery } from "@/hooks/useRepositoryQuery";
 import type { IncidentListItem } from "@/types/incidentQuery";
 
-import type { GallerySelection } from "./gallerySelection";
+import type { GallerySelection } from "./useGalleryFilter";
 
 const PAGE_SIZE = 20;
 

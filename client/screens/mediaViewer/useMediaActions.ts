@@ -7,9 +7,11 @@ import { useServiceMutation } from "@/hooks/useServiceMutation";
 import { toLocalDate } from "@/lib/dates/localDate";
 import { deleteQueuedFiles } from "@/lib/files/deleteQueuedFiles";
 import { getMimeType } from "@/lib/media/fileTypes";
+import { prepareSharedFile } from "@/lib/media/prepareSharedFile";
 import { shareByEmail } from "@/lib/sharing/shareByEmail";
 import { requestConfirmation } from "@/stores/dialogStore";
 import { showToast } from "@/stores/toastStore";
+import type { Adapters } from "@/types/adapters";
 import type { Services } from "@/types/services";
 
 import type { ViewerItem } from "./useViewerItem";
@@ -21,7 +23,7 @@ interface MediaActions {
   deleteMedia: () => Promise<void>;
 }
 
-export function useMediaActions({ media, uri, incident }: ViewerItem): MediaActions {
+export function useMediaActions({ media, incident }: ViewerItem): MediaActions {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const individual = useIndividual(media.individualId);
@@ -32,24 +34,30 @@ export function useMediaActions({ media, uri, incident }: ViewerItem): MediaActi
     (services, action: (services: Services) => Promise<void>) => action(services),
   );
 
+  function exportFile(sendFile: (adapters: Adapters, fileUri: string) => Promise<void>): void {
+    runAction(async ({ adapters }) =>
+      sendFile(adapters, await prepareSharedFile(adapters.fileSystem, media)),
+    );
+  }
+
   function emailMedia(): void {
     const subject = t(`media.viewer.emailSubject.${media.type}`, {
       name: individual?.name ?? "",
       date: formatter.formatDate(incident?.localDate ?? toLocalDate(media.capturedAt)),
     });
-    runAction(({ adapters }) =>
-      shareByEmail(adapters, { subject, body: "", fileUri: uri, mimeType }),
+    exportFile((adapters, fileUri) =>
+      shareByEmail(adapters, { subject, body: "", fileUri, mimeType }),
     );
   }
 
   function shareMedia(): void {
-    runAction(({ adapters }) => adapters.sharing.shareFile(uri, mimeType));
+    exportFile(({ sharing }, fileUri) => sharing.shareFile(fileUri, mimeType));
   }
 
   function saveToLibrary(): void {
     savingGate.runIfGranted(() =>
-      runAction(async ({ adapters }) => {
-        await adapters.mediaLibrary.saveToLibrary(uri);
+      exportFile(async ({ mediaLibrary }, fileUri) => {
+        await mediaLibrary.saveToLibrary(fileUri);
         showToast({ message: t("media.viewer.saved") });
       }),
     );
