@@ -1,4 +1,4 @@
-import { QueryClientProvider } from "@tanstack/react-query";
+import { QueryClientProvider, useQueryClient } from "@tanstack/react-query";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
@@ -6,7 +6,8 @@ import { ErrorBoundary } from "react-error-boundary";
 import { AppFrame } from "@/components/AppFrame";
 import { LocaleProvider } from "@/contexts/LocaleContext";
 import { AdaptersContext, ServicesContext } from "@/contexts/ServicesContext";
-import { createQueryClient } from "@/hooks/createQueryClient";
+import { createQueryClient, refreshQueries } from "@/hooks/createQueryClient";
+import { useForegroundEffect } from "@/hooks/useForegroundEffect";
 import { useStartup } from "@/hooks/useStartup";
 import { AppNavigation } from "@/navigation/AppNavigation";
 import { AppLockGate } from "@/screens/appLock/AppLockGate";
@@ -22,6 +23,10 @@ interface AppProps {
 
 function StartupGate({ services }: AppProps): ReactNode {
   const { isSettled, servicesQuery } = useStartup(services);
+  const queryClient = useQueryClient();
+  // Other apps can change device data, such as contacts, while this one is in the background.
+  useForegroundEffect(() => void refreshQueries(queryClient));
+
   if (!isSettled) {
     return null;
   }

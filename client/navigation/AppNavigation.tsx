@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { DialogHost } from "@/components/DialogHost";
 import { MediaJobHost } from "@/components/media/MediaJobHost";
+import { QuickLogHost } from "@/components/quickLog/QuickLogHost";
 import { ReminderHost } from "@/components/ReminderHost";
 import { ToastHost } from "@/components/ToastHost";
 import { useTheme } from "@/contexts/ThemeContext";
@@ -37,6 +38,7 @@ export function AppNavigation(): ReactElement {
           <AppStack />
         </ScreenLayer>
         <MediaJobHost />
+        <QuickLogHost />
         <ReminderHost />
         <DialogHost />
       </PortalProvider>

@@ -147,6 +147,12 @@ export function AppStack(): ReactElement {
             require("@/screens/interventions/InterventionEditorScreen").InterventionEditorScreen
           }
         />
+        <Stack.Screen
+          name="IndividualDeletion"
+          getComponent={() =>
+            require("@/screens/individualEditor/IndividualDeletionScreen").IndividualDeletionScreen
+          }
+        />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -26,6 +26,7 @@ export type AppStackParams = {
         capturedPhotoUri?: string;
       }
     | undefined;
+  IndividualDeletion: { individualId: string };
   ContactImport: undefined;
   SeverityDescriptions: { individualId: string };
   Individual: { individualId: string } & Partial<NavigatorScreenParams<IndividualTabParams>>;

@@ -9,6 +9,9 @@ import { openApp } from "../e2e/support";
 const STATES_DIRECTORY = path.join(__dirname, "states");
 const DEFAULT_VIEWPORT_HEIGHT = 844;
 
+/** A name of the maximum length, 80 characters. */
+export const LONG_NAME =
+  "Maximiliana Alexandra Wilhelmina Featherstonehaugh-Cholmondeley of Aberystwyth I";
 export const THEMES = ["light", "dark"] as const;
 export const VIEWPORT_WIDTHS = { regular: 390, narrow: 320 };
 

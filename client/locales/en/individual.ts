@@ -15,5 +15,6 @@ export const individual = {
     interventions: "Changes",
     severityDescriptions: "Describe severity levels",
     edit: "Edit person",
+    delete: "Delete person",
   },
 } as const;

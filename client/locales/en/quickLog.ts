@@ -1,1 +1,27 @@
-export const quickLog = {} as const;
+export const quickLog = {
+  logNow: "Log now",
+  logNowFor: "Log now for {{name}}",
+  whoTitle: "Who is it for?",
+  severityTitle: "How hard was it for {{name}}?",
+  severityHint: "One tap saves it. Details can wait.",
+  timedSeverityHint: "{{duration}}, from {{time}}. One tap saves it.",
+  saved: "Incident saved for {{name}}",
+  addDetails: "Add details",
+  undone: "Incident removed",
+  timer: {
+    start: "Start timer",
+    startFor: "Start timer for {{name}}",
+    elapsed: "so far",
+    elapsedLabel: "Timer running, {{duration}} so far",
+    stop: "Stop",
+    stopFor: "Stop timer for {{name}}",
+    keepRunning: "Keep timing",
+    discard: "Discard timer",
+    discarded: "Timer discarded",
+    overrunTitle: "How long did it really last?",
+    overrunMessage:
+      "The timer was left running. It started: {{start}}. Leave the minutes blank if you don’t know.",
+    durationLabel: "Duration in minutes",
+    continue: "Continue",
+  },
+} as const;

@@ -7,7 +7,6 @@ import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
 import { MessageView } from "@/components/MessageView";
-import { SPACING } from "@/constants/theme";
 
 export function FirstLaunchView(): ReactElement {
   const { t } = useTranslation();
@@ -25,6 +24,12 @@ export function FirstLaunchView(): ReactElement {
         label={t("home.importContact")}
         onPress={() => navigation.navigate("ContactImport")}
       />
+      <Button
+        isCompact
+        variant="text"
+        label={t("home.restore")}
+        onPress={() => navigation.navigate("Restore")}
+      />
       <View style={styles.privacy}>
         <Icon name="lock" size={12} color="onSurfaceVariant" />
         <AppText variant="caption" color="onSurfaceVariant">
@@ -41,6 +46,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: 6,
-    marginTop: SPACING.sm,
   },
 });

@@ -3,15 +3,13 @@ import { useTranslation } from "react-i18next";
 
 import { IconButton } from "@/components/IconButton";
 import { Illustration } from "@/components/Illustration";
-import { IndividualAvatar } from "@/components/IndividualAvatar";
-import { ListRow } from "@/components/ListRow";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
-import { ScrollContent } from "@/components/ScrollContent";
 import { useIndividuals } from "@/hooks/useIndividuals";
 import type { StackScreenProps } from "@/types/routes";
 
 import { FirstLaunchView } from "./FirstLaunchView";
+import { IndividualList } from "./IndividualList";
 
 export function HomeScreen({ navigation }: StackScreenProps<"Home">): ReactElement {
   const { t } = useTranslation();
@@ -40,18 +38,7 @@ export function HomeScreen({ navigation }: StackScreenProps<"Home">): ReactEleme
           individuals.length === 0 ? (
             <FirstLaunchView />
           ) : (
-            <ScrollContent>
-              {individuals.map((individual) => (
-                <ListRow
-                  key={individual.id}
-                  aria-label={t("home.openIndividual", { name: individual.name })}
-                  title={individual.name}
-                  leading={<IndividualAvatar individual={individual} size={52} />}
-                  hasChevron
-                  onPress={() => navigation.navigate("Individual", { individualId: individual.id })}
-                />
-              ))}
-            </ScrollContent>
+            <IndividualList individuals={individuals} />
           )
         }
       </QueryView>

@@ -28,3 +28,10 @@ export async function openIndividual(page: Page, name: string, tabName?: string)
     await page.getByRole("tab", { name: tabName }).click();
   }
 }
+
+/** Clicks each button in order. A string must equal the accessible name. */
+export async function clickButtons(page: Page, ...names: (string | RegExp)[]) {
+  for (const name of names) {
+    await page.getByRole("button", { name, exact: true }).click();
+  }
+}

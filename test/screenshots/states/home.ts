@@ -1,9 +1,63 @@
-import type { ScreenState } from "../screenState";
+import type { Page } from "@playwright/test";
+
+import { clickButtons, triggerLogAction } from "../../e2e/support";
+import { LONG_NAME, type ScreenState } from "../screenState";
+
+async function addIndividual(page: Page, name: string) {
+  await clickButtons(page, "Add a person");
+  await page.getByLabel("Name").fill(name);
+  await clickButtons(page, "Save");
+  await page.getByText("No incidents logged").waitFor();
+}
 
 export const screenStates: ScreenState[] = [
   {
     name: "first-launch",
     scenario: "empty",
-    reach: (page) => page.getByRole("heading").first().waitFor(),
+    reach: (page) => page.getByText("Add the first person").waitFor(),
   },
+  { name: "long-name", scenario: "empty", reach: (page) => addIndividual(page, LONG_NAME) },
+  {
+    name: "timer-running",
+    scenario: "sample",
+    viewportHeight: 1100,
+    async reach(page) {
+      await clickButtons(page, "Start timer for Theo");
+      await page.getByRole("timer").waitFor();
+    },
+  },
+  { name: "log-now", scenario: "sample", reach: (page) => clickButtons(page, "Log now for Maya") },
+  {
+    name: "log-now-saved",
+    scenario: "sample",
+    async reach(page) {
+      await clickButtons(page, "Log now for Maya", /^Severity 4/);
+      await page.getByRole("alert").waitFor();
+    },
+  },
+  {
+    name: "timer-stop",
+    scenario: "sample",
+    reach: (page) => clickButtons(page, "Start timer for Maya", "Open Maya", "Stop timer for Maya"),
+  },
+  {
+    name: "timer-overrun",
+    scenario: "sample",
+    async reach(page) {
+      await clickButtons(page, "Start timer for Maya");
+      await page.clock.setSystemTime(Date.now() + 11 * 3_600_000);
+      await clickButtons(page, "Stop timer for Maya");
+      await page.getByLabel("Duration in minutes").waitFor();
+    },
+  },
+  {
+    name: "shortcut",
+    scenario: "sample",
+    async reach(page) {
+      await page.getByText("Maya").waitFor();
+      await triggerLogAction(page);
+      await page.getByRole("dialog").waitFor();
+    },
+  },
+  { name: "menu", scenario: "sample", reach: (page) => clickButtons(page, "Options for Maya") },
 ];

@@ -1,10 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { IconButton } from "@/components/IconButton";
-import { useCurrentIndividual } from "@/contexts/IndividualContext";
 import { showActionMenu } from "@/stores/dialogStore";
+import type { Individual } from "@/types/entities";
 
 const MENU_ITEMS = [
   { key: "report", icon: "file-text", routeName: "Report" },
@@ -13,23 +11,21 @@ const MENU_ITEMS = [
   { key: "interventions", icon: "flag", routeName: "Interventions" },
   { key: "severityDescriptions", icon: "sliders", routeName: "SeverityDescriptions" },
   { key: "edit", icon: "edit-2", routeName: "IndividualEditor" },
+  { key: "delete", icon: "trash-2", routeName: "IndividualDeletion" },
 ] as const;
 
-export function IndividualMenuButton(): ReactElement {
+/** Returns a function that opens the menu of actions on `individual`. */
+export function useIndividualMenu(individual: Individual): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const individual = useCurrentIndividual();
-
-  function openMenu(): void {
+  return () =>
     showActionMenu({
       title: individual.name,
       actions: MENU_ITEMS.map(({ key, icon, routeName }) => ({
         label: t(`individual.menu.${key}`),
         icon,
+        isDestructive: key === "delete",
         onPress: () => navigation.navigate(routeName, { individualId: individual.id }),
       })),
     });
-  }
-
-  return <IconButton icon="more-horizontal" label={t("common.moreOptions")} onPress={openMenu} />;
 }

@@ -1,0 +1,11 @@
+import { deleteQueuedFiles } from "@/lib/files/deleteQueuedFiles";
+import type { IndividualInput } from "@/types/repositories/individuals";
+import type { Services } from "@/types/services";
+
+/** Saves the individual and deletes the file of a replaced photo. */
+export async function saveIndividual(services: Services, input: IndividualInput): Promise<void> {
+  const { individuals } = services.repositories;
+  const previousPhotoUri = (await individuals.getIndividual(input.id))?.photoUri;
+  await individuals.saveIndividual(input);
+  await deleteQueuedFiles(services, previousPhotoUri ? [previousPhotoUri] : []);
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { BackupPrompt } from "@/components/BackupPrompt";
+import { Card } from "@/components/Card";
+import { DraftNotices } from "@/components/DraftNotices";
+import { ListRow } from "@/components/ListRow";
+import { ScrollContent } from "@/components/ScrollContent";
+import type { IndividualListItem } from "@/types/repositories/individuals";
+
+import { Greeting } from "./Greeting";
+import { IndividualCardHeader } from "./IndividualCardHeader";
+import { MissingDetailsLink } from "./MissingDetailsLink";
+import { QuickActions } from "./QuickActions";
+import { WeekStrip } from "./WeekStrip";
+
+export function IndividualList({
+  individuals,
+}: {
+  individuals: IndividualListItem[];
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ScrollContent>
+      <Greeting />
+      {individuals.map((individual) => (
+        <Card key={individual.id}>
+          <IndividualCardHeader individual={individual} />
+          <WeekStrip individualId={individual.id} />
+          <QuickActions individual={individual} />
+          <DraftNotices individualId={individual.id} />
+          <MissingDetailsLink individualId={individual.id} />
+        </Card>
+      ))}
+      <BackupPrompt />
+      <ListRow
+        icon="user-plus"
+        title={t("home.addPerson")}
+        hasChevron
+        onPress={() => navigation.navigate("IndividualEditor")}
+      />
+      <ListRow
+        icon="book"
+        title={t("home.importContact")}
+        hasChevron
+        onPress={() => navigation.navigate("ContactImport")}
+      />
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,102 @@
+import type { TFunction } from "i18next";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { BottomBar } from "@/components/BottomBar";
+import { Button } from "@/components/Button";
+import { MessageView } from "@/components/MessageView";
+import { QueryView } from "@/components/QueryView";
+import { Screen } from "@/components/Screen";
+import { useFormatter } from "@/contexts/LocaleContext";
+import { useServiceMutation } from "@/hooks/useServiceMutation";
+import { useSnapshotQuery } from "@/hooks/useSnapshotQuery";
+import { deleteIndividual } from "@/lib/individuals/deleteIndividual";
+import { showToast } from "@/stores/toastStore";
+import type { IndividualRecordCounts } from "@/types/repositories/individuals";
+import type { StackScreenProps } from "@/types/routes";
+
+const COUNT_LABELS = [
+  ["incidentCount", "common.incidentCount"],
+  ["dailyLogCount", "common.dailyLogCount"],
+  ["noteCount", "common.noteCount"],
+  ["interventionCount", "individualEditor.deletion.interventionCount"],
+  ["mediaCount", "common.mediaCount"],
+] as const;
+
+function listRecordCounts(t: TFunction, counts: IndividualRecordCounts): string[] {
+  return COUNT_LABELS.filter(([field]) => counts[field] > 0).map(([field, key]) =>
+    t(key, { count: counts[field] }),
+  );
+}
+
+/** A screen rather than a sheet, because purging years of records needs an in-progress state. */
+export function IndividualDeletionScreen({
+  navigation,
+  route,
+}: StackScreenProps<"IndividualDeletion">): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { individualId } = route.params;
+  const summaryQuery = useSnapshotQuery(async ({ individuals }) => ({
+    name: (await individuals.getIndividual(individualId))?.name ?? "",
+    recordCounts: listRecordCounts(t, await individuals.countRecords(individualId)),
+  }));
+  const deleteMutation = useServiceMutation(deleteIndividual, {
+    onSuccess: () => {
+      navigation.popTo("Home");
+      showToast({
+        message: t("individualEditor.deletion.deleted", { name: summaryQuery.data?.name ?? "" }),
+      });
+    },
+  });
+
+  return (
+    <Screen title={t("individualEditor.deletion.title")} isEditor>
+      <QueryView query={summaryQuery}>
+        {({ name, recordCounts }) => (
+          <>
+            <MessageView
+              icon="trash-2"
+              title={t("individualEditor.deletion.question", { name })}
+              message={
+                recordCounts.length === 0
+                  ? t("individualEditor.deletion.emptyMessage")
+                  : t("individualEditor.deletion.message", {
+                      records: formatter.formatList(recordCounts),
+                    })
+              }
+            >
+              {recordCounts.length > 0 && (
+                <Button
+                  variant="text"
+                  icon="archive"
+                  label={t("individualEditor.deletion.backUpFirst")}
+                  disabled={deleteMutation.isPending}
+                  onPress={() => navigation.navigate("Backup")}
+                />
+              )}
+            </MessageView>
+            <BottomBar>
+              <Button
+                variant="destructive"
+                label={t(
+                  deleteMutation.isPending
+                    ? "individualEditor.deletion.inProgress"
+                    : "common.delete",
+                )}
+                isBusy={deleteMutation.isPending}
+                onPress={() => deleteMutation.mutateIfIdle(individualId)}
+              />
+              <Button
+                variant="tonal"
+                label={t("common.cancel")}
+                disabled={deleteMutation.isPending}
+                onPress={navigation.goBack}
+              />
+            </BottomBar>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

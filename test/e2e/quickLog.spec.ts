@@ -1,0 +1,28 @@
+import { expect, openApp, reloadApp, test } from "./support";
+
+test.beforeEach(({ page }) => openApp(page, { scenario: "sample" }));
+
+test("saves an incident in two taps from launch", async ({ page }) => {
+  await page.getByRole("button", { name: "Log now for Maya" }).click();
+  await page.getByRole("button", { name: /^Severity 5/ }).click();
+
+  await expect(page.getByRole("img", { name: /: 1 incident, severity 5$/ })).toBeVisible();
+});
+
+test("saves a timed incident in three taps from launch", async ({ page }) => {
+  await page.getByRole("button", { name: "Start timer for Maya" }).click();
+  await page.getByRole("button", { name: "Stop timer for Maya" }).click();
+  await page.getByRole("button", { name: /^Severity 5/ }).click();
+
+  await page.getByRole("button", { name: "Open Maya" }).click();
+  await expect(page.getByRole("button", { name: /Severity 5.*Under 1 min/ })).toBeVisible();
+});
+
+test("keeps a running timer across a reload", async ({ page }) => {
+  await page.getByRole("button", { name: "Start timer for Maya" }).click();
+  await page.getByRole("timer").waitFor();
+
+  await reloadApp(page);
+
+  await expect(page.getByRole("button", { name: "Stop timer for Maya" })).toBeVisible();
+});

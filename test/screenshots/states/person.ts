@@ -1,0 +1,53 @@
+import type { Page } from "@playwright/test";
+
+import { clickButtons } from "../../e2e/support";
+import type { ScreenState } from "../screenState";
+
+async function openContacts(page: Page) {
+  await clickButtons(page, "Import from contacts");
+  await page.getByLabel("Search contacts").waitFor();
+}
+
+async function openMenuItem(page: Page, itemName: string, readyButtonName: string) {
+  await clickButtons(page, "Options for Maya", itemName);
+  await page.getByRole("button", { name: readyButtonName, exact: true }).waitFor();
+}
+
+export const screenStates: ScreenState[] = [
+  {
+    name: "add-invalid",
+    scenario: "empty",
+    reach: (page) => clickButtons(page, "Add a person", "Save"),
+  },
+  { name: "edit", scenario: "sample", reach: (page) => openMenuItem(page, "Edit person", "Save") },
+  {
+    name: "delete",
+    scenario: "sample",
+    reach: (page) => openMenuItem(page, "Delete person", "Delete"),
+  },
+  {
+    name: "severity-levels",
+    scenario: "sample",
+    reach: (page) => openMenuItem(page, "Describe severity levels", "Save"),
+  },
+  { name: "contacts", scenario: "empty", reach: openContacts },
+  { name: "contacts-limited", scenario: "empty", hasLimitedContacts: true, reach: openContacts },
+  {
+    name: "contacts-no-results",
+    scenario: "empty",
+    async reach(page) {
+      await openContacts(page);
+      await page.getByLabel("Search contacts").fill("Xyz");
+      await page.getByText("No contact matches").waitFor();
+    },
+  },
+  {
+    name: "contacts-denied",
+    scenario: "empty",
+    deniedPermissions: ["contacts"],
+    async reach(page) {
+      await clickButtons(page, "Import from contacts");
+      await page.getByText("Contacts access is off").waitFor();
+    },
+  },
+];
