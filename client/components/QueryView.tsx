@@ -1,5 +1,8 @@
+import { useQueryClient } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+
+import { refreshQueries } from "@/hooks/createQueryClient";
 
 import { Button } from "./Button";
 import { LoadingView } from "./LoadingView";
@@ -15,6 +18,14 @@ interface QueryViewProps<Data> {
 /** Renders a query's loading and error states, and `children` once it has data. */
 export function QueryView<Data>({ query, isInline, children }: QueryViewProps<Data>): ReactNode {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
+
+  // The screen's other queries, such as its labels and counts, may have failed with `query`.
+  async function retryQueries(): Promise<void> {
+    await query.refetch();
+    await refreshQueries(queryClient);
+  }
+
   if (query.isError) {
     return (
       <MessageView
@@ -23,7 +34,7 @@ export function QueryView<Data>({ query, isInline, children }: QueryViewProps<Da
         message={t("errors.readFailedMessage")}
         isInline={isInline}
       >
-        <Button icon="refresh-cw" label={t("common.retry")} onPress={() => query.refetch()} />
+        <Button icon="refresh-cw" label={t("common.retry")} onPress={retryQueries} />
       </MessageView>
     );
   }
