@@ -1,4 +1,5 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import type { TFunction } from "i18next";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -9,6 +10,16 @@ interface DiscardGuard {
   closeScreen: () => void;
 }
 
+export function confirmDiscard(t: TFunction): Promise<boolean> {
+  return requestConfirmation({
+    title: t("common.discard.title"),
+    message: t("common.discard.message"),
+    confirmLabel: t("common.discard.confirm"),
+    cancelLabel: t("common.discard.cancel"),
+    isDestructive: true,
+  });
+}
+
 /** Asks for confirmation before any navigation removes a screen that has unsaved changes. */
 export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => void): DiscardGuard {
   const { t } = useTranslation();
@@ -17,13 +28,7 @@ export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => void): Di
 
   usePreventRemove(hasChanges, async ({ data: { action } }) => {
     if (!isClosingRef.current) {
-      const isConfirmed = await requestConfirmation({
-        title: t("common.discard.title"),
-        message: t("common.discard.message"),
-        confirmLabel: t("common.discard.confirm"),
-        cancelLabel: t("common.discard.cancel"),
-        isDestructive: true,
-      });
+      const isConfirmed = await confirmDiscard(t);
       if (!isConfirmed) {
         return;
       }

@@ -8,10 +8,10 @@ import { FormTextField } from "@/components/FormTextField";
 import { Sheet } from "@/components/Sheet";
 import { useCurrentIndividual } from "@/contexts/IndividualContext";
 import { useFormatter } from "@/contexts/LocaleContext";
+import { confirmDiscard } from "@/hooks/useDiscardGuard";
 import { useRepositoryQuery } from "@/hooks/useRepositoryQuery";
 import { type Medication, upsertDoses } from "@/lib/dailyLogs/medicationDoses";
 import { medicationDoseSchema } from "@/lib/validation/dailyLog";
-import { requestConfirmation } from "@/stores/dialogStore";
 import type { LocalDate } from "@/types/dates";
 import type { MedicationDose } from "@/types/entities";
 
@@ -44,7 +44,7 @@ export function MedicationDoseSheet({
   const { data: medications } = useRepositoryQuery(["medications", individualId], ({ dailyLogs }) =>
     dailyLogs.listMedications(individualId),
   );
-  const { control, handleSubmit, setValue } = useForm<MedicationDose>({
+  const { control, handleSubmit, setValue } = useForm({
     defaultValues: dose,
     resolver: standardSchemaResolver(medicationDoseSchema),
   });
@@ -65,19 +65,9 @@ export function MedicationDoseSheet({
   }
 
   async function requestClose(): Promise<void> {
-    if (isDirty) {
-      const isConfirmed = await requestConfirmation({
-        title: t("common.discard.title"),
-        message: t("common.discard.message"),
-        confirmLabel: t("common.discard.confirm"),
-        cancelLabel: t("common.discard.cancel"),
-        isDestructive: true,
-      });
-      if (!isConfirmed) {
-        return;
-      }
+    if (!isDirty || (await confirmDiscard(t))) {
+      onClose();
     }
-    onClose();
   }
 
   return (

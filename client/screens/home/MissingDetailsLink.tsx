@@ -6,7 +6,7 @@ import { StyleSheet } from "react-native";
 import { Button } from "@/components/Button";
 import { SPACING } from "@/constants/theme";
 import { useToday } from "@/contexts/LocaleContext";
-import { useRepositoryQuery } from "@/hooks/useRepositoryQuery";
+import { useIncidentCount } from "@/hooks/useIncidentPages";
 import { resolveDateRange } from "@/lib/dates/resolveDateRange";
 import type { IncidentFilter } from "@/types/incidentQuery";
 
@@ -16,9 +16,7 @@ export function MissingDetailsLink({ individualId }: { individualId: string }): 
   const navigation = useNavigation();
   const dateRange = resolveDateRange("30days", useToday(), null);
   const filter: IncidentFilter = { individualId, dateRange, isMissingDetails: true };
-  const { data: incidentCount } = useRepositoryQuery(["incidentCount", filter], ({ incidents }) =>
-    incidents.countIncidents(filter),
-  );
+  const incidentCount = useIncidentCount(filter);
   if (!incidentCount) {
     return null;
   }
