@@ -14,6 +14,7 @@ import { DayHeading } from "./DayHeading";
 import { DayRecordList } from "./DayRecordList";
 import { MonthGrid } from "./MonthGrid";
 import { MonthHeader } from "./MonthHeader";
+import { MonthSwipeArea } from "./MonthSwipeArea";
 import { useDayRecords, useMonthRecords } from "./useCalendarRecords";
 import { useCalendarSelection } from "./useCalendarSelection";
 
@@ -37,11 +38,13 @@ export function CalendarScreen(): ReactElement {
               onShiftMonth={shiftMonth}
               onSelectDate={selectDate}
             />
-            <MonthGrid
-              records={monthRecords}
-              selectedDate={selectedDate}
-              onSelectDate={selectDate}
-            />
+            <MonthSwipeArea onShiftMonth={shiftMonth}>
+              <MonthGrid
+                records={monthRecords}
+                selectedDate={selectedDate}
+                onSelectDate={selectDate}
+              />
+            </MonthSwipeArea>
             <CalendarLegend hasInterventions={monthRecords.interventionDates.length > 0} />
           </Card>
           <DayHeading

@@ -238,6 +238,15 @@ describe("selected day", () => {
     expect(screen.getByLabelText("Wed, 3 Jun, choose a day")).toBeOnTheScreen();
   });
 
+  it("starts a new incident on the selected day", async () => {
+    await openCalendar();
+    await pressElement(getDayCell("2026-06-03"));
+
+    await pressButton("Add incident");
+
+    expect(screen.getByLabelText(/^Started, 3 Jun/)).toBeOnTheScreen();
+  });
+
   it("marks and lists an intervention", async () => {
     const label = "Visual timetable";
     await insertIntervention(device.repositories, { individualId, date: "2026-06-03", label });

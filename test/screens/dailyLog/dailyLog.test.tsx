@@ -159,6 +159,15 @@ describe("date selection", () => {
     expect(getSegment("Gluten", "High")).toBeChecked();
   });
 
+  it("starts a new incident on the selected day", async () => {
+    await openDailyLog(device);
+    await pressButton("Previous day");
+
+    await pressButton("Add incident");
+
+    expect(screen.getByLabelText(/^Started, Yesterday/)).toBeOnTheScreen();
+  });
+
   it("offers no date after today", async () => {
     await openDailyLog(device);
     expect(screen.getByLabelText("Next day")).toBeDisabled();

@@ -199,6 +199,15 @@ describe("rows", () => {
     expect(screen.getByText("Home · Transition")).toBeOnTheScreen();
   });
 
+  it("opens the editor of a tapped row", async () => {
+    await addIncident({ date: "2026-06-03", time: "08:05" });
+    await openTable();
+
+    await pressButton(/^3 Jun, 08:05/);
+
+    expect(screen.getByLabelText("Started, 3 Jun, 08:05")).toBeOnTheScreen();
+  });
+
   it("reads the next page at the end of the list", async () => {
     const incidents = Array.from({ length: 70 }, () => buildIncident({ individualId }));
     await device.repositories.records.writeRecords({ incidents });
@@ -225,5 +234,19 @@ describe("rows", () => {
 
     expect(listRowIds()).toEqual([incident.id]);
     expect(screen.getByText("1 incident")).toBeOnTheScreen();
+  });
+});
+
+describe("incident list", () => {
+  it("removes an incident from the missing-details list once it has details", async () => {
+    await addIncident({});
+    await launchApp(device);
+    await pressButton("1 incident needs details");
+
+    await pressButton(/Add details$/);
+    await pressByRole("checkbox", "Crying");
+    await pressButton("Save");
+
+    expect(screen.getByRole("heading", { name: "All filled in" })).toBeOnTheScreen();
   });
 });

@@ -1,20 +1,48 @@
-import { openIndividual } from "../../e2e/support";
+import type { Page } from "@playwright/test";
+
+import { clickButtons, openIndividual } from "../../e2e/support";
 import type { ScreenState } from "../screenState";
+
+async function openMissingDetailsList(page: Page) {
+  await clickButtons(page, "Add a person");
+  await page.getByLabel("Name").fill("Sam");
+  await clickButtons(page, "Save", "Log now for Sam", /^Severity 3/, "1 incident needs details");
+}
 
 export const screenStates: ScreenState[] = [
   {
     name: "populated",
     scenario: "large",
-    incidentCount: 20_000,
+    incidentCount: 16_000,
     async reach(page) {
       await openIndividual(page, "Maya");
-      await page.getByRole("button", { name: "Previous month" }).click();
+      await clickButtons(page, "Previous month");
+      await page.getByRole("radio", { name: /^Today/ }).waitFor({ state: "detached" });
       await page
         .getByRole("radio", { name: /1[1-9] incidents/ })
         .first()
         .click();
-      await page.getByRole("button", { name: "See all incidents this day" }).click();
+      await clickButtons(page, "See all incidents this day");
       await page.getByText(/incidents · /).waitFor();
+    },
+  },
+  {
+    name: "needs-details",
+    scenario: "empty",
+    async reach(page) {
+      await openMissingDetailsList(page);
+      await page.getByText(/1 incident · /).waitFor();
+    },
+  },
+  {
+    name: "empty",
+    scenario: "empty",
+    async reach(page) {
+      await openMissingDetailsList(page);
+      await clickButtons(page, /^Severity 3.*Add details$/);
+      await page.getByRole("checkbox", { name: "Crying" }).click();
+      await clickButtons(page, "Save");
+      await page.getByText("All filled in").waitFor();
     },
   },
 ];

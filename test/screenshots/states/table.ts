@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import { openIndividual } from "../../e2e/support";
-import type { ScreenState } from "../screenState";
+import { clickButtons, openIndividual } from "../../e2e/support";
+import { LONG_NAME, type ScreenState } from "../screenState";
 
 async function openTable(page: Page) {
   await openIndividual(page, "Maya", "Table");
@@ -10,6 +10,17 @@ async function openTable(page: Page) {
 
 export const screenStates: ScreenState[] = [
   { name: "populated", scenario: "sample", reach: openTable },
+  {
+    name: "empty-long-name",
+    scenario: "empty",
+    async reach(page) {
+      await clickButtons(page, "Add a person");
+      await page.getByLabel("Name").fill(LONG_NAME);
+      await clickButtons(page, "Save");
+      await openIndividual(page, LONG_NAME, "Table");
+      await page.getByText("No incidents yet").waitFor();
+    },
+  },
   {
     name: "sorted",
     scenario: "sample",
