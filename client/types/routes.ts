@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { DateRangeSelection, LocalDate } from "./dates";
 import type { CategoryKind, MediaOwner } from "./entities";
+import type { HelpPageId } from "./help";
 import type { IncidentFilter } from "./incidentQuery";
 import type { MediaFilter } from "./repositories/media";
 
@@ -66,7 +67,11 @@ export type AppStackParams = {
   Categories: undefined;
   CategoryList: { kind: CategoryKind };
   Help: undefined;
-  HelpPage: { pageId: string };
+  HelpPage: {
+    pageId: HelpPageId;
+    /** Section to scroll to. */
+    sectionIndex?: number;
+  };
 };
 
 export type StackScreenProps<Name extends keyof AppStackParams> = NativeStackScreenProps<
