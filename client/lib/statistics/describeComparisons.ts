@@ -18,7 +18,10 @@ export interface OutcomeText {
   message: string;
 }
 
-function getGroupNames(t: TFunction, factor: Factor): { exposed: string; unexposed: string } {
+export function getGroupNames(
+  t: TFunction,
+  factor: Factor,
+): { exposed: string; unexposed: string } {
   return {
     exposed: t(`comparisons.factors.${factor}.exposed`),
     unexposed: t(`comparisons.factors.${factor}.unexposed`),

@@ -3,7 +3,7 @@ import type { TFunction } from "i18next";
 import { SEVERITIES } from "@/constants/severities";
 import { countDays } from "@/lib/dates/localDate";
 import type { Formatter } from "@/lib/i18n/createFormatter";
-import type { PeriodSummary } from "@/types/comparisons";
+import type { LoggedDay, PeriodSummary } from "@/types/comparisons";
 import type {
   CategoryBreakdown,
   HeatMap,
@@ -15,7 +15,7 @@ import type {
 } from "@/types/statistics";
 
 import { formatPercentage, formatRate } from "./formatNumbers";
-import { countIntake, type IntakeFactor } from "./intake";
+import { countIntake, INTAKE_FACTORS, type IntakeFactor } from "./intake";
 import { sumBy } from "./sumBy";
 
 export interface HeadlineFigure {
@@ -140,4 +140,14 @@ export function describeIntake(t: TFunction, overview: Overview, factor: IntakeF
     lines.push(t("stats.intake.unknown", { name, count: counts.unknownDayCount }));
   }
   return lines;
+}
+
+/** "2 incidents, gluten some, casein none". `day` is undefined when it is not logged. */
+export function describeIntakeDay(t: TFunction, day: LoggedDay | undefined): string {
+  if (!day) return t("stats.notLogged");
+  const levels = INTAKE_FACTORS.map(
+    (factor) =>
+      `${t(`comparisons.factors.${factor}.name`)} ${t(`stats.intake.levels.${day[factor]}`).toLowerCase()}`,
+  );
+  return [t("common.incidentCount", { count: day.incidentCount }), ...levels].join(", ");
 }

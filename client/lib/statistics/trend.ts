@@ -14,7 +14,7 @@ export interface PhaseLine {
 }
 
 /** The shortest unit whose bars stay legible across a phone screen. */
-function selectTrendUnit(dateRange: DateRange): TrendUnit {
+export function selectTrendUnit(dateRange: DateRange): TrendUnit {
   const yearCount = countDays(dateRange) / DAYS_PER_LEAP_YEAR;
   if (yearCount <= 1) return "week";
   if (yearCount <= 3) return "month";

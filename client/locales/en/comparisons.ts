@@ -78,7 +78,7 @@ export const comparisons = {
     openHint: "Shows the counts",
   },
   detail: {
-    countsTitle: "Incidents per logged day",
+    countsTitle: "The counts",
     comparedDays: "Days compared, {{dates}}",
     allDays: "Every day with this filled in so far",
     group: "Days {{name}}",
@@ -86,7 +86,7 @@ export const comparisons = {
     requirementsTitle: "Still needed",
     requirementsDescription:
       "A day counts here only when the same four weeks also have the other kind of day, weekday for weekday and weekend for weekend. So these numbers can be lower than what you have logged.",
-    openDailyLog: "Open the daily log",
+    keepLogging: "Keep filling in the daily log, on calm days too.",
     estimateTitle: "For your clinician",
     estimateDescription:
       "The ratio divides the rate on days {{exposed}} by the rate on days {{unexposed}}. A ratio of 1 means no difference.",

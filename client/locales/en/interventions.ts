@@ -1,1 +1,38 @@
-export const interventions = {} as const;
+export const interventions = {
+  title: "Changes",
+  all: "All changes",
+  add: "Add a change",
+  editNamed: "Edit {{label}}",
+  startedOn: "Started {{date}}",
+  introduction: "Each card compares the 8 weeks before a change with the 4 weeks after it.",
+  count_one: "{{count, number}} change recorded",
+  count_other: "{{count, number}} changes recorded",
+  prompt: "Note a new medicine, diet or plan",
+  kinds: {
+    medication: "Medication",
+    supportPlan: "Support plan",
+    diet: "Diet",
+    school: "School",
+    other: "Other",
+  },
+  empty: {
+    title: "No changes yet",
+    message:
+      "Note when a new medicine, dose, diet or support plan starts, then see the weeks before and after side by side.",
+  },
+  editor: {
+    addTitle: "New change",
+    editTitle: "Edit change",
+    kind: "What kind of change?",
+    label: "What changed?",
+    labelHint: "A few words for the charts, such as “Melatonin 2 mg”.",
+    date: "First day",
+    explanation:
+      "It is marked on the calendar and the weekly chart. After 4 weeks of logging, you can compare before and after.",
+    saved: "Change saved",
+    delete: "Delete change",
+    deleteTitle: "Delete this change?",
+    deleteMessage: "“{{label}}” will be removed from the calendar and charts. Incidents are kept.",
+    deleted: "Change deleted",
+  },
+} as const;

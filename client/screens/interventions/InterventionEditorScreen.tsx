@@ -1,7 +1,31 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 
+import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
+import { useToday } from "@/contexts/LocaleContext";
+import { useSnapshotQuery } from "@/hooks/useSnapshotQuery";
+import { createId } from "@/lib/createId";
+import type { StackScreenProps } from "@/types/routes";
 
-export function InterventionEditorScreen(): ReactElement {
-  return <Screen title="InterventionEditor">{null}</Screen>;
+import { InterventionForm } from "./InterventionForm";
+
+export function InterventionEditorScreen({
+  route,
+}: StackScreenProps<"InterventionEditor">): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { individualId, interventionId, date = today } = route.params;
+  const isSaved = interventionId !== undefined;
+  const valuesQuery = useSnapshotQuery(async ({ interventions }) => {
+    const intervention = isSaved ? await interventions.getIntervention(interventionId) : null;
+    return intervention ?? { id: createId(), individualId, date, label: "" };
+  });
+  return (
+    <Screen isEditor title={t(`interventions.editor.${isSaved ? "editTitle" : "addTitle"}`)}>
+      <QueryView query={valuesQuery}>
+        {(values) => <InterventionForm defaultValues={values} isSaved={isSaved} />}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -1,3 +1,69 @@
-export function StatsScreen(): null {
-  return null;
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/Button";
+import type { CategoryFilter } from "@/components/CategoryFilterSheet";
+import { QueryView } from "@/components/QueryView";
+import { ScrollContent } from "@/components/ScrollContent";
+import type { DateRangeSelection } from "@/types/dates";
+
+import { EmptyPeriodView } from "./EmptyPeriodView";
+import { FilterBar } from "./FilterBar";
+import { listCards } from "./listCards";
+import { RangeControl } from "./RangeControl";
+import { useIncrementalMount } from "./useIncrementalMount";
+import { useOverview } from "./useOverview";
+
+export function StatsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [rangeSelection, setRangeSelection] = useState<DateRangeSelection>("8weeks");
+  const [categoryFilter, setCategoryFilter] = useState<CategoryFilter>({});
+  const overviewQuery = useOverview(rangeSelection, categoryFilter);
+  const cards =
+    overviewQuery.isSuccess && overviewQuery.data.period.incidentCount > 0
+      ? listCards(t, overviewQuery.data, rangeSelection)
+      : [];
+  const { mountedCount, scrollProps, mountAll, resetMountedCount } = useIncrementalMount(
+    cards.length,
+  );
+
+  function changeRange(selection: DateRangeSelection): void {
+    resetMountedCount();
+    setRangeSelection(selection);
+  }
+
+  function changeFilter(filter: CategoryFilter): void {
+    resetMountedCount();
+    setCategoryFilter(filter);
+  }
+
+  return (
+    <ScrollContent hasFloatingButton testID="stats-scroll" {...scrollProps}>
+      <RangeControl selection={rangeSelection} onChange={changeRange} />
+      <FilterBar filter={categoryFilter} overview={overviewQuery.data} onChange={changeFilter} />
+      <QueryView query={overviewQuery} isInline>
+        {(overview) =>
+          cards.length === 0 ? (
+            <EmptyPeriodView
+              overview={overview}
+              isAllTime={rangeSelection === "all"}
+              onClearFilter={() => changeFilter({})}
+              onSelectAllTime={() => changeRange("all")}
+            />
+          ) : (
+            cards.slice(0, mountedCount)
+          )
+        }
+      </QueryView>
+      {/* A screen reader can reach the last mounted card without causing a scroll. */}
+      {mountedCount < cards.length && (
+        <Button
+          variant="text"
+          feedback="dim"
+          label={t("stats.showMoreCharts")}
+          onPress={mountAll}
+        />
+      )}
+    </ScrollContent>
+  );
 }

@@ -1,0 +1,102 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { SEVERITIES } from "@/constants/severities";
+import { SPACING } from "@/constants/theme";
+import { useFormatter } from "@/contexts/LocaleContext";
+import { useTheme } from "@/contexts/ThemeContext";
+import type { Severity } from "@/types/entities";
+import type { SeverityCounts } from "@/types/statistics";
+
+import { SeverityBadge } from "../SeverityBadge";
+import { ChartBar } from "./ChartBar";
+import { ChartMark } from "./ChartMark";
+import { ChartText } from "./ChartText";
+import { useChartMetrics } from "./useChartMetrics";
+
+const BAR_HEIGHT = 24;
+const BAR_RADIUS = 6;
+const SEGMENT_GAP = 2;
+/** Added to every segment, so that one incident among thousands stays visible. */
+const SEGMENT_BASE_WIDTH = 2;
+
+interface StackedBarProps {
+  label: string;
+  severityCounts: SeverityCounts;
+  /** The count that spans the chart. */
+  maxCount: number;
+  onPressSegment: (severity: Severity) => void;
+}
+
+/** Segments in severity order. A count that is wider than its segment follows the bar instead. */
+export function StackedBar({
+  label,
+  severityCounts,
+  maxCount,
+  onPressSegment,
+}: StackedBarProps): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { severityColors } = useTheme();
+  const { width: chartWidth, digitWidth } = useChartMetrics();
+  const scaleWidth =
+    chartWidth - SEVERITIES.length * (SEGMENT_BASE_WIDTH + SEGMENT_GAP) + SEGMENT_GAP;
+  const segments = SEVERITIES.filter((severity) => severityCounts[severity] > 0).map((severity) => {
+    const count = severityCounts[severity];
+    const width = SEGMENT_BASE_WIDTH + Math.floor((count / maxCount) * scaleWidth);
+    return { severity, count, width, isCountInside: width > String(count).length * digitWidth + 1 };
+  });
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.segments}>
+        {segments.map(({ severity, count, width, isCountInside }, index) => (
+          <ChartMark
+            key={severity}
+            label={`${label}, ${formatter.formatSeverity(severity)}: ${t("common.incidentCount", { count })}`}
+            incidentCount={count}
+            onPress={() => onPressSegment(severity)}
+          >
+            <ChartBar
+              isHorizontal
+              width={width}
+              height={BAR_HEIGHT}
+              fill={severityColors[severity].fill}
+              startRadius={index === 0 ? BAR_RADIUS : 0}
+              endRadius={index === segments.length - 1 ? BAR_RADIUS : 0}
+            />
+            {isCountInside && (
+              <View style={styles.innerCount}>
+                <ChartText weight="semibold" style={{ color: severityColors[severity].text }}>
+                  {count}
+                </ChartText>
+              </View>
+            )}
+          </ChartMark>
+        ))}
+      </View>
+      {segments
+        .filter(({ isCountInside }) => !isCountInside)
+        .map(({ severity, count }) => (
+          <View key={severity} aria-hidden style={styles.outerCount}>
+            <SeverityBadge severity={severity} size={16} />
+            <ChartText>{`×${count}`}</ChartText>
+          </View>
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
+  segments: { flexDirection: "row", gap: SEGMENT_GAP },
+  innerCount: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
+  outerCount: { flexDirection: "row", alignItems: "center", gap: 2 },
+});
