@@ -6,20 +6,9 @@ import { ListRow } from "@/components/ListRow";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { ScrollContent } from "@/components/ScrollContent";
-import { CATEGORY_KINDS } from "@/constants/categoryKinds";
+import { CATEGORY_KIND_ICONS, CATEGORY_KINDS } from "@/constants/categoryKinds";
 import { useCategories } from "@/hooks/useCategories";
-import type { CategoryKind } from "@/types/entities";
-import type { IconName } from "@/types/icons";
 import type { StackScreenProps } from "@/types/routes";
-
-const KIND_ICONS: Record<CategoryKind, IconName> = {
-  behaviour: "eye",
-  precipitator: "zap",
-  location: "map-pin",
-  response: "message-circle",
-  mitigator: "heart",
-  resolution: "check-circle",
-};
 
 export function CategoriesScreen({ navigation }: StackScreenProps<"Categories">): ReactElement {
   const { t } = useTranslation();
@@ -35,7 +24,7 @@ export function CategoriesScreen({ navigation }: StackScreenProps<"Categories">)
             {CATEGORY_KINDS.map((kind) => (
               <ListRow
                 key={kind}
-                icon={KIND_ICONS[kind]}
+                icon={CATEGORY_KIND_ICONS[kind]}
                 title={t(`categoryKinds.${kind}.plural`)}
                 subtitle={t("categories.kindSummary", {
                   question: t(`categoryKinds.${kind}.question`),
