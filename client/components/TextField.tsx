@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, type Ref, useContext } from "react";
+import { type ReactElement, type ReactNode, type Ref, useContext, useState } from "react";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
 import { FONT_FAMILIES, RADII, SIZES, SPACING, TEXT_STYLES } from "@/constants/theme";
@@ -33,9 +33,14 @@ export function TextField({
   trailing,
   shouldFillParent = false,
   style,
+  onFocus,
+  onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const validColor = isFocused ? colors.primary : colors.outline;
+  const borderColor = error ? colors.error : validColor;
   const isLocked = useContext(IsLockedContext);
   const fillStyle = shouldFillParent && styles.fill;
   return (
@@ -50,6 +55,14 @@ export function TextField({
           cursorColor={colors.primary}
           keyboardAppearance={isDark ? "dark" : "light"}
           {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
           {...(isLocked && { readOnly: true, tabIndex: -1 })}
           style={[
             styles.input,
@@ -60,7 +73,9 @@ export function TextField({
             {
               color: colors.onSurface,
               backgroundColor: colors.background,
-              borderColor: error ? colors.error : colors.outline,
+              borderColor,
+              outlineColor: borderColor,
+              outlineWidth: isFocused ? 1 : 0,
             },
             style,
           ]}
@@ -91,6 +106,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     borderRadius: RADII.tile,
     borderWidth: 1,
+    outlineStyle: "solid",
     fontFamily: FONT_FAMILIES.medium,
     fontSize: TEXT_STYLES.body.fontSize,
   },

@@ -21,7 +21,7 @@ export const home = {
   missingDetailsTitle: "Needs details",
   addPerson: "Add a person",
   importContact: "Import from contacts",
-  restore: "Open a backup or a caregiver’s file",
+  restore: "Restore from a file",
   emptyTitle: "Add the first person you track",
   emptyMessage: "Note hard moments in a few taps and see the patterns behind them.",
   privacy: "Everything stays on this phone",

@@ -20,7 +20,7 @@ export const quickLog = {
     discarded: "Timer discarded",
     overrunTitle: "How long did it really last?",
     overrunMessage:
-      "The timer was left running. It started: {{start}}. Leave the minutes blank if you don’t know.",
+      "The timer was left running ({{start}}). Leave the minutes blank if you don’t know.",
     durationLabel: "Duration in minutes",
     continue: "Continue",
   },

@@ -65,7 +65,7 @@ export function IndividualCardHeader({
         </View>
       </Touchable>
       <IconButton
-        icon="more-horizontal"
+        icon="more-vertical"
         label={t("home.optionsFor", { name: individual.name })}
         onPress={openMenu}
       />
@@ -74,7 +74,7 @@ export function IndividualCardHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "center", marginRight: -SPACING.sm },
+  header: { flexDirection: "row", alignItems: "center", marginRight: -SPACING.md },
   link: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACING.md },
   text: { flex: 1 },
   nameRow: { flexDirection: "row", alignItems: "center", gap: 2 },
