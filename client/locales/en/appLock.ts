@@ -4,6 +4,7 @@ export const appLock = {
   introduction: "Ask for this phone’s face, fingerprint or passcode check each time Ebbnote opens.",
   switchLabel: "Lock Ebbnote",
   switchDescription: "Whenever you leave the app",
+  factsTitle: "How it works",
   facts: {
     switcher: {
       title: "Hidden when you switch apps",

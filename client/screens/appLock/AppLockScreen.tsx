@@ -70,14 +70,16 @@ export function AppLockScreen(): ReactElement {
             />
           )}
         </Card>
-        {FACTS.map(({ key, icon }) => (
-          <Notice
-            key={key}
-            icon={icon}
-            title={t(`appLock.facts.${key}.title`)}
-            message={t(`appLock.facts.${key}.message`)}
-          />
-        ))}
+        <Card icon="info" title={t("appLock.factsTitle")}>
+          {FACTS.map(({ key, icon }) => (
+            <Notice
+              key={key}
+              icon={icon}
+              title={t(`appLock.facts.${key}.title`)}
+              message={t(`appLock.facts.${key}.message`)}
+            />
+          ))}
+        </Card>
       </ScrollContent>
     </Screen>
   );

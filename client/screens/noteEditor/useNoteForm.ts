@@ -34,7 +34,7 @@ export function useNoteForm({
   const { t } = useTranslation();
   const savedBody = savedNote?.body ?? "";
   const initialBody = draftBody ?? savedBody;
-  const { control, getValues, handleSubmit } = useForm<NoteFormValues>({
+  const { control, getValues, handleSubmit } = useForm({
     resolver: standardSchemaResolver(formSchema),
     defaultValues: { body: initialBody },
   });

@@ -35,3 +35,11 @@ export async function clickButtons(page: Page, ...names: (string | RegExp)[]) {
     await page.getByRole("button", { name, exact: true }).click();
   }
 }
+
+/** Starts and ends on the home screen. */
+export async function addIndividual(page: Page, name: string) {
+  await clickButtons(page, "Add a person");
+  await page.getByLabel("Name").fill(name);
+  await clickButtons(page, "Save");
+  await page.getByText("No incidents logged").waitFor();
+}

@@ -1,14 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import { clickButtons, triggerLogAction } from "../../e2e/support";
+import { addIndividual, clickButtons, triggerLogAction } from "../../e2e/support";
 import { LONG_NAME, type ScreenState } from "../screenState";
-
-async function addIndividual(page: Page, name: string) {
-  await clickButtons(page, "Add a person");
-  await page.getByLabel("Name").fill(name);
-  await clickButtons(page, "Save");
-  await page.getByText("No incidents logged").waitFor();
-}
 
 export const screenStates: ScreenState[] = [
   {
