@@ -22,6 +22,14 @@
       #root * {
         scrollbar-width: none;
       }
+      /*
+       * A phone keeps the layout of a covered screen. Under the navigator's `display: none`,
+       * FlashList measures empty rows, renders all of them and loses its scroll position.
+       */
+      #root [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
       #startup-status {
         position: fixed;
         inset: 0;
