@@ -1,17 +1,29 @@
 import { StackActions } from "@react-navigation/native";
+import { useQueryClient } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MAX_VIDEO_DURATION_SEC } from "@/constants/limits";
+import { refetchAttachedMedia } from "@/hooks/useAttachedMedia";
 import { storeMedia } from "@/lib/media/storeMedia";
 import { showToast } from "@/stores/toastStore";
+import type { MediaSource } from "@/types/adapters/media";
 import type { Media } from "@/types/entities";
 import type { StackScreenProps } from "@/types/routes";
+import type { Services } from "@/types/services";
 
 import { CaptureFlow } from "./CaptureFlow";
 
 export function CaptureScreen({ navigation, route }: StackScreenProps<"Capture">): ReactElement {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
+
+  async function storeSource(services: Services, source: MediaSource): Promise<Media> {
+    const media = await storeMedia(services, source, route.params.owner);
+    // An editor that regains focus without this row would let a second Back discard it unasked.
+    await refetchAttachedMedia(queryClient);
+    return media;
+  }
 
   function finishCapture({ type, durationSec }: Media): void {
     const isAtLimit = durationSec === MAX_VIDEO_DURATION_SEC;
@@ -26,11 +38,5 @@ export function CaptureScreen({ navigation, route }: StackScreenProps<"Capture">
     }));
   }
 
-  return (
-    <CaptureFlow
-      hasVideoMode
-      storeSource={(services, source) => storeMedia(services, source, route.params.owner)}
-      onStore={finishCapture}
-    />
-  );
+  return <CaptureFlow hasVideoMode storeSource={storeSource} onStore={finishCapture} />;
 }
