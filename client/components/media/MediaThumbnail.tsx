@@ -7,8 +7,8 @@ import { COMPACT_MAX_FONT_SCALE, DARK_THEME, RADII, SPACING } from "@/constants/
 import { useFormatter } from "@/contexts/LocaleContext";
 import { useAdapters } from "@/contexts/ServicesContext";
 import { ThemeContext, useInsetColor } from "@/contexts/ThemeContext";
+import { formatElapsedTime } from "@/lib/dates/formatElapsedTime";
 import { describeMedia } from "@/lib/media/describeMedia";
-import { formatVideoDuration } from "@/lib/media/videoDuration";
 import type { Media } from "@/types/entities";
 
 import { AppText } from "../AppText";
@@ -30,7 +30,7 @@ function DurationBadge({ durationSec }: Pick<Media, "durationSec">): ReactElemen
         <Icon name="play" size={12} />
         {durationSec !== null && (
           <AppText variant="caption" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-            {formatVideoDuration(durationSec)}
+            {formatElapsedTime(durationSec)}
           </AppText>
         )}
       </View>

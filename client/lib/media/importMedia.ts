@@ -5,9 +5,9 @@ import type { MediaOwner } from "@/types/entities";
 import type { ProgressOptions } from "@/types/progress";
 import type { Services } from "@/types/services";
 
+import { getDurationSec } from "./getDurationSec";
 import { deleteCacheFile } from "./mediaFiles";
 import { storeMedia } from "./storeMedia";
-import { getDurationSec } from "./videoDuration";
 
 export type ImportOutcome = "added" | "cancelled" | "tooLong" | "storageFull" | "unreadable";
 

@@ -7,8 +7,8 @@ import type { Media, MediaOwner } from "@/types/entities";
 import type { Services } from "@/types/services";
 
 import { getVideoFormat } from "./fileTypes";
+import { getDurationSec } from "./getDurationSec";
 import { deleteCacheFile, writeImage, writeQueuedFiles, writeVideo } from "./mediaFiles";
-import { getDurationSec } from "./videoDuration";
 
 const PHOTO_MAX_SIDE_PX = 2048;
 const THUMBNAIL_MAX_SIDE_PX = 480;

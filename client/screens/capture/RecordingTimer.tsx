@@ -1,5 +1,5 @@
 import { BlurView } from "expo-blur";
-import { type ReactElement, useEffect, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -8,10 +8,9 @@ import { Icon } from "@/components/Icon";
 import { MAX_VIDEO_DURATION_SEC } from "@/constants/limits";
 import { RADII, SPACING } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
-import { formatVideoDuration } from "@/lib/media/videoDuration";
+import { useElapsedSeconds } from "@/hooks/useElapsedSeconds";
+import { formatElapsedTime } from "@/lib/dates/formatElapsedTime";
 import type { Timestamp } from "@/types/dates";
-
-const TICK_INTERVAL_MS = 250;
 
 interface RecordingTimerProps {
   /** Null before the recording starts. */
@@ -19,35 +18,35 @@ interface RecordingTimerProps {
   isMuted: boolean;
 }
 
+function TimeLabel({ elapsedSec }: { elapsedSec: number }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <AppText role="timer" variant="label" style={styles.time}>
+      {t("media.capture.elapsedTime", {
+        elapsed: formatElapsedTime(Math.min(elapsedSec, MAX_VIDEO_DURATION_SEC)),
+        limit: formatElapsedTime(MAX_VIDEO_DURATION_SEC),
+      })}
+    </AppText>
+  );
+}
+
+function RunningTime({ startedAt }: { startedAt: Timestamp }): ReactElement {
+  const { colors } = useTheme();
+  const elapsedSec = useElapsedSeconds(startedAt);
+  return (
+    <>
+      <View style={[styles.dot, { backgroundColor: colors.recording }]} />
+      <TimeLabel elapsedSec={elapsedSec} />
+    </>
+  );
+}
+
 export function RecordingTimer({ startedAt, isMuted }: RecordingTimerProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const [elapsedSec, setElapsedSec] = useState(0);
-
-  useEffect(() => {
-    if (startedAt === null) {
-      return undefined;
-    }
-    const intervalId = setInterval(
-      () => setElapsedSec(Math.floor((Date.now() - startedAt) / 1000)),
-      TICK_INTERVAL_MS,
-    );
-    return () => {
-      clearInterval(intervalId);
-      setElapsedSec(0);
-    };
-  }, [startedAt]);
-
   return (
     <View style={styles.row}>
       <BlurView tint="dark" intensity={90} style={styles.badge}>
-        {startedAt !== null && <View style={[styles.dot, { backgroundColor: colors.recording }]} />}
-        <AppText role="timer" variant="label" style={styles.time}>
-          {t("media.capture.elapsedTime", {
-            elapsed: formatVideoDuration(Math.min(elapsedSec, MAX_VIDEO_DURATION_SEC)),
-            limit: formatVideoDuration(MAX_VIDEO_DURATION_SEC),
-          })}
-        </AppText>
+        {startedAt === null ? <TimeLabel elapsedSec={0} /> : <RunningTime startedAt={startedAt} />}
       </BlurView>
       {isMuted && (
         <BlurView tint="dark" intensity={90} style={styles.badge}>

@@ -16,6 +16,7 @@ import { useViewerItem, type ViewerItem } from "./useViewerItem";
 import { VideoOverlay } from "./VideoOverlay";
 
 const MOUNTED_PAGE_COUNT = 3;
+const MAX_ZOOM_SCALE = 4;
 
 interface MediaPagerProps {
   mediaIds: string[];
@@ -76,6 +77,7 @@ export function MediaPager({ mediaIds, currentId, onSelect }: MediaPagerProps): 
             initialIndex={index}
             windowSize={MOUNTED_PAGE_COUNT}
             gap={SPACING.lg}
+            maxScale={MAX_ZOOM_SCALE}
             tapOnEdgeToItem={false}
             zoomEnabled={item?.media.type === "photo" && !item.isFileMissing}
             onIndexChange={onSelect}
