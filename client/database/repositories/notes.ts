@@ -1,3 +1,4 @@
+import { addDays, toDeviceDate } from "@/lib/dates/localDate";
 import { noteInputSchema } from "@/lib/validation/note";
 import type { Note } from "@/types/entities";
 import type { NoteInput, NoteRepository } from "@/types/repositories/notes";
@@ -41,6 +42,23 @@ export function createNoteRepository(connection: Connection): NoteRepository {
 
     listIncidentNotes: (incidentId) =>
       selectNotes(connection, "WHERE incident_id = ? ORDER BY created_at, id", [incidentId]),
+
+    listNotesInRange: (individualId, { startDate, endDate }) =>
+      selectNotes(
+        connection,
+        `WHERE individual_id = ? AND CASE
+           WHEN incident_id IS NULL THEN created_at >= ? AND created_at < ?
+           ELSE (SELECT local_date FROM incidents WHERE id = notes.incident_id) BETWEEN ? AND ?
+         END
+         ORDER BY created_at, id`,
+        [
+          individualId,
+          toDeviceDate(startDate, "00:00").getTime(),
+          toDeviceDate(addDays(endDate, 1), "00:00").getTime(),
+          startDate,
+          endDate,
+        ],
+      ),
 
     saveNote: (input, { draftId } = {}) =>
       connection.runTransaction(async (transaction) => {

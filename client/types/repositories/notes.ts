@@ -1,3 +1,4 @@
+import type { DateRange } from "../dates";
 import type { Incident, IncidentStart, Note } from "../entities";
 import type { PageRequest } from "../pagination";
 
@@ -24,6 +25,8 @@ export interface NoteRepository {
   listNotes(filter: NoteFilter, page: PageRequest): Promise<NoteListItem[]>;
   /** Oldest first. */
   listIncidentNotes(incidentId: string): Promise<Note[]>;
+  /** Notes of the incidents in `dateRange` and general notes created in it, oldest first. */
+  listNotesInRange(individualId: string, dateRange: DateRange): Promise<Note[]>;
   /** Inserts or updates by ID, and deletes the draft `draftId` in the same transaction. */
   saveNote(input: NoteInput, options?: { draftId?: string }): Promise<Note>;
   /** Returns the row that `restoreNote` needs to undo the deletion. */
