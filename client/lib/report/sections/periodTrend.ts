@@ -1,0 +1,28 @@
+import { buildTrend, listPhaseLines, type PhaseLine } from "@/lib/statistics/trend";
+import type { Trend } from "@/types/statistics";
+
+import { renderBlock } from "./layout";
+import { renderPhaseMarkers, renderTrendChart, renderTrendLegend } from "./trendChart";
+import type { Html } from "../html";
+import type { ReportContext } from "../types";
+
+const PLOT_SIZE = { minWidth: 580, height: 84 };
+
+/** The time axis that the trend chart and the medication timelines share. */
+export function buildTimeAxis({ overview, dateRange, firstWeekday }: ReportContext): {
+  trend: Trend;
+  phaseLines: PhaseLine[];
+} {
+  const trend = buildTrend(overview.loggedDays, dateRange, firstWeekday);
+  return { trend, phaseLines: listPhaseLines(trend.buckets, overview.interventions) };
+}
+
+export function renderPeriodTrend(context: ReportContext): Html {
+  const { trend, phaseLines } = buildTimeAxis(context);
+  const markers = renderPhaseMarkers(phaseLines, PLOT_SIZE);
+  return renderBlock(
+    context.t(`stats.trend.${trend.unit}.title`),
+    renderTrendLegend(context, trend),
+    renderTrendChart(context, trend, phaseLines, PLOT_SIZE, markers),
+  );
+}
