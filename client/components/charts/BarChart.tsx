@@ -81,8 +81,7 @@ export function BarChart({
                 <ChartBar
                   width={barWidth}
                   height={getBarHeight(mark.incidentCount)}
-                  fill={fill}
-                  outline={outline}
+                  {...(mark.incidentCount === 0 ? { fill: outline ?? fill } : { fill, outline })}
                 />
               )}
             </View>

@@ -6,24 +6,24 @@ import { SPACING } from "@/constants/theme";
 
 import { Button } from "../Button";
 
-const COLLAPSED_ROW_COUNT = 5;
-
 interface CollapsibleListProps {
+  collapsedRowCount?: number;
   gap?: number;
   children: ReactElement[];
 }
 
 export function CollapsibleList({
+  collapsedRowCount = 5,
   gap = SPACING.md,
   children,
 }: CollapsibleListProps): ReactElement {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   // The button is as tall as a row, so hiding a single row would save nothing.
-  const isCollapsible = children.length > COLLAPSED_ROW_COUNT + 1;
+  const isCollapsible = children.length > collapsedRowCount + 1;
   return (
     <View style={{ gap }}>
-      {isCollapsible && !isExpanded ? children.slice(0, COLLAPSED_ROW_COUNT) : children}
+      {isCollapsible && !isExpanded ? children.slice(0, collapsedRowCount) : children}
       {isCollapsible && (
         <Button
           variant="text"

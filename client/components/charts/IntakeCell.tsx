@@ -15,7 +15,11 @@ interface IntakeCellProps {
 export function IntakeCell({ level, style }: IntakeCellProps): ReactElement {
   const { colors } = useTheme();
   const levelStyles: Record<IntakeLevel | "notLogged", ViewStyle> = {
-    none: { backgroundColor: colors.background, borderWidth: 1, borderColor: colors.secondary },
+    none: {
+      backgroundColor: colors.primaryContainer,
+      borderWidth: 1,
+      borderColor: colors.secondary,
+    },
     some: { backgroundColor: colors.secondary },
     high: { backgroundColor: colors.primary },
     unknown: {},

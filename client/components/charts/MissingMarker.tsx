@@ -1,18 +1,17 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
 
-import { RADII } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 
 const MARKER_SIZE = 10;
 
-/** A ring in place of the bar of a period that was not logged. */
+/** A cross in place of the bar of a period that was not logged. */
 export function MissingMarker({ maxSize = MARKER_SIZE }: { maxSize?: number }): ReactElement {
   const { colors } = useTheme();
   const size = Math.min(MARKER_SIZE, maxSize);
-  return <View style={[styles.ring, { width: size, height: size, borderColor: colors.outline }]} />;
+  return (
+    <Svg width={size} height={size} viewBox="0 0 10 10">
+      <Path d="M1 1L9 9M9 1L1 9" stroke={colors.outline} strokeWidth={1.5} strokeLinecap="round" />
+    </Svg>
+  );
 }
-
-const styles = StyleSheet.create({
-  ring: { borderWidth: 1, borderRadius: RADII.pill },
-});

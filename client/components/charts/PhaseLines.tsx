@@ -88,7 +88,7 @@ export function PhaseLegend({ phaseLines }: Pick<PhaseLinesProps, "phaseLines">)
         <View key={id} accessible style={styles.legendRow}>
           <PhaseBadge text={String(index + 1)} />
           <AppText variant="caption" color="onSurfaceVariant">
-            {`${label} · ${formatter.formatShortDate(date)}`}
+            {`${formatter.formatShortDate(date)} · ${label}`}
           </AppText>
         </View>
       ))}

@@ -29,7 +29,7 @@ export const comparisons = {
   },
   countsOnly: {
     title: "Counts only",
-    message: "One kind of day has no incidents, so the two can't be compared fairly.",
+    message: "One kind of day has no incidents, so the two can’t be compared fairly.",
   },
   noPattern: { title: "No clear difference so far", message: "This does not rule one out." },
   pattern: {
@@ -41,7 +41,7 @@ export const comparisons = {
   groupCounts_one: "{{incidents}} on {{count, number}} day",
   groupCounts_other: "{{incidents}} on {{count, number}} days",
   coOccurrence:
-    "Days {{exposed}} usually had {{others}} too, so this comparison can't tell them apart.",
+    "Days {{exposed}} usually had {{others}} too, so this comparison can’t tell them apart.",
   estimate: "Rate ratio {{ratio}} (95% interval {{lower}} to {{upper}}).",
   intervalExcludesOne:
     "This interval leaves out 1, but that often happens by chance when records are checked again and again. Ebbnote uses a stricter test, and this result does not pass it.",

@@ -76,22 +76,22 @@ export const stats = {
     },
     response: {
       title: "Responses",
-      summary: "{{label}} was a response in {{share}}",
+      summary: "“{{label}}” was a response in {{share}}",
       empty: "None of these incidents says what you did.",
     },
     mitigator: {
       title: "Mitigators",
-      summary: "{{label}} was noted in {{share}}",
+      summary: "“{{label}}” was noted in {{share}}",
       empty: "None of these incidents says what seemed to help.",
     },
     resolution: {
       title: "Resolutions",
-      summary: "{{label}} was how {{share}} ended",
+      summary: "“{{label}}” was how {{share}} ended",
       empty: "None of these incidents says how it ended.",
     },
   },
   durationCaveat:
-    "Listed by how often, not by how well. Harder incidents last longer and get more responses.",
+    "Listed by how often, not by how well. Harder incidents tend to get more responses.",
   heatMap: {
     title: "When they happen",
     summary: "Most often {{hours}}",
@@ -105,7 +105,7 @@ export const stats = {
   },
   intake: {
     title: "Gluten and casein days",
-    description: "Each day's incidents, above what was eaten",
+    description: "Each day’s incidents, above what was eaten",
     incidents: "Incidents",
     totalsTitle: "Across the whole period",
     levels: { none: "None", some: "Some", high: "High", unknown: "Not filled in" },

@@ -16,9 +16,14 @@ import { CategoryMark } from "./CategoryMark";
 interface CategoryCountListProps {
   filter: StatisticsFilter;
   breakdown: CategoryBreakdown<CategoryDurationCount>;
+  collapsedRowCount?: number;
 }
 
-export function CategoryCountList({ filter, breakdown }: CategoryCountListProps): ReactElement {
+export function CategoryCountList({
+  filter,
+  breakdown,
+  collapsedRowCount,
+}: CategoryCountListProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { kind, rows, totalCount } = breakdown;
@@ -49,5 +54,7 @@ export function CategoryCountList({ filter, breakdown }: CategoryCountListProps)
     );
   }
 
-  return <CollapsibleList>{rows.map(renderRow)}</CollapsibleList>;
+  return (
+    <CollapsibleList collapsedRowCount={collapsedRowCount}>{rows.map(renderRow)}</CollapsibleList>
+  );
 }

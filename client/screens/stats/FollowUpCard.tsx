@@ -32,7 +32,7 @@ function FollowUpList({ filter, kind }: FollowUpListProps): ReactElement {
       <QueryView query={breakdownQuery} isInline>
         {(breakdown) =>
           breakdown.rows.length > 0 ? (
-            <CategoryCountList filter={filter} breakdown={breakdown} />
+            <CategoryCountList filter={filter} breakdown={breakdown} collapsedRowCount={3} />
           ) : (
             <AppText variant="bodySmall" color="onSurfaceVariant">
               {describeBreakdown(t, breakdown)}

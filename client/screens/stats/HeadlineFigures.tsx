@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
   tile: {
     flexGrow: 1,
-    paddingHorizontal: 2,
+    paddingHorizontal: SPACING.xs,
     paddingVertical: 10,
     borderRadius: RADII.row,
   },

@@ -27,7 +27,7 @@ export function RangePager({
         disabled={pageIndex >= pageCount - 1}
         onPress={() => setPageIndex(pageIndex + 1)}
       />
-      <AppText aria-live="polite" variant="label" align="center">
+      <AppText aria-live="polite" variant="caption" weight="semibold" align="center">
         {formatter.formatDateRange(pageRange)}
       </AppText>
       <IconButton

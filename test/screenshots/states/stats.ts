@@ -1,11 +1,12 @@
 import type { Page } from "@playwright/test";
 
-import type { ScreenState } from "../screenState";
+import { clickButtons } from "../../e2e/support";
+import { LONG_NAME, type ScreenState } from "../screenState";
 
 const FULL_HEIGHT = 8200;
 
 async function openStats(page: Page, rangeName?: string) {
-  await page.getByRole("button", { name: /^Open Maya/ }).click();
+  await clickButtons(page, /^Open Maya/);
   await page.getByRole("tab", { name: "Stats" }).click();
   if (rangeName) {
     await page.getByRole("radio", { name: rangeName, exact: true }).click();
@@ -15,6 +16,28 @@ async function openStats(page: Page, rangeName?: string) {
 
 function waitForLastCard(page: Page) {
   return page.getByRole("button", { name: /^All changes/ }).waitFor();
+}
+
+async function openNewIndividual(page: Page, hasIncident: boolean) {
+  await clickButtons(page, "Add a person");
+  await page.getByLabel("Name").fill(LONG_NAME);
+  await clickButtons(page, "Save");
+  if (hasIncident) {
+    await clickButtons(page, /^Log now for/, /^Severity 2/);
+  }
+  await clickButtons(page, `Open ${LONG_NAME}`);
+  await page.getByRole("tab", { name: "Stats" }).click();
+}
+
+async function pressCardButton(page: Page, name: RegExp) {
+  // A click would first scroll the button into view, which mounts cards above it and moves it.
+  await page.getByRole("button", { name: "Show more charts" }).dispatchEvent("click");
+  await clickButtons(page, name);
+}
+
+async function openFactor(page: Page, name: RegExp) {
+  await pressCardButton(page, name);
+  await page.getByText("How days are compared").waitFor();
 }
 
 export const screenStates: ScreenState[] = [
@@ -37,6 +60,75 @@ export const screenStates: ScreenState[] = [
       await openStats(page, "All");
       await page.getByText("Incidents per quarter").waitFor();
       await waitForLastCard(page);
+    },
+  },
+  {
+    name: "five-years-by-week",
+    scenario: "large",
+    incidentCount: 1000,
+    async reach(page) {
+      await openStats(page, "All");
+      await page.getByRole("radio", { name: "Weeks" }).click();
+    },
+  },
+  {
+    name: "empty",
+    scenario: "empty",
+    async reach(page) {
+      await openNewIndividual(page, false);
+      await page.getByText("No incidents in this period.").waitFor();
+    },
+  },
+  {
+    name: "first-incident",
+    scenario: "empty",
+    viewportHeight: 4000,
+    async reach(page) {
+      await openNewIndividual(page, true);
+      await page.getByText("Note a new medicine").waitFor();
+    },
+  },
+  {
+    name: "no-results",
+    scenario: "empty",
+    async reach(page) {
+      await openNewIndividual(page, true);
+      await clickButtons(page, "Filter");
+      await page.getByRole("checkbox", { name: "Crying" }).click();
+      await clickButtons(page, "Close");
+      await page.getByText("Clear filters").waitFor();
+    },
+  },
+  {
+    name: "precipitator-sheet",
+    scenario: "sample",
+    async reach(page) {
+      await openStats(page);
+      await pressCardButton(page, /^Precipitator,/);
+    },
+  },
+  {
+    name: "factor-pattern",
+    scenario: "sample",
+    async reach(page) {
+      await openStats(page);
+      await openFactor(page, /^Sleep\./);
+    },
+  },
+  {
+    name: "factor-no-pattern",
+    scenario: "sample",
+    async reach(page) {
+      await openStats(page);
+      await openFactor(page, /^Gluten\./);
+    },
+  },
+  {
+    name: "factor-insufficient-data",
+    scenario: "empty",
+    async reach(page) {
+      await openNewIndividual(page, true);
+      await openFactor(page, /^Gluten\./);
     },
   },
 ];
