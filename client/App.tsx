@@ -10,9 +10,9 @@ import { createQueryClient, refreshQueries } from "@/hooks/createQueryClient";
 import { useForegroundEffect } from "@/hooks/useForegroundEffect";
 import { useStartup } from "@/hooks/useStartup";
 import { AppNavigation } from "@/navigation/AppNavigation";
+import { StartupFailureNavigation } from "@/navigation/StartupFailureNavigation";
 import { AppLockGate } from "@/screens/appLock/AppLockGate";
 import { CrashScreen } from "@/screens/startup/CrashScreen";
-import { StartupFailureScreen } from "@/screens/startup/StartupFailureScreen";
 import type { RootServices } from "@/types/services";
 
 void preventAutoHideAsync();
@@ -38,7 +38,11 @@ function StartupGate({ services }: AppProps): ReactNode {
           <AppNavigation />
         </ServicesContext>
       ) : (
-        <StartupFailureScreen error={servicesQuery.error} onRetry={() => servicesQuery.refetch()} />
+        <StartupFailureNavigation
+          rootServices={services}
+          error={servicesQuery.error}
+          onRetry={() => servicesQuery.refetch()}
+        />
       )}
     </AppLockGate>
   );

@@ -6,6 +6,7 @@ export const MAX_MEDICATION_DOSE_LENGTH = 30;
 export const MAX_NOTE_LENGTH = 50_000;
 export const MAX_INTERVENTION_LABEL_LENGTH = 60;
 export const MAX_SEVERITY_DESCRIPTION_LENGTH = 120;
+export const MIN_PASSWORD_LENGTH = 8;
 
 export const MAX_DURATION_MIN = 600;
 export const MAX_FUTURE_START_MIN = 5;

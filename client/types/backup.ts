@@ -53,7 +53,7 @@ export interface BackupContent {
   snapshot: Snapshot;
 }
 
-/** A validated backup. Its extracted files exist until `closeBackup`. */
+/** A validated backup. Its extracted files exist until `deleteRestoreFiles`. */
 export interface OpenedBackup extends BackupContent {
   directoryUri: string;
   /** URI of each extracted media file, by the document-relative path in its record. */

@@ -35,8 +35,10 @@ export interface IndividualMatch {
 
 export type MergeOutcome = "new" | "updated" | "unchanged";
 
+export type TableCounts = Partial<Record<RecordTable, number>>;
+
 export interface MergeSummary {
-  counts: Record<MergeOutcome, Partial<Record<RecordTable, number>>>;
+  counts: Record<MergeOutcome, TableCounts>;
   individualMatches: IndividualMatch[];
   /** Decided and undecided conflicts. `counts` excludes both. */
   conflicts: Conflict[];

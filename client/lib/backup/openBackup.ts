@@ -78,7 +78,3 @@ export async function openBackup(
     throw error;
   }
 }
-
-export function closeBackup({ fileSystem }: Adapters, backup: OpenedBackup): Promise<void> {
-  return fileSystem.deleteDirectory(backup.directoryUri);
-}

@@ -3,6 +3,7 @@ import { AppError, throwIfAborted } from "@/lib/errors";
 import { createExportUri } from "@/lib/files/createExportUri";
 import { scaleProgress } from "@/lib/scaleProgress";
 import type { ArchiveOptions, FileSystemAdapter } from "@/types/adapters/files";
+import type { Timestamp } from "@/types/dates";
 import type { Services } from "@/types/services";
 
 import { createBackupArchive } from "./createBackupArchive";
@@ -10,6 +11,7 @@ import type { BackupReport } from "./writeBackupEntries";
 
 export interface SavedBackup extends BackupReport {
   sizeBytes: number;
+  verifiedAt: Timestamp;
 }
 
 /** Deletes a copy that differs or cannot be read, so that it is not mistaken for a backup. */
@@ -46,7 +48,8 @@ export async function saveBackup(
     const copyUri = await fileSystem.copyToDirectory(archiveUri, directoryUri);
     options.onProgress?.(0.95);
     await verifyCopy(fileSystem, archiveUri, copyUri);
-    return { ...report, sizeBytes: (await fileSystem.getFileSize(archiveUri)) ?? 0 };
+    const sizeBytes = (await fileSystem.getFileSize(archiveUri)) ?? 0;
+    return { ...report, sizeBytes, verifiedAt: Date.now() };
   } finally {
     await fileSystem.deleteFile(archiveUri);
   }

@@ -8,6 +8,7 @@ import {
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
   MAX_SEVERITY_DESCRIPTION_LENGTH,
+  MIN_PASSWORD_LENGTH,
 } from "@/constants/limits";
 
 export const validation = {
@@ -33,4 +34,6 @@ export const validation = {
   interventionKindRequired: "Choose what kind of change it was.",
   interventionLabelRequired: "Say what changed.",
   interventionLabelTooLong: `Keep it to ${MAX_INTERVENTION_LABEL_LENGTH} characters or fewer.`,
+  passwordTooShort: `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
+  passwordMismatch: "The two passwords are different.",
 } as const;

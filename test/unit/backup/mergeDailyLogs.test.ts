@@ -1,0 +1,116 @@
+import { buildMedicationDose } from "../../fixtures";
+import { createCaregiverDevice, readSnapshot, sendRecords } from "../../fixtures/backup";
+
+const DATE = "2026-06-10";
+
+let parent;
+let teacher;
+
+beforeEach(async () => {
+  parent = await createCaregiverDevice("Mum");
+  teacher = await createCaregiverDevice("Ms Lee");
+});
+
+const saveLog = ({ repositories, individualId }, changes) =>
+  repositories.dailyLogs.saveDailyLog(individualId, DATE, changes);
+const saveDoses = (device, ...doses) =>
+  saveLog(device, { medicationDoses: doses.map((dose) => buildMedicationDose(dose)) });
+const listLogs = async (device) => (await readSnapshot(device)).dailyLogs;
+const listDoses = async (device) => (await listLogs(device))[0].medicationDoses;
+
+it("combines the logs of one date when their known values agree", async () => {
+  const { id } = await saveLog(parent, { gluten: "some", sleep: "poor" });
+  await saveLog(teacher, { gluten: "some", casein: "none" });
+
+  await sendRecords(teacher, parent);
+
+  expect(await listLogs(parent)).toMatchObject([
+    { id, gluten: "some", casein: "none", sleep: "poor" },
+  ]);
+});
+
+it("applies a later edit to a log that has a different ID", async () => {
+  await saveLog(parent, { sleep: "poor" });
+  const { id } = await saveLog(teacher, { gluten: "some" });
+  await sendRecords(teacher, parent);
+  await saveLog(parent, { gluten: "high" });
+
+  await sendRecords(parent, teacher);
+
+  expect(await listLogs(teacher)).toMatchObject([{ id, gluten: "high", sleep: "poor" }]);
+});
+
+it("lets a decision affect only the values that disagree", async () => {
+  await saveLog(parent, { gluten: "none" });
+  await saveLog(teacher, { gluten: "high", casein: "some" });
+
+  await sendRecords(teacher, parent, { side: "local" });
+
+  expect(await listLogs(parent)).toMatchObject([{ gluten: "none", casein: "some" }]);
+});
+
+it("lists a dose that both caregivers entered once", async () => {
+  await saveDoses(parent, { name: "Ritalin", dose: "10 mg", time: "08:00" });
+  await saveDoses(
+    teacher,
+    { name: "ritalin", dose: "10MG", time: "08:00" },
+    { name: "Ritalin", dose: "10 mg", time: "12:00" },
+  );
+
+  await sendRecords(teacher, parent);
+
+  expect(await listDoses(parent)).toMatchObject([{ time: "08:00" }, { time: "12:00" }]);
+});
+
+it("keeps a dose that one caregiver entered twice", async () => {
+  await saveDoses(parent, { time: null });
+  await saveDoses(teacher, { time: null }, { time: null });
+
+  await sendRecords(teacher, parent);
+
+  expect(await listDoses(parent)).toHaveLength(2);
+});
+
+it("asks about different amounts of a medication at the same time", async () => {
+  await saveDoses(parent, { dose: "2 mg", time: "19:30" });
+  await saveDoses(teacher, { dose: "3 mg", time: "19:30" });
+
+  await sendRecords(teacher, parent, { side: "incoming" });
+
+  expect(await listDoses(parent)).toMatchObject([{ dose: "3 mg" }]);
+});
+
+it("does not double a dose whose time was corrected", async () => {
+  const { medicationDoses } = await saveDoses(parent, { time: "19:30" });
+  await sendRecords(parent, teacher);
+  await saveDoses(parent, { ...medicationDoses[0], time: "20:00" });
+  await saveLog(teacher, { gluten: "none" });
+
+  await sendRecords(teacher, parent, { side: "local" });
+
+  expect(await listDoses(parent)).toMatchObject([{ time: "20:00" }]);
+});
+
+describe("a deleted log that comes back under another ID", () => {
+  beforeEach(async () => {
+    const { id } = await saveLog(parent, { sleep: "poor" });
+    await saveLog(teacher, { gluten: "some" });
+    await sendRecords(parent, teacher);
+    await parent.repositories.dailyLogs.deleteDailyLog(id);
+  });
+
+  it("stays deleted", async () => {
+    await sendRecords(teacher, parent);
+
+    expect(await listLogs(parent)).toEqual([]);
+  });
+
+  it("is not offered again once it is restored", async () => {
+    await sendRecords(teacher, parent, { shouldRestoreDeleted: true });
+
+    const { deletedRecords } = await sendRecords(teacher, parent);
+
+    expect(deletedRecords).toEqual([]);
+    expect(await listLogs(parent)).toHaveLength(1);
+  });
+});
