@@ -27,7 +27,7 @@ interface InterventionFormProps {
 
 export function InterventionForm({ defaultValues, isSaved }: InterventionFormProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm<InterventionInput>({
+  const { control, handleSubmit } = useForm({
     defaultValues,
     resolver: standardSchemaResolver(interventionInputSchema),
   });

@@ -23,32 +23,24 @@ export function StatsScreen(): ReactElement {
     overviewQuery.isSuccess && overviewQuery.data.period.incidentCount > 0
       ? listCards(t, overviewQuery.data, rangeSelection)
       : [];
-  const { mountedCount, scrollProps, mountAll, resetMountedCount } = useIncrementalMount(
-    cards.length,
-  );
-
-  function changeRange(selection: DateRangeSelection): void {
-    resetMountedCount();
-    setRangeSelection(selection);
-  }
-
-  function changeFilter(filter: CategoryFilter): void {
-    resetMountedCount();
-    setCategoryFilter(filter);
-  }
+  const { mountedCount, scrollProps, mountAll } = useIncrementalMount(cards.length);
 
   return (
     <ScrollContent hasFloatingButton testID="stats-scroll" {...scrollProps}>
-      <RangeControl selection={rangeSelection} onChange={changeRange} />
-      <FilterBar filter={categoryFilter} overview={overviewQuery.data} onChange={changeFilter} />
+      <RangeControl selection={rangeSelection} onChange={setRangeSelection} />
+      <FilterBar
+        filter={categoryFilter}
+        overview={overviewQuery.data}
+        onChange={setCategoryFilter}
+      />
       <QueryView query={overviewQuery} isInline>
         {(overview) =>
           cards.length === 0 ? (
             <EmptyPeriodView
               overview={overview}
               isAllTime={rangeSelection === "all"}
-              onClearFilter={() => changeFilter({})}
-              onSelectAllTime={() => changeRange("all")}
+              onClearFilter={() => setCategoryFilter({})}
+              onSelectAllTime={() => setRangeSelection("all")}
             />
           ) : (
             cards.slice(0, mountedCount)

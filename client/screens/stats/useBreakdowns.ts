@@ -14,10 +14,8 @@ export function useSeverityBreakdown(
   filter: StatisticsFilter,
   kind: CategoryKind,
 ): UseQueryResult<CategoryBreakdown<CategorySeverityCount>> {
-  return useRepositoryQuery(
-    ["severityBreakdown", filter, kind],
-    (repositories) => loadSeverityBreakdown(repositories, filter, kind),
-    { shouldKeepPreviousData: true },
+  return useRepositoryQuery(["severityBreakdown", filter, kind], (repositories) =>
+    loadSeverityBreakdown(repositories, filter, kind),
   );
 }
 

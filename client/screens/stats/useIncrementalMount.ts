@@ -10,14 +10,21 @@ interface IncrementalMount {
   mountedCount: number;
   scrollProps: ScrollViewProps;
   mountAll: () => void;
-  resetMountedCount: () => void;
 }
 
-/** Mounts a scroll view's items one at a time, as the end of its content approaches the window. */
-export function useIncrementalMount(itemCount: number): IncrementalMount {
+/**
+ * Mounts a scroll view's items one at a time, as the end of its content approaches the window. A
+ * changed `resetKey` starts again from the first items.
+ */
+export function useIncrementalMount(itemCount: number, resetKey: string): IncrementalMount {
   const { height: windowHeight } = useWindowDimensions();
   const [mountedCount, setMountedCount] = useState(INITIAL_COUNT);
   const scrollOffsetRef = useRef(0);
+  const [previousKey, setPreviousKey] = useState(resetKey);
+  if (resetKey !== previousKey) {
+    setPreviousKey(resetKey);
+    setMountedCount(INITIAL_COUNT);
+  }
 
   function mountNextIfNear(contentHeight: number): void {
     const remainingHeight = contentHeight - scrollOffsetRef.current;
@@ -39,6 +46,5 @@ export function useIncrementalMount(itemCount: number): IncrementalMount {
       },
     },
     mountAll: () => setMountedCount(itemCount),
-    resetMountedCount: () => setMountedCount(INITIAL_COUNT),
   };
 }
