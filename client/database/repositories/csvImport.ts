@@ -1,4 +1,5 @@
-import { forEachBatch, scaleProgress } from "@/lib/csv/batches";
+import { forEachBatch } from "@/lib/csv/batches";
+import { scaleProgress } from "@/lib/scaleProgress";
 import type { CsvImportRepository } from "@/types/repositories/csvImport";
 
 import type { Connection, SqlExecutor } from "../connection";

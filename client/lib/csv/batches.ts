@@ -32,15 +32,6 @@ export function* scaleTask<Result>(
   return step.value;
 }
 
-/** Maps the fractions that an operation reports onto the interval from `start` to `end`. */
-export function scaleProgress(
-  { onProgress, signal }: ProgressOptions,
-  start: number,
-  end: number,
-): ProgressOptions {
-  return { signal, onProgress: (fraction) => onProgress?.(start + fraction * (end - start)) };
-}
-
 export function runTaskSync<Result>(task: BatchedTask<Result>): Result {
   let step = task.next();
   while (!step.done) {

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/Button";
+import { CancellableProgress } from "@/components/CancellableProgress";
 import { Notice } from "@/components/Notice";
-import { ProgressBar } from "@/components/ProgressBar";
 import { useFormatter, useToday } from "@/contexts/LocaleContext";
 import { useRepositoryQuery } from "@/hooks/useRepositoryQuery";
 import { countExportRecords } from "@/lib/csv/export/countExportRecords";
@@ -45,12 +45,7 @@ export function ExportActions({
   );
 
   if (sharing.isPending) {
-    return (
-      <>
-        <ProgressBar label={t("csvExport.preparing")} fraction={sharing.fraction} />
-        <Button variant="tonal" label={t("common.cancel")} onPress={sharing.abortMutation} />
-      </>
-    );
+    return <CancellableProgress label={t("csvExport.preparing")} mutation={sharing} />;
   }
   if (isError) {
     return (

@@ -1,0 +1,10 @@
+import { normalizeLabel } from "@/lib/text";
+
+/** Comparison form that ignores case, character width, spacing, apostrophe style and a final stop. */
+export function foldText(text: string): string {
+  return normalizeLabel(text)
+    .normalize("NFKC")
+    .replace(/\s+/g, " ")
+    .replace(/’/g, "'")
+    .replace(/([a-z])\.$/, "$1");
+}

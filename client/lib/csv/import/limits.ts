@@ -1,0 +1,3 @@
+export const MAX_FILE_MEGABYTES = 30;
+export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1_000_000;
+export const MAX_ROW_COUNT = 100_000;

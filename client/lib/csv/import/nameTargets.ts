@@ -1,0 +1,41 @@
+import type { Individual } from "@/types/entities";
+
+import { type ColumnValue, listColumnValues } from "./columnValues";
+import type { CsvTable } from "./types";
+import { foldText } from "../cells/foldText";
+
+/** Where the rows of one name in the file go. */
+export type NameTarget =
+  { type: "existing"; individualId: string } | { type: "new" } | { type: "skipped" };
+
+/** Targets by `foldText`. Rows without a name have the empty key. */
+export type NameTargets = ReadonlyMap<string, NameTarget>;
+
+export function listFileNames(table: CsvTable): ColumnValue[] {
+  return listColumnValues(table, table.fields.indexOf("individual"), foldText);
+}
+
+/**
+ * Matches a name only to the one individual who has exactly that name: a class may hold two Mayas.
+ * An unknown name in Ebbnote's own export becomes a new individual.
+ */
+export function suggestNameTargets(
+  names: ColumnValue[],
+  individuals: Pick<Individual, "id" | "name">[],
+  isOwnExport: boolean,
+): NameTargets {
+  const targets = new Map<string, NameTarget>();
+  const candidates = individuals.map(({ id, name }) => ({ id, key: foldText(name) }));
+  for (const { key } of names) {
+    const isOnlyCandidate = key === "" && names.length === 1 && individuals.length === 1;
+    const [match, ...otherMatches] = candidates.filter(
+      (candidate) => isOnlyCandidate || candidate.key === key,
+    );
+    if (match && otherMatches.length === 0) {
+      targets.set(key, { type: "existing", individualId: match.id });
+    } else if (!match && isOwnExport && key !== "") {
+      targets.set(key, { type: "new" });
+    }
+  }
+  return targets;
+}

@@ -1,0 +1,71 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/Button";
+import { CancellableProgress } from "@/components/CancellableProgress";
+import { FormContent } from "@/components/FormContent";
+
+import { FILE_STEP } from "./importSteps";
+import { NewLabelsCard } from "./NewLabelsCard";
+import { RowErrorsCard } from "./RowErrorsCard";
+import { SampleRowsCard } from "./SampleRowsCard";
+import { StepHeader } from "./StepHeader";
+import { SummaryCard } from "./SummaryCard";
+import type { StepProps } from "./useImportFlow";
+
+export function PreviewStep({
+  step: { name, fileName, plan },
+  flow,
+}: StepProps<"preview">): ReactElement {
+  const { t } = useTranslation();
+  const [excludedKeys, setExcludedKeys] = useState<string[]>([]);
+  const count = plan.newRows.length;
+
+  function startImport(): void {
+    const newLabels = plan.newLabels.filter(({ key }) => !excludedKeys.includes(key));
+    flow.importing.mutateIfIdle({ ...plan, newLabels });
+  }
+
+  const button =
+    count > 0 ? (
+      <Button
+        icon="download"
+        label={t("csvImport.preview.submit", { count })}
+        onPress={startImport}
+      />
+    ) : (
+      <Button label={t("csvImport.file.chooseAnother")} onPress={() => flow.setStep(FILE_STEP)} />
+    );
+
+  return (
+    <FormContent
+      footer={
+        flow.importing.isPending ? (
+          <CancellableProgress
+            label={t("csvImport.progress.importing")}
+            mutation={flow.importing}
+          />
+        ) : (
+          button
+        )
+      }
+    >
+      <StepHeader
+        stepName={name}
+        title={t(count > 0 ? "csvImport.preview.title" : "csvImport.preview.emptyTitle")}
+        description={fileName}
+      />
+      <SummaryCard plan={plan} />
+      {plan.errors.length > 0 && <RowErrorsCard errors={plan.errors} />}
+      {plan.newLabels.length > 0 && (
+        <NewLabelsCard
+          labels={plan.newLabels}
+          excludedKeys={excludedKeys}
+          isDisabled={flow.importing.isPending}
+          onChange={setExcludedKeys}
+        />
+      )}
+      {count > 0 && <SampleRowsCard plan={plan} />}
+    </FormContent>
+  );
+}

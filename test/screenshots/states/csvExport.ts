@@ -1,0 +1,56 @@
+import type { Page } from "@playwright/test";
+
+import { clickButton, openCsvFile } from "../../e2e/support/csvImport";
+import type { ScreenState } from "../screenState";
+
+const LONG_NAME =
+  "Maximiliana Wilhelmina Featherstonehaugh-Cholmondeley de la Cruz y Santos-Okafor";
+
+async function openExport(page: Page) {
+  await clickButton(page, "Settings");
+  await clickButton(page, "Export");
+}
+
+async function selectImportedIndividual(page: Page) {
+  await openCsvFile(
+    page,
+    `individual,date,severity,behaviours,precipitators,mitigators\n${LONG_NAME},2026-06-03,2,,Teased by Theo`,
+  );
+  await clickButton(page, "Import 1 incident");
+  await clickButton(page, "Done");
+  await clickButton(page, "Export");
+  await page.getByRole("radio", { name: LONG_NAME }).click();
+}
+
+export const screenStates: ScreenState[] = [
+  { name: "empty", scenario: "empty", reach: openExport },
+  { name: "unselected", scenario: "sample", reach: openExport },
+  {
+    name: "selected",
+    scenario: "sample",
+    async reach(page) {
+      await openExport(page);
+      await page.getByRole("radio", { name: "Maya" }).click();
+    },
+  },
+  { name: "long-name", scenario: "sample", reach: selectImportedIndividual },
+  {
+    name: "empty-range",
+    scenario: "empty",
+    async reach(page) {
+      await selectImportedIndividual(page);
+      await clickButton(page, /^Date range/);
+      await page.getByRole("radio", { name: "Last 7 days" }).click();
+      await page.getByText("No incidents in this period.").waitFor();
+    },
+  },
+  {
+    name: "other-name",
+    scenario: "sample",
+    async reach(page) {
+      await selectImportedIndividual(page);
+      await clickButton(page, "Export CSV");
+      await page.getByRole("dialog").waitFor();
+    },
+  },
+];
