@@ -4,7 +4,6 @@ import type { ProgressOptions } from "@/types/progress";
 import { html } from "./html";
 import { renderFactors } from "./sections/factors";
 import { renderInterventionDetails } from "./sections/interventions";
-import { describeSubject } from "./sections/layout";
 import { renderMedicationDetails } from "./sections/medication";
 import { renderMethod } from "./sections/method";
 import { renderPatterns } from "./sections/patterns";
@@ -20,7 +19,8 @@ export async function renderReport(
   options: ProgressOptions = {},
 ): Promise<string> {
   const records = await runTask(renderRecords(context), options);
-  const { incidentCount, loggedDayCount } = context.overview.period;
+  const { individual, formatter, dateRange, overview } = context;
+  const { incidentCount, loggedDayCount } = overview.period;
   const sections = [
     renderSummaryPage(context),
     incidentCount > 0 && [renderPatterns(context), renderResponses(context)],
@@ -35,7 +35,7 @@ export async function renderReport(
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <title>${describeSubject(context)}</title>
+        <title>${individual.name} · ${formatter.formatDateRange(dateRange)}</title>
         ${STYLESHEET}
       </head>
       <body>

@@ -26,7 +26,7 @@ svg { display: block; overflow: visible; }
 .page-start { page-break-before: always; }
 .unbroken, .block, .entry, tr { page-break-inside: avoid; }
 section { margin-bottom: 20pt; }
-section:last-child, #summary { margin-bottom: 0; }
+body > section:last-child, #summary { margin-bottom: 0; }
 .section-title { padding-bottom: 3pt; border-bottom: 1.5pt solid ${colors.primary}; }
 .block { padding-top: 10pt; }
 .block-title { margin-bottom: 3pt; padding-bottom: 2pt; border-bottom: 0.75pt solid ${colors.divider}; }
@@ -51,7 +51,7 @@ h1.long { font-size: 11pt; line-height: 12pt; }
 .figures b { display: block; font-size: 15pt; line-height: 17pt; color: ${colors.primary}; }
 .intervention { margin-bottom: 3pt; }
 .intervention > p { margin-left: 17pt; }
-footer { padding-top: 7pt; }
+footer { margin-top: 8pt; padding-left: 7pt; border-left: 2pt solid ${colors.secondary}; }
 `;
 
 const TABLE_RULES = `
@@ -63,7 +63,8 @@ thead th { font-size: 7.5pt; color: ${colors.onSurfaceVariant}; }
 .numeric { text-align: right; white-space: nowrap; }
 .count { width: 30pt; padding-right: 0; text-align: center; }
 .share { width: 68pt; }
-.zero { color: ${colors.outline}; }
+td.count { font-weight: bold; }
+td.zero { font-weight: normal; color: ${colors.onSurfaceVariant}; }
 .ranking th, .ranking td { padding-top: 0; padding-bottom: 0; height: 12.75pt; }
 .ranking .truncated { min-width: 92pt; max-width: 152pt; }
 .heat-map { border-spacing: 1.5pt; }
@@ -100,9 +101,13 @@ text.value { font-size: 7.5pt; font-weight: bold; fill: ${colors.onSurface}; str
 .phase-line { stroke: ${colors.onSurface}; stroke-dasharray: 4 3; }
 .phase-marker rect { fill: ${colors.onSurface}; }
 .phase-marker text { font-weight: bold; fill: ${colors.background}; }
-.legend svg { display: inline-block; margin-left: 8pt; vertical-align: -1px; }
-.regimen { padding-bottom: 2pt; }
+.legend-symbol { display: inline-block; margin-left: 8pt; vertical-align: -1px; }
+.regimen { padding-bottom: 3pt; }
+.regimen svg { margin-top: 1pt; }
 .regimen .dose { flex: none; max-width: 38%; }
+.intake-none { fill: ${colors.background}; stroke: ${colors.outline}; stroke-width: 0.6px; }
+.intake-some { fill: ${colors.secondary}; }
+.intake-high { fill: ${colors.primary}; }
 .track { fill: ${colors.surface}; }
 .run { fill: ${colors.outline}; }
 `;

@@ -5,6 +5,7 @@ import type { InterventionResult } from "@/lib/statistics/loadComparisons";
 import type { FactorComparison } from "@/types/comparisons";
 import type { DateRange, LocalDate } from "@/types/dates";
 import type { Incident, Individual, Note, Severity } from "@/types/entities";
+import type { PaperSize } from "@/types/settings";
 import type {
   CategoryBreakdown,
   CategoryCount,
@@ -33,6 +34,7 @@ export interface ReportLocale {
   t: TFunction;
   formatter: Formatter;
   firstWeekday: number;
+  paperSize: PaperSize;
   severityDescriptions: Record<Severity, string>;
 }
 

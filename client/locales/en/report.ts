@@ -23,7 +23,7 @@ export const report = {
   summary: {
     loggedDays: "Days logged",
     top: "Top {{shownCount}} of {{totalCount}}",
-    source: "From caregivers’ own records. Counts show what was logged, not why it happened.",
+    allRecords: "Across all records",
     noIncidents: {
       title: "No incidents in this period.",
       message: "This covers the logged days only.",
@@ -39,7 +39,7 @@ export const report = {
     caption:
       "One line for each daily dose, shaded on the days it was logged. Dates line up with the chart.",
     empty: "No medication was logged in this period.",
-    omitted: "{{count, number}} more under “All medication”",
+    omitted: "{{count, number}} more under “All medication”: {{names}}",
     dose_one: "{{amount}}",
     dose_other: "{{amount}} × {{count}}",
     noAmount: "amount not logged",
@@ -51,7 +51,7 @@ export const report = {
     introduction:
       "Incidents per week in the 8 weeks before each change and the 4 weeks after it, even outside this report’s dates.",
     empty: "No changes were recorded in this period.",
-    omitted: "{{count, number}} earlier under “Before and after”",
+    omitted: "{{count, number}} earlier, under “Before and after”:",
     overlap_one: "One other change was made in these weeks.",
     overlap_other: "{{count, number}} other changes were made in these weeks.",
   },
@@ -62,6 +62,7 @@ export const report = {
   },
   factors: {
     introduction: "The three comparisons draw on all records, even outside this report’s dates.",
+    intakeCaption: "{{dates}}. No square means not filled in.",
     intakeTitle: "Gluten and casein days in this period",
   },
   columns: {
@@ -79,7 +80,7 @@ export const report = {
     title: "Method",
     source: {
       title: "Source",
-      text: "Caregivers logged these records in everyday life. They are not a functional assessment or a diagnosis.",
+      text: "Caregivers logged these records in everyday life. They show what was logged, not why it happened, and are not a functional assessment or a diagnosis.",
     },
     days: {
       title: "Logged days",

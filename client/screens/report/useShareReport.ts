@@ -31,7 +31,7 @@ export function useShareReport(
     throwIfAborted(options.signal);
     if (!(await confirmSharing(individual.id, listUserTexts(data)))) return;
     const markup = await renderReport(
-      { ...data, t, formatter, firstWeekday, severityDescriptions },
+      { ...data, t, formatter, firstWeekday, paperSize, severityDescriptions },
       scaleProgress(options, 0.5, 0.8),
     );
     // The print adapter reports no progress.

@@ -9,6 +9,7 @@ import { describeIntake } from "@/lib/statistics/describeFigures";
 import { countUnloggedDays, INTAKE_FACTORS } from "@/lib/statistics/intake";
 import type { FactorComparison } from "@/types/comparisons";
 
+import { renderIntakeChart } from "./intakeChart";
 import { renderBlock, renderColumns, renderParagraphs, renderSection } from "./layout";
 import { html, type Html, type HtmlValue } from "../html";
 import type { ReportContext } from "../types";
@@ -19,12 +20,16 @@ function renderTextColumns(columns: HtmlValue[][]): Html[] {
   return renderColumns(columns.map((texts) => html`<div>${renderParagraphs(texts)}</div>`));
 }
 
-function renderIntake({ t, overview }: ReportContext): Html {
+function renderIntake(context: ReportContext): Html {
+  const { t, overview } = context;
   const unloggedDayCount = countUnloggedDays(overview);
   return renderBlock(
     t("report.factors.intakeTitle"),
     unloggedDayCount > 0 && t("stats.intake.unlogged", { count: unloggedDayCount }),
-    renderTextColumns(INTAKE_FACTORS.map((factor) => describeIntake(t, overview, factor))),
+    [
+      renderTextColumns(INTAKE_FACTORS.map((factor) => describeIntake(t, overview, factor))),
+      renderIntakeChart(context),
+    ],
   );
 }
 

@@ -31,7 +31,7 @@ export function renderHeader({ t, formatter, individual, dateRange, today }: Rep
   return html`<header>
     ${renderLogo()}
     <div class="subject">
-      <h1 class="${name.length > MAX_LARGE_NAME_LENGTH && "long"}">${name}</h1>
+      <h1 class="${name.length > MAX_LARGE_NAME_LENGTH ? "long" : "truncated"}">${name}</h1>
       <p>${subtitle}</p>
     </div>
     <div class="period fixed">

@@ -8,13 +8,17 @@ import { listPhaseLines } from "@/lib/statistics/trend";
 import type { Intervention } from "@/types/entities";
 
 import { renderBlock, renderParagraphs, renderSection } from "./layout";
-import { MAX_SUMMARY_INTERVENTION_COUNT } from "./summaryLimits";
+import { planSummaryLayout } from "../summaryLayout";
 import { renderTrendChart, renderTrendLegend } from "./trendChart";
 import { html, type Html, type HtmlValue } from "../html";
 import type { ReportContext } from "../types";
 
-const PLOT_SIZE = { minWidth: 250, height: 44 };
+const PLOT_OPTIONS = { minWidth: 250, height: 60, hasPhaseMarkers: false };
 const PERIODS = ["before", "after"] as const;
+
+function renderPhaseNumber(index: number): Html {
+  return html`<b class="badge phase-number fixed">${index + 1}</b>`;
+}
 
 function renderHeading(
   { t, formatter }: ReportContext,
@@ -24,7 +28,7 @@ function renderHeading(
 ): Html {
   const caption = `${t(`interventions.kinds.${kind}`)} · ${formatter.formatDate(date)}`;
   return html`<div class="row">
-    <b class="badge phase-number fixed">${index + 1}</b>
+    ${renderPhaseNumber(index)}
     <b class="${labelClassName}">${label}</b>
     <span class="caption trailing fixed">${caption}</span>
   </div>`;
@@ -48,6 +52,7 @@ function renderSummaryRow(
   </div>`;
 }
 
+/** The latest interventions with their comparisons, then one line that names the earlier ones. */
 export function renderInterventionSummary(context: ReportContext): Html {
   const { t, interventionResults } = context;
   const title = t("interventions.title");
@@ -55,12 +60,19 @@ export function renderInterventionSummary(context: ReportContext): Html {
     return renderBlock(title, null, html`<p>${t("report.interventions.empty")}</p>`);
   }
   const rows = interventionResults.map((result, index) => renderSummaryRow(context, result, index));
-  const omittedCount = rows.length - MAX_SUMMARY_INTERVENTION_COUNT;
-  const caption = [
-    t("comparisons.regressionToMean"),
-    omittedCount > 0 && html` <b>${t("report.interventions.omitted", { count: omittedCount })}</b>`,
-  ];
-  return renderBlock(title, caption, rows.slice(-MAX_SUMMARY_INTERVENTION_COUNT));
+  const { interventionCount } = planSummaryLayout(context);
+  const earlierLabels = interventionResults
+    .slice(0, -interventionCount)
+    .map(
+      ({ comparison }, index) =>
+        html` ${renderPhaseNumber(index)} ${comparison.intervention.label}`,
+    )
+    .reverse();
+  const earlierText = t("report.interventions.omitted", { count: earlierLabels.length });
+  return renderBlock(title, t("comparisons.regressionToMean"), [
+    rows.slice(-interventionCount).reverse(),
+    earlierLabels.length > 0 && html`<p class="truncated">${earlierText}${earlierLabels}</p>`,
+  ]);
 }
 
 function renderDetailEntry(
@@ -78,13 +90,13 @@ function renderDetailEntry(
   const phaseLines = listPhaseLines(trend.buckets, [comparison.intervention]);
   const chart =
     trend.buckets.some(({ loggedDayCount }) => loggedDayCount > 0) &&
-    html`${renderTrendChart(context, trend, phaseLines, PLOT_SIZE)}
+    html`${renderTrendChart(context, trend, phaseLines, PLOT_OPTIONS)}
       <p class="caption numeric">${renderTrendLegend(context, trend)}</p>`;
   return html`<div class="entry">
     ${renderHeading(context, comparison.intervention, index, "wrapped")}
     <div class="columns">
       <div class="block">${paragraphs}</div>
-      <div>${chart}</div>
+      <div class="block">${chart}</div>
     </div>
   </div>`;
 }

@@ -3,20 +3,19 @@ import type { Severity } from "@/types/entities";
 import { html, type Html, type HtmlValue } from "../html";
 import type { ReportContext } from "../types";
 
-/** "Maya · 4 Jan – 22 Jan 2027" */
-export function describeSubject({ individual, dateRange, formatter }: ReportContext): string {
-  return `${individual.name} · ${formatter.formatDateRange(dateRange)}`;
-}
-
 /** A CSS or SVG length relative to the container. */
 export function toPercentLength(fraction: number): string {
   return `${(fraction * 100).toFixed(3)}%`;
 }
 
-export function renderSectionTitle(context: ReportContext, title: string): Html {
+export function renderSectionTitle(
+  { individual, dateRange, formatter }: ReportContext,
+  title: string,
+): Html {
   return html`<div class="section-title row">
     <h2>${title}</h2>
-    <p class="caption trailing truncated">${describeSubject(context)}</p>
+    <p class="caption trailing truncated"><b>${individual.name}</b></p>
+    <p class="caption fixed">${formatter.formatDateRange(dateRange)}</p>
   </div>`;
 }
 

@@ -4,8 +4,8 @@ import type { DateRange } from "@/types/dates";
 
 import { renderBlock, renderSection, toPercentLength } from "./layout";
 import { buildTimeAxis, renderPeriodTrend } from "./periodTrend";
-import { getMaxSummaryRegimenCount } from "./summaryLimits";
-import { renderPhaseLine } from "./trendChart";
+import { planSummaryLayout } from "../summaryLayout";
+import { renderPhaseLine } from "./svg";
 import { html, type Html, type HtmlValue } from "../html";
 import { type MedicationRegimen, selectRegimens } from "../medicationRegimens";
 import type { ReportContext } from "../types";
@@ -67,34 +67,33 @@ function renderTimelines(
 }
 
 export function renderMedicationSummary(context: ReportContext): Html {
-  const { t, regimens, interventionResults } = context;
+  const { t, regimens } = context;
   const title = t("report.medication.title");
   if (regimens.length === 0) {
     return renderBlock(title, null, html`<p>${t("report.medication.empty")}</p>`);
   }
-  const maxCount = getMaxSummaryRegimenCount(interventionResults.length);
+  const shownRegimens = selectRegimens(regimens, planSummaryLayout(context).regimenCount);
+  const omittedRegimens = regimens.filter((regimen) => !shownRegimens.includes(regimen));
+  const names = [...new Set(omittedRegimens.map(({ name }) => name))].join(", ");
   const caption =
-    regimens.length > maxCount
-      ? html`<b>${t("report.medication.omitted", { count: regimens.length - maxCount })}</b>`
+    omittedRegimens.length > 0
+      ? html`<b>${t("report.medication.omitted", { count: omittedRegimens.length, names })}</b>`
       : t("report.medication.caption");
-  const timelines = renderTimelines(context, selectRegimens(regimens, maxCount), "truncated");
-  return renderBlock(title, caption, timelines);
+  return renderBlock(title, caption, renderTimelines(context, shownRegimens, "truncated"));
 }
 
 /** Only when page one omits a regimen or may have truncated its text. */
 export function renderMedicationDetails(context: ReportContext): HtmlValue {
-  const { t, regimens, interventionResults } = context;
+  const { t, regimens } = context;
   const isSummaryComplete =
-    regimens.length <= getMaxSummaryRegimenCount(interventionResults.length) &&
+    regimens.length <= planSummaryLayout(context).regimenCount &&
     regimens.every(
       (regimen) =>
         Math.max(regimen.name.length, describeDoses(context, regimen).length) <=
         MAX_UNTRUNCATED_LENGTH,
     );
   if (isSummaryComplete) return null;
-  return renderSection(context, t("report.medication.detailsTitle"), [
-    html`<p class="introduction">${t("report.medication.caption")}</p>
-      ${renderPeriodTrend(context)}<br />`,
-    renderTimelines(context, regimens, "wrapped"),
-  ]);
+  const content = html`<p class="introduction">${t("report.medication.caption")}</p>
+    ${renderPeriodTrend(context)}<br />${renderTimelines(context, regimens, "wrapped")}`;
+  return renderSection(context, t("report.medication.detailsTitle"), [content]);
 }

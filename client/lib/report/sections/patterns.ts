@@ -4,6 +4,7 @@ import { buildHeatMap, HOUR_RANGES } from "@/lib/statistics/heatMap";
 import type { CategoryBreakdown, CategorySeverityCount, HeatMapCell } from "@/types/statistics";
 
 import { renderBar, renderBlock, renderSection, renderSeverityBadge, renderTable } from "./layout";
+import { renderSequences } from "./sequences";
 import { html, type Html } from "../html";
 import type { ReportContext } from "../types";
 
@@ -76,6 +77,7 @@ export function renderPatterns(context: ReportContext): Html {
   const section = renderSection(context, context.t("report.patterns.title"), [
     renderHeatMap(context),
     context.severityBreakdowns.map((breakdown) => renderSeverityBreakdown(context, breakdown)),
+    renderSequences(context),
   ]);
   return html`<div class="page-start">${section}</div>`;
 }

@@ -2,11 +2,12 @@ import { buildTrend, listPhaseLines, type PhaseLine } from "@/lib/statistics/tre
 import type { Trend } from "@/types/statistics";
 
 import { renderBlock } from "./layout";
-import { renderPhaseMarkers, renderTrendChart, renderTrendLegend } from "./trendChart";
+import { renderTrendChart, renderTrendLegend } from "./trendChart";
 import type { Html } from "../html";
+import { planSummaryLayout } from "../summaryLayout";
 import type { ReportContext } from "../types";
 
-const PLOT_SIZE = { minWidth: 580, height: 84 };
+const MIN_PLOT_WIDTH = 580;
 
 /** The time axis that the trend chart and the medication timelines share. */
 export function buildTimeAxis({ overview, dateRange, firstWeekday }: ReportContext): {
@@ -19,10 +20,13 @@ export function buildTimeAxis({ overview, dateRange, firstWeekday }: ReportConte
 
 export function renderPeriodTrend(context: ReportContext): Html {
   const { trend, phaseLines } = buildTimeAxis(context);
-  const markers = renderPhaseMarkers(phaseLines, PLOT_SIZE);
   return renderBlock(
     context.t(`stats.trend.${trend.unit}.title`),
     renderTrendLegend(context, trend),
-    renderTrendChart(context, trend, phaseLines, PLOT_SIZE, markers),
+    renderTrendChart(context, trend, phaseLines, {
+      minWidth: MIN_PLOT_WIDTH,
+      height: planSummaryLayout(context).plotHeight,
+      hasPhaseMarkers: phaseLines.length > 0,
+    }),
   );
 }

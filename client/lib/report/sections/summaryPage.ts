@@ -1,4 +1,5 @@
 import { SEVERITIES } from "@/constants/severities";
+import { describeFactorOutcome } from "@/lib/statistics/describeComparisons";
 import {
   describeBreakdown,
   describeCoverage,
@@ -15,9 +16,10 @@ import { renderInterventionSummary } from "./interventions";
 import { renderBar, renderBlock, renderColumns, renderSeverityLabel } from "./layout";
 import { renderMedicationSummary } from "./medication";
 import { renderPeriodTrend } from "./periodTrend";
-import { MAX_SUMMARY_CATEGORY_COUNT } from "./summaryLimits";
 import { html, type Html, type HtmlValue } from "../html";
 import type { ReportContext } from "../types";
+
+const MAX_CATEGORY_COUNT = 5;
 
 interface RankingRow {
   label: HtmlValue;
@@ -64,7 +66,7 @@ function renderSeverities(context: ReportContext): Html {
 function renderTopCategories(context: ReportContext, breakdown: CategoryBreakdown): Html {
   const { t } = context;
   const rows = breakdown.rows
-    .slice(0, MAX_SUMMARY_CATEGORY_COUNT)
+    .slice(0, MAX_CATEGORY_COUNT)
     .map(({ category, incidentCount }) => ({ label: category.label, incidentCount }));
   return renderBlock(
     t(`categoryKinds.${breakdown.kind}.plural`),
@@ -76,18 +78,25 @@ function renderTopCategories(context: ReportContext, breakdown: CategoryBreakdow
   );
 }
 
-function renderIncidentSummary(context: ReportContext): Html {
-  const { t, formatter, severityBreakdowns, timeCounts, firstWeekday } = context;
+function renderFooter(context: ReportContext): Html {
+  const { t, formatter, timeCounts, firstWeekday, factorComparisons } = context;
   const heatMap = buildHeatMap(timeCounts, firstWeekday);
+  const patterns = factorComparisons
+    .filter(({ state }) => state === "pattern")
+    .map((comparison) => `${describeFactorOutcome(t, comparison).title}. `);
+  const patternText = [patterns, t("comparisons.pattern.message")];
+  return html`<footer>
+    <p><b>${t("stats.heatMap.title")}:</b> ${describeHeatMap(t, formatter, heatMap)}</p>
+    ${patterns.length > 0 && html`<p><b>${t("report.summary.allRecords")}:</b> ${patternText}</p>`}
+  </footer>`;
+}
+
+function renderIncidentSummary(context: ReportContext): HtmlValue {
   const blocks = [
     renderSeverities(context),
-    ...severityBreakdowns.map((breakdown) => renderTopCategories(context, breakdown)),
+    ...context.severityBreakdowns.map((breakdown) => renderTopCategories(context, breakdown)),
   ];
-  return html`${renderColumns(blocks)}
-    <footer class="row">
-      ${heatMap.peakHourRange && html`<b class="fixed">${describeHeatMap(t, formatter, heatMap)}</b>`}
-      <p class="caption trailing truncated">${t("report.summary.source")}</p>
-    </footer>`;
+  return [renderColumns(blocks), renderFooter(context)];
 }
 
 function renderEmptyMessage({ t }: ReportContext, key: "noIncidents" | "notLogged"): Html {
