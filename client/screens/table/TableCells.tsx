@@ -92,7 +92,7 @@ export function StackedCells({
   detailsPrompt,
 }: CellValues): ReactElement {
   const formatter = useFormatter();
-  const details = [location, precipitators.join(", "), sender].filter(Boolean).join(" · ");
+  const details = [location, ...precipitators, sender].filter(Boolean).join(" · ");
   return (
     <View style={styles.stack}>
       <SeverityBadge severity={severity} size={30} />

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { CategoryFilterSheet, countSelectedCategories } from "@/components/CategoryFilterSheet";
@@ -33,42 +33,45 @@ export function TableFilterBar({
 
   return (
     <View style={styles.bar}>
-      <Chip
-        icon="calendar"
-        label={rangeLabel}
-        aria-label={t("table.filters.dateRange", { range: rangeLabel })}
-        isSelected={rangeSelection !== "all"}
-        onPress={() => setOpenSheet("dateRange")}
-      />
-      <Chip
-        label={`${t("severity.title")} ${severities.join(", ")}`.trim()}
-        trailingIcon={severities.length === 0 ? "chevron-down" : undefined}
-        isSelected={severities.length > 0}
-        onPress={() => setOpenSheet("severity")}
-      />
-      <Chip
-        icon="filter"
-        label={categoryCount === 0 ? t("table.filters.more") : String(categoryCount)}
-        aria-label={t("table.filters.moreName", { count: categoryCount })}
-        isSelected={categoryCount > 0}
-        onPress={() => setOpenSheet("category")}
-      />
-      <Chip
-        role="checkbox"
-        icon={isMissingDetails ? "check" : "edit-3"}
-        label={t("table.filters.missingDetails")}
-        isSelected={isMissingDetails}
-        onPress={() => onChange({ isMissingDetails: !isMissingDetails })}
-      />
-      <AppText
-        aria-live="polite"
-        variant="bodySmall"
-        color="onSurfaceVariant"
-        align="right"
-        style={styles.count}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        alwaysBounceHorizontal={false}
+        contentContainerStyle={styles.row}
       >
-        {matchCount !== undefined && t("common.incidentCount", { count: matchCount })}
-      </AppText>
+        <Chip
+          icon="calendar"
+          label={rangeLabel}
+          aria-label={t("table.filters.dateRange", { range: rangeLabel })}
+          isSelected={rangeSelection !== "all"}
+          onPress={() => setOpenSheet("dateRange")}
+        />
+        <Chip
+          label={`${t("severity.title")} ${severities.join(", ")}`.trim()}
+          trailingIcon={severities.length === 0 ? "chevron-down" : undefined}
+          isSelected={severities.length > 0}
+          onPress={() => setOpenSheet("severity")}
+        />
+        <Chip
+          icon="filter"
+          label={categoryCount === 0 ? t("table.filters.more") : String(categoryCount)}
+          aria-label={t("table.filters.moreName", { count: categoryCount })}
+          isSelected={categoryCount > 0}
+          onPress={() => setOpenSheet("category")}
+        />
+      </ScrollView>
+      <View style={[styles.row, styles.countRow]}>
+        <AppText aria-live="polite" variant="bodySmall" color="onSurfaceVariant">
+          {matchCount !== undefined && t("common.incidentCount", { count: matchCount })}
+        </AppText>
+        <Chip
+          role="checkbox"
+          icon={isMissingDetails ? "check" : "edit-3"}
+          label={t("table.filters.missingDetails")}
+          isSelected={isMissingDetails}
+          onPress={() => onChange({ isMissingDetails: !isMissingDetails })}
+        />
+      </View>
 
       {openSheet === "dateRange" && (
         <DateRangeSheet
@@ -98,14 +101,7 @@ export function TableFilterBar({
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    gap: 6,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.md,
-  },
-  count: { flexGrow: 1 },
+  bar: { gap: 6, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  row: { flexDirection: "row", alignItems: "center", gap: 6, paddingHorizontal: SPACING.lg },
+  countRow: { flexWrap: "wrap", justifyContent: "space-between" },
 });

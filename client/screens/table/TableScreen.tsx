@@ -45,21 +45,18 @@ export function TableScreen(): ReactElement {
     scrollToTop();
   }
 
-  // Stacked controls can fill a small screen, so they scroll with the rows instead of being pinned.
-  const controls = (
-    <>
-      <TableFilterBar filter={tableFilter} matchCount={incidentCount} onChange={changeFilter} />
-      {incidentCount !== 0 && (
-        <TableHeader sort={sort} isStacked={isStacked} onPressColumn={sortByColumn} />
-      )}
-    </>
-  );
+  // A stacked header can wrap to several lines, so it scrolls with the rows instead of being pinned.
+  const header =
+    incidentCount === 0 ? null : (
+      <TableHeader sort={sort} isStacked={isStacked} onPressColumn={sortByColumn} />
+    );
 
   return (
     <QueryView query={incidentsQuery}>
       {(incidents) => (
         <>
-          {!isStacked && controls}
+          <TableFilterBar filter={tableFilter} matchCount={incidentCount} onChange={changeFilter} />
+          {!isStacked && header}
           <FlashList
             ref={listRef}
             testID="incident-table"
@@ -68,7 +65,7 @@ export function TableScreen(): ReactElement {
             renderItem={({ item }) => (
               <TableRow incident={item} categoryLabels={categoryLabels} isStacked={isStacked} />
             )}
-            ListHeaderComponent={isStacked ? controls : null}
+            ListHeaderComponent={isStacked ? header : null}
             ListEmptyComponent={<EmptyTableView onChangeFilter={changeFilter} />}
             onEndReached={incidentsQuery.loadNextPage}
             onEndReachedThreshold={1}

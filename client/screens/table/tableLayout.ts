@@ -12,7 +12,7 @@ export function useIsTableStacked(): boolean {
 }
 
 export const columnStyles = StyleSheet.create({
-  date: { width: "21%", paddingLeft: SPACING.sm },
+  date: { width: "21%", paddingLeft: SPACING.sm, paddingRight: SPACING.xs },
   severity: { width: "13%" },
   location: { width: "26%", paddingRight: SPACING.xs },
   precipitators: { width: "27%" },
