@@ -1,19 +1,21 @@
 import type { TFunction } from "i18next";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { DateData } from "react-native-calendars";
 
 import { AppText } from "@/components/AppText";
 import { DayMarker } from "@/components/DayMarker";
-import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
-import { COMPACT_MAX_FONT_SCALE, RADII } from "@/constants/theme";
+import { COMPACT_MAX_FONT_SCALE, RADII, SPACING } from "@/constants/theme";
 import { useFormatter } from "@/contexts/LocaleContext";
 import { useTheme } from "@/contexts/ThemeContext";
 import type { DaySummary } from "@/types/incidentQuery";
 
+import { InterventionMarker } from "./InterventionMarker";
+
 export const MARKER_SIZE = 19;
+const CELL_HEIGHT = 50;
 
 /** Calendar re-renders a day only when its marking differs by deep comparison. */
 export interface DayMarking {
@@ -41,15 +43,11 @@ function describeSummary(t: TFunction, summary: DaySummary | undefined): string 
     : t("calendar.day.incidents", { count: incidentCount, severity: highestSeverity });
 }
 
-export function CalendarDay({ date, marking, onPress }: CalendarDayProps): ReactNode {
+function SelectableDay({ date, marking, onPress }: Required<CalendarDayProps>): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const formatter = useFormatter();
-  if (!date || !marking) {
-    return null;
-  }
-  const { selected: isSelected, today: isToday, inactive: isFuture } = marking;
-  const { summary, hasIntervention } = marking;
+  const { selected: isSelected, today: isToday, summary, hasIntervention } = marking;
   const accessibleName = [
     isToday && t("common.today"),
     formatter.formatLongDate(date.dateString),
@@ -65,10 +63,8 @@ export function CalendarDay({ date, marking, onPress }: CalendarDayProps): React
       role="radio"
       aria-label={accessibleName}
       aria-checked={isSelected}
-      // A record from a time zone further east can be dated after today.
-      disabled={isFuture && !summary && !hasIntervention}
       feedback="dim"
-      onPress={() => onPress?.(date)}
+      onPress={() => onPress(date)}
       style={[
         styles.cell,
         isToday && { backgroundColor: colors.primaryContainer },
@@ -85,17 +81,38 @@ export function CalendarDay({ date, marking, onPress }: CalendarDayProps): React
       {summary && <DayMarker summary={summary} size={MARKER_SIZE} />}
       {hasIntervention && (
         <View style={styles.flag}>
-          <Icon name="flag" size={11} color="primary" />
+          <InterventionMarker />
         </View>
       )}
     </Touchable>
   );
 }
 
+export function CalendarDay({ date, marking, onPress }: CalendarDayProps): ReactNode {
+  if (!date || !marking || !onPress) {
+    return null;
+  }
+  // A record from a time zone further east can be dated after today.
+  if (marking.inactive && !marking.summary && !marking.hasIntervention) {
+    return (
+      <AppText
+        testID={`calendar-day-${date.dateString}`}
+        variant="bodySmall"
+        color="onSurfaceVariant"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.futureDay}
+      >
+        {date.day}
+      </AppText>
+    );
+  }
+  return <SelectableDay date={date} marking={marking} onPress={onPress} />;
+}
+
 const styles = StyleSheet.create({
   cell: {
     flexGrow: 1,
-    minHeight: 50,
+    minHeight: CELL_HEIGHT,
     alignSelf: "stretch",
     alignItems: "center",
     paddingVertical: 2,
@@ -103,5 +120,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: "transparent",
   },
-  flag: { position: "absolute", top: 5, left: "76%" },
+  futureDay: { minHeight: CELL_HEIGHT, paddingTop: SPACING.xs },
+  flag: { position: "absolute", top: -5, right: -5 },
 });

@@ -4,10 +4,10 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { DayMarker } from "@/components/DayMarker";
-import { Icon } from "@/components/Icon";
 import { SPACING } from "@/constants/theme";
 
 import { MARKER_SIZE } from "./CalendarDay";
+import { InterventionMarker } from "./InterventionMarker";
 
 function LegendItem({ label, children }: PropsWithChildren<{ label: string }>): ReactElement {
   return (
@@ -33,7 +33,7 @@ export function CalendarLegend({ hasInterventions }: { hasInterventions: boolean
       </LegendItem>
       {hasInterventions && (
         <LegendItem label={t("calendar.intervention")}>
-          <Icon name="flag" size={12} color="primary" />
+          <InterventionMarker />
         </LegendItem>
       )}
     </View>
@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "center",
-    columnGap: SPACING.lg,
+    columnGap: SPACING.md,
     rowGap: SPACING.xs,
     marginTop: SPACING.sm,
   },

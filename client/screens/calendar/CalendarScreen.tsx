@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/Card";
@@ -24,7 +24,9 @@ export function CalendarScreen(): ReactElement {
   // Reads run in this order, so the grid loads first and the labels load before the incidents.
   const monthQuery = useMonthRecords(visibleMonth);
   const categoryLabels = useCategoryLabels();
-  const dayQuery = useDayRecords(selectedDate);
+  const { data, isError, refetch } = useDayRecords(selectedDate);
+  // Deferred, so that the day's rows never delay the grid's paint.
+  const dayQuery = { data: useDeferredValue(data), isError, refetch };
   const isShowingToday = selectedDate === today && isDateInRange(today, visibleMonth);
 
   return (

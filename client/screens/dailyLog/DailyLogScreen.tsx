@@ -48,7 +48,8 @@ export function DailyLogScreen(): ReactElement {
             />
             {date !== today && (
               <Button
-                variant="tonal"
+                variant="text"
+                icon="corner-up-right"
                 isCompact
                 label={t("calendar.backToToday")}
                 onPress={() => selectDate(today)}
