@@ -1,0 +1,26 @@
+import type { Page } from "@playwright/test";
+
+const AUTOSAVE_TIMEOUT_MS = 2000;
+
+export async function clickButtons(page: Page, ...names: (string | RegExp)[]) {
+  for (const name of names) {
+    await page.getByRole("button", { name, exact: true }).click();
+  }
+}
+
+/** From the home screen of the sample scenario. */
+export async function openNewIncident(page: Page) {
+  await clickButtons(page, /^Open Maya/, "Add incident");
+  await page.getByRole("heading", { name: "How did it end?" }).waitFor();
+}
+
+/** Autosave has no visible effect to wait for. */
+export function waitForAutosave(page: Page) {
+  return page.waitForTimeout(AUTOSAVE_TIMEOUT_MS);
+}
+
+/** From the home screen. */
+export async function openCategories(page: Page) {
+  await clickButtons(page, "Settings", "Categories");
+  await page.getByRole("button", { name: /^Locations/ }).waitFor();
+}

@@ -1,0 +1,50 @@
+import { DEFAULT_CATEGORIES } from "@/constants/defaultCategories";
+
+import { clickButtons, openCategories } from "../../e2e/support/incidentEditor";
+import type { ScreenState } from "../screenState";
+
+/** Each state starts from the list of the six kinds. */
+const managerStates: ScreenState[] = [
+  { name: "kinds", reach: async () => undefined },
+  { name: "list", reach: (page) => clickButtons(page, /^Precipitators/) },
+  { name: "menu", reach: (page) => clickButtons(page, /^Locations/, "Supermarket") },
+  { name: "rename", reach: (page) => clickButtons(page, /^Locations/, "Supermarket", /^Rename/) },
+  { name: "remove", reach: (page) => clickButtons(page, /^Locations/, "Supermarket", "Remove") },
+  {
+    name: "hidden",
+    reach: (page) => clickButtons(page, /^Locations/, "Playground or park", /^Hide/, "Dismiss"),
+  },
+  {
+    name: "empty",
+    scenario: "empty",
+    async reach(page) {
+      await clickButtons(page, /^Locations/);
+      for (const [label] of DEFAULT_CATEGORIES.location) {
+        await clickButtons(page, label, /^Hide/, "Dismiss");
+      }
+    },
+  },
+  {
+    name: "add-invalid",
+    reach: (page) => clickButtons(page, /^Locations/, "Add a location", "Add"),
+  },
+  ...Object.entries({ "icon-search": "food", "icon-search-no-results": "meltdown" }).map(
+    ([name, searchText]) => ({
+      name,
+      async reach(page) {
+        await clickButtons(page, /^Locations/, "Add a location");
+        await page.getByRole("textbox", { name: "Name" }).fill("Canteen");
+        await page.getByLabel("Search icons").fill(searchText);
+      },
+    }),
+  ),
+];
+
+export const screenStates: ScreenState[] = managerStates.map((state) => ({
+  scenario: "sample",
+  ...state,
+  async reach(page) {
+    await openCategories(page);
+    await state.reach(page);
+  },
+}));
