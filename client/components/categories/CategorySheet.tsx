@@ -37,7 +37,7 @@ export function CategorySheet({
 }: CategorySheetProps): ReactElement {
   const { t } = useTranslation();
   const showErrorToast = useErrorToast();
-  const { control, handleSubmit, setError } = useForm<CategoryInput>({
+  const { control, handleSubmit, setError } = useForm({
     resolver: standardSchemaResolver(categoryInputSchema),
     defaultValues: category ?? { kind, label: "", icon: FALLBACK_CATEGORY_ICON },
   });

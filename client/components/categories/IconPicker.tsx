@@ -51,19 +51,21 @@ function IconGrid({
   );
 }
 
-function listSuggestedIcons(selectedName: string): string[] {
-  return SUGGESTED_ICONS.includes(selectedName)
+function listSuggestedIcons(pinnedName: string): string[] {
+  return SUGGESTED_ICONS.includes(pinnedName)
     ? SUGGESTED_ICONS
-    : [selectedName, ...SUGGESTED_ICONS.slice(0, -1)];
+    : [pinnedName, ...SUGGESTED_ICONS.slice(0, -1)];
 }
 
 export function IconPicker({ value, onChange }: IconPickerProps): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState("");
+  // Not `value`, so that selecting a suggestion does not move the other tiles.
+  const [pinnedName, setPinnedName] = useState(value);
   const deferredText = useDeferredValue(searchText.trim());
   const iconNames =
     deferredText === ""
-      ? listSuggestedIcons(value)
+      ? listSuggestedIcons(pinnedName)
       : searchIconNames(Object.keys(MaterialCommunityIcons.glyphMap), deferredText);
   return (
     <View style={styles.picker}>
@@ -71,7 +73,10 @@ export function IconPicker({ value, onChange }: IconPickerProps): ReactElement {
       <SearchField
         label={t("categories.searchIcons")}
         value={searchText}
-        onChangeText={setSearchText}
+        onChangeText={(text) => {
+          setSearchText(text);
+          setPinnedName(value);
+        }}
       />
       <View style={styles.results}>
         {iconNames.length > 0 ? (

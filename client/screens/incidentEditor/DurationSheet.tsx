@@ -37,11 +37,7 @@ export function DurationSheet({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const [elapsedMin] = useState(() => differenceInMinutes(Date.now(), start.startAt));
-  const { control, handleSubmit } = useForm<
-    z.input<typeof formSchema>,
-    unknown,
-    z.output<typeof formSchema>
-  >({
+  const { control, handleSubmit } = useForm({
     resolver: standardSchemaResolver(formSchema),
     defaultValues: { durationMin: String(durationMin ?? "") },
   });

@@ -12,7 +12,8 @@ import { SEVERITIES } from "@/constants/severities";
 import { COMPACT_MAX_FONT_SCALE, RADII, SIZES, SPACING } from "@/constants/theme";
 import { useFormatter } from "@/contexts/LocaleContext";
 import { useTheme } from "@/contexts/ThemeContext";
-import type { Individual, Severity } from "@/types/entities";
+import { useSeverityDescriptions } from "@/hooks/useSeverityDescriptions";
+import type { Individual } from "@/types/entities";
 
 import type { IncidentControl } from "./formTypes";
 
@@ -25,8 +26,7 @@ export function SeverityField({ control, individual, onLayout }: SeverityFieldPr
   const { t } = useTranslation();
   const { colors } = useTheme();
   const formatter = useFormatter();
-  const getDescription = (severity: Severity): string =>
-    individual?.severityDescriptions[severity] ?? t(`severity.descriptions.level${severity}`);
+  const descriptions = useSeverityDescriptions(individual);
   const {
     field: { value, onChange },
     fieldState: { error },
@@ -45,7 +45,7 @@ export function SeverityField({ control, individual, onLayout }: SeverityFieldPr
             key={severity}
             role="radio"
             aria-label={formatter.formatSeverity(severity)}
-            accessibilityHint={getDescription(severity)}
+            accessibilityHint={descriptions[severity]}
             aria-checked={severity === value}
             feedback="dim"
             onPress={() => onChange(severity)}
@@ -67,7 +67,7 @@ export function SeverityField({ control, individual, onLayout }: SeverityFieldPr
         <FieldError message={error.message} />
       ) : (
         <AppText variant="bodySmall" color="onSurfaceVariant">
-          {value === null ? t("incidentEditor.severityHint") : getDescription(value)}
+          {value === null ? t("incidentEditor.severityHint") : descriptions[value]}
         </AppText>
       )}
     </Section>

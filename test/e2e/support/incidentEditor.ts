@@ -1,12 +1,8 @@
 import type { Page } from "@playwright/test";
 
-const AUTOSAVE_TIMEOUT_MS = 2000;
+import { clickButtons } from ".";
 
-export async function clickButtons(page: Page, ...names: (string | RegExp)[]) {
-  for (const name of names) {
-    await page.getByRole("button", { name, exact: true }).click();
-  }
-}
+const AUTOSAVE_TIMEOUT_MS = 2000;
 
 /** From the home screen of the sample scenario. */
 export async function openNewIncident(page: Page) {

@@ -25,6 +25,7 @@ import {
   enterText,
   openIndividual,
   pressButton,
+  pressElement,
 } from "../../support/interactions";
 import { setTimeZone } from "../../support/timeZone";
 
@@ -58,7 +59,7 @@ describe("editing", () => {
     jest.setSystemTime(Date.parse("2026-07-13T12:00:00Z"));
     await restartApp(device);
     await openIndividual("Maya");
-    await pressButton(/^Friday 10 July/);
+    await pressElement(screen.getByLabelText(/^Friday 10 July/));
     await pressButton(/^Severity 2/);
 
     await pressButton("Started, 10 Jul, 21:30");

@@ -1,6 +1,7 @@
 import { DEFAULT_CATEGORIES } from "@/constants/defaultCategories";
 
-import { clickButtons, openCategories } from "../../e2e/support/incidentEditor";
+import { clickButtons } from "../../e2e/support";
+import { openCategories } from "../../e2e/support/incidentEditor";
 import type { ScreenState } from "../screenState";
 
 /** Each state starts from the list of the six kinds. */

@@ -1,11 +1,14 @@
 import type { Page } from "@playwright/test";
 
-import { chooseFiles, pickDateTime, reloadApp, setDeviceSwitches } from "../../e2e/support";
-import { clickButtons, openNewIncident, waitForAutosave } from "../../e2e/support/incidentEditor";
-import type { ScreenState } from "../screenState";
-
-const LONG_NAME =
-  "Maya Alexandria Konstantinopoulou-Featherstonehaugh Oluwaseun Montgomery-Whitely";
+import {
+  chooseFiles,
+  clickButtons,
+  pickDateTime,
+  reloadApp,
+  setDeviceSwitches,
+} from "../../e2e/support";
+import { openNewIncident, waitForAutosave } from "../../e2e/support/incidentEditor";
+import { LONG_NAME, type ScreenState } from "../screenState";
 
 async function fillIncident(page: Page) {
   await page.getByRole("radio", { name: /^Severity 4/ }).click();
