@@ -7,6 +7,7 @@ import { Button } from "@/components/Button";
 import { FormTextField } from "@/components/FormTextField";
 import { Sheet } from "@/components/Sheet";
 import { FALLBACK_CATEGORY_ICON } from "@/constants/categoryKinds";
+import { confirmDiscard } from "@/hooks/useDiscardGuard";
 import { useErrorToast } from "@/hooks/useErrorToast";
 import { useRepositoryQuery } from "@/hooks/useRepositoryQuery";
 import { useServiceMutation } from "@/hooks/useServiceMutation";
@@ -37,7 +38,7 @@ export function CategorySheet({
 }: CategorySheetProps): ReactElement {
   const { t } = useTranslation();
   const showErrorToast = useErrorToast();
-  const { control, handleSubmit, setError } = useForm({
+  const { control, getValues, handleSubmit, setError } = useForm({
     resolver: standardSchemaResolver(categoryInputSchema),
     defaultValues: category ?? { kind, label: "", icon: FALLBACK_CATEGORY_ICON },
   });
@@ -71,10 +72,17 @@ export function CategorySheet({
   });
   const submitForm = handleSubmit((input) => saveMutation.mutateIfIdle(input));
 
+  async function requestClose(): Promise<void> {
+    const isLabelUnchanged = getValues("label").trim() === (category?.label ?? "");
+    if (isLabelUnchanged || (await confirmDiscard(t))) {
+      onClose();
+    }
+  }
+
   return (
     <Sheet
       title={category ? t("categories.edit") : t(`categories.add.${kind}`)}
-      onClose={onClose}
+      onClose={requestClose}
       footer={
         <Button
           label={t(category ? "common.save" : "common.add")}

@@ -27,7 +27,12 @@ import { TimingFields } from "./TimingFields";
 import { useDeleteIncident } from "./useDeleteIncident";
 import { useFieldScroll } from "./useFieldScroll";
 import { useIncidentDraft } from "./useIncidentDraft";
-import { type SaveOptions, useSaveIncident } from "./useSaveIncident";
+import { useSaveIncident } from "./useSaveIncident";
+
+interface SubmitOptions {
+  targetIndividualId?: string;
+  shouldLogAnother?: boolean;
+}
 
 interface IncidentFormProps {
   snapshot: EditorSnapshot;
@@ -68,13 +73,20 @@ export function IncidentForm({ snapshot, categories }: IncidentFormProps): React
     scrollToField(errors.start ? "start" : "severity");
   }
 
-  function submitForm(options?: SaveOptions): void {
-    void handleSubmit((values) => saveMutation.mutateIfIdle({ values, ...options }), revealError)();
+  function submitForm({ targetIndividualId, shouldLogAnother = false }: SubmitOptions = {}): void {
+    void handleSubmit(
+      (values) =>
+        saveMutation.mutateIfIdle({
+          values: { ...values, individualId: targetIndividualId ?? individualId },
+          shouldLogAnother,
+        }),
+      revealError,
+    )();
   }
 
   function moveIncident(targetIndividual: Individual): void {
     if (savedIncident) {
-      submitForm({ targetIndividual });
+      submitForm({ targetIndividualId: targetIndividual.id });
     } else {
       setValue("individualId", targetIndividual.id);
     }

@@ -6,20 +6,14 @@ import type { EditorSnapshot } from "@/lib/incidents/editorSnapshot";
 import type { ValidIncidentFormValues } from "@/lib/incidents/incidentForm";
 import { saveIncidentForm } from "@/lib/incidents/saveIncidentForm";
 import { showToast } from "@/stores/toastStore";
-import type { Individual } from "@/types/entities";
 import type { Services } from "@/types/services";
 
 import type { IncidentDraft } from "./useIncidentDraft";
 
-export interface SaveOptions {
-  /** Moves the incident to this individual. */
-  targetIndividual?: Individual;
-  /** Afterwards, opens a new incident with the same categories. */
-  shouldLogAnother?: boolean;
-}
-
-interface SaveRequest extends SaveOptions {
+interface SaveRequest {
   values: ValidIncidentFormValues;
+  /** Afterwards, opens a new incident with the same categories. */
+  shouldLogAnother: boolean;
 }
 
 export function useSaveIncident(
@@ -29,26 +23,28 @@ export function useSaveIncident(
   const { t } = useTranslation();
   const navigation = useNavigation();
 
+  /** Resolves with the confirmation message. */
   async function saveIncident(
     { repositories }: Services,
-    { values, targetIndividual }: SaveRequest,
-  ): Promise<void> {
+    { values }: SaveRequest,
+  ): Promise<string> {
+    const isMoved = values.individualId !== snapshot.initialValues.individualId;
+    const targetIndividual = isMoved
+      ? await repositories.individuals.getIndividual(values.individualId)
+      : null;
     // A revision without a change would conflict with another caregiver's edit in a merge.
-    if (snapshot.savedIncident && !hasChanges && !targetIndividual) {
-      return;
+    if (hasChanges || isMoved || !snapshot.savedIncident) {
+      await commitDraft(() => saveIncidentForm(repositories, snapshot, values));
     }
-    const individualId = targetIndividual?.id ?? values.individualId;
-    await commitDraft(() => saveIncidentForm(repositories, snapshot, { ...values, individualId }));
+    return targetIndividual
+      ? t("incidentEditor.moved", { name: targetIndividual.name })
+      : t("incidentEditor.saved");
   }
 
   return useServiceMutation(saveIncident, {
-    onSuccess: (_, { values, targetIndividual, shouldLogAnother }) => {
+    onSuccess: (message, { values, shouldLogAnother }) => {
       closeScreen();
-      showToast({
-        message: targetIndividual
-          ? t("incidentEditor.moved", { name: targetIndividual.name })
-          : t("incidentEditor.saved"),
-      });
+      showToast({ message });
       if (shouldLogAnother) {
         navigation.dispatch(
           StackActions.push("IncidentEditor", {

@@ -140,6 +140,17 @@ describe("adding", () => {
     expect(screen.getByRole("button", { name: "Home" })).toBeOnTheScreen();
   });
 
+  it("asks before discarding a typed label", async () => {
+    await openLocations();
+    await pressButton("Add a location");
+    await enterText("Name", "Pool");
+
+    await pressButton("Close");
+    await pressButton("Keep editing");
+
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Pool");
+  });
+
   it("suggests only icons that the font contains", () => {
     expect(SUGGESTED_ICONS.filter((name) => !(name in MaterialCommunityIcons.glyphMap))).toEqual(
       [],

@@ -87,6 +87,14 @@ describe("after a process kill", () => {
 });
 
 describe("autosave", () => {
+  it("writes no draft for an untouched form", async () => {
+    await openNewIncident(device);
+
+    await advanceTime(AUTOSAVE_INTERVAL_MS);
+
+    expect(await listDrafts()).toEqual([]);
+  });
+
   it("writes at once when the app enters the background", async () => {
     await openNewIncident(device);
     await selectSeverity(4);
