@@ -10,6 +10,9 @@ import { useTheme } from "@/contexts/ThemeContext";
 import { isSingleSelectKind } from "@/lib/categories/incidentCategoryIds";
 import type { Category } from "@/types/entities";
 
+/** Below this width, a word such as "Appointment" fits only beside a smaller icon and margins. */
+const NARROW_TILE_WIDTH = 150;
+
 interface CategoryTileProps {
   category: Category;
   width: number;
@@ -24,6 +27,7 @@ export function CategoryTile({
   onPress,
 }: CategoryTileProps): ReactElement {
   const { colors } = useTheme();
+  const isNarrow = width < NARROW_TILE_WIDTH;
   return (
     <Touchable
       role={isSingleSelectKind(category.kind) ? "radio" : "checkbox"}
@@ -33,6 +37,7 @@ export function CategoryTile({
       onPress={onPress}
       style={[
         styles.tile,
+        isNarrow && styles.narrowTile,
         {
           width,
           backgroundColor: isSelected ? colors.primaryContainer : colors.surface,
@@ -40,9 +45,9 @@ export function CategoryTile({
         },
       ]}
     >
-      <CategoryIcon name={category.icon} />
+      <CategoryIcon name={category.icon} size={isNarrow ? 20 : 24} />
       {/* One weight in both states, because a wider label could wrap and move the tiles below. */}
-      <AppText variant="bodySmall" weight="medium">
+      <AppText variant="bodySmall" weight="medium" style={styles.label}>
         {category.label}
       </AppText>
       {isSelected && (
@@ -66,6 +71,8 @@ const styles = StyleSheet.create({
     borderRadius: RADII.tile,
     borderWidth: 2,
   },
+  narrowTile: { gap: 6, paddingLeft: 7, paddingRight: 2 },
+  label: { flex: 1, minWidth: 0 },
   checkmark: {
     position: "absolute",
     top: -6,

@@ -16,7 +16,7 @@ import { useFormatter } from "@/contexts/LocaleContext";
 import { durationTextSchema } from "@/lib/validation/incident";
 import type { IncidentStart } from "@/types/entities";
 
-const PRESET_DURATIONS_MIN = [0, 2, 5, 10, 15, 20, 30, 45, 60];
+const PRESET_DURATIONS_MIN = [0, 2, 5, 10, 15, 20, 30, 60];
 
 const formSchema = z.object({ durationMin: durationTextSchema });
 
@@ -74,7 +74,7 @@ export function DurationSheet({
             label={formatter.formatDuration(presetMin)}
             isSelected={presetMin === durationMin}
             onPress={() => applyDuration(presetMin)}
-            style={styles.preset}
+            style={[styles.preset, presetMin === 0 && styles.doubleWidth]}
           />
         ))}
       </ChipGroup>
@@ -93,6 +93,7 @@ export function DurationSheet({
 }
 
 const styles = StyleSheet.create({
-  preset: { flexGrow: 1, minWidth: "31%", paddingHorizontal: SPACING.xs },
+  preset: { flexGrow: 1, flexBasis: "30%" },
+  doubleWidth: { flexGrow: 2, flexBasis: "62.5%" },
   input: { marginTop: SPACING.sm },
 });

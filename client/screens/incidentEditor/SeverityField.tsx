@@ -9,7 +9,7 @@ import { Section } from "@/components/Section";
 import { SeverityBadge } from "@/components/SeverityBadge";
 import { Touchable } from "@/components/Touchable";
 import { SEVERITIES } from "@/constants/severities";
-import { COMPACT_MAX_FONT_SCALE, RADII, SIZES, SPACING } from "@/constants/theme";
+import { COMPACT_MAX_FONT_SCALE, RADII, SPACING } from "@/constants/theme";
 import { useFormatter } from "@/contexts/LocaleContext";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useSeverityDescriptions } from "@/hooks/useSeverityDescriptions";
@@ -75,12 +75,11 @@ export function SeverityField({ control, individual, onLayout }: SeverityFieldPr
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", borderRadius: RADII.tile },
-  // Sized by content, because "Moderate" does not fit a fifth of a 320-point screen.
+  row: { flexDirection: "row", justifyContent: "space-between", borderRadius: RADII.tile },
+  // No fixed width, because "Moderate" does not fit a fifth of a 320-point screen.
   option: {
-    flexGrow: 1,
     flexShrink: 1,
-    minWidth: SIZES.touchTarget,
+    minWidth: "19%",
     alignItems: "center",
     gap: SPACING.xs,
     paddingVertical: SPACING.sm,

@@ -78,7 +78,7 @@ export function StartSheet({ start, error, onChange, onClose }: StartSheetProps)
                 : t("incidentEditor.start.minutesAgo", { count: offsetMin })
             }
             onPress={() => applyPreset(offsetMin)}
-            style={styles.halfWidth}
+            style={styles.preset}
           />
         ))}
       </ChipGroup>
@@ -91,14 +91,14 @@ export function StartSheet({ start, error, onChange, onClose }: StartSheetProps)
           label={t("incidentEditor.start.date")}
           value={formatter.formatRelativeDate(date)}
           onPress={editDate}
-          style={styles.halfWidth}
+          style={styles.field}
         />
         <PickerField
           icon="clock"
           label={t("incidentEditor.start.time")}
           value={formatter.formatStartTime(start)}
           onPress={editTime}
-          style={styles.halfWidth}
+          style={styles.field}
         />
       </View>
       <FieldError message={error} />
@@ -117,5 +117,6 @@ export function StartSheet({ start, error, onChange, onClose }: StartSheetProps)
 const styles = StyleSheet.create({
   customLabel: { marginTop: SPACING.sm },
   fields: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  halfWidth: { flexGrow: 1, flexBasis: "40%" },
+  field: { flexGrow: 1, flexBasis: 160 },
+  preset: { flexGrow: 1, flexBasis: "40%" },
 });

@@ -1,5 +1,6 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { fireEvent, screen } from "@testing-library/react-native";
+import { configureReanimatedLogger, ReanimatedLogLevel } from "react-native-reanimated";
 
 import { SUGGESTED_ICONS } from "@/constants/suggestedIcons";
 
@@ -7,6 +8,9 @@ import { findCategory, insertIncident } from "../../fixtures";
 import { flushUpdates, launchApp, restartApp } from "../../support/app";
 import { enterText, openIndividual, pressButton, pressByRole } from "../../support/interactions";
 import { createDeviceWithIndividual } from "../incidentEditor/support";
+
+// Reanimated warns that the scroll view has no native tag, which the test renderer never assigns.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 let device;
 
