@@ -44,6 +44,7 @@ export function HelpPageScreen({ navigation, route }: StackScreenProps<"HelpPage
           <HelpSectionView
             key={index}
             section={section}
+            isHighlighted={index === sectionIndex}
             // The first section explains the legend above it, so it opens at the top of the page.
             onLayout={index > 0 && index === sectionIndex ? scrollToSection : undefined}
           />

@@ -4,13 +4,15 @@ import { StyleSheet, View, type ViewProps } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { CharacterBadge } from "@/components/CharacterBadge";
-import { SPACING } from "@/constants/theme";
+import { RADII, SPACING } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { splitByLabels } from "@/lib/help/splitByLabels";
 import type { HelpSection } from "@/types/help";
 
 interface HelpSectionViewProps extends Pick<ViewProps, "onLayout"> {
   section: HelpSection;
+  /** Marks the section that a search result opened. */
+  isHighlighted: boolean;
 }
 
 function HelpParagraph({ markedText }: { markedText: string }): ReactElement {
@@ -29,12 +31,21 @@ function HelpParagraph({ markedText }: { markedText: string }): ReactElement {
   );
 }
 
-export function HelpSectionView({ section, onLayout }: HelpSectionViewProps): ReactElement {
+export function HelpSectionView({
+  section,
+  isHighlighted,
+  onLayout,
+}: HelpSectionViewProps): ReactElement {
   const { colors } = useTheme();
   const badgeColors = { fill: colors.primary, text: colors.onPrimary };
   return (
     <View onLayout={onLayout} style={styles.section}>
-      <AppText role="heading" variant="heading" color="primary">
+      <AppText
+        role="heading"
+        variant="heading"
+        color="primary"
+        style={isHighlighted && [styles.highlight, { backgroundColor: colors.primaryContainer }]}
+      >
         {section.heading}
       </AppText>
       {section.steps && (
@@ -56,5 +67,12 @@ export function HelpSectionView({ section, onLayout }: HelpSectionViewProps): Re
 
 const styles = StyleSheet.create({
   section: { gap: 10 },
+  highlight: {
+    alignSelf: "flex-start",
+    marginHorizontal: -SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 2,
+    borderRadius: RADII.segment,
+  },
   step: { flexDirection: "row", gap: SPACING.md },
 });

@@ -1,5 +1,3 @@
-import type { Page } from "@playwright/test";
-
 import { addIndividual, clickButtons, triggerLogAction } from "../../e2e/support";
 import { LONG_NAME, type ScreenState } from "../screenState";
 

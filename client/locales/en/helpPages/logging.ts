@@ -2,7 +2,7 @@ import type { HelpPage } from "@/types/help";
 
 const logging: HelpPage = {
   title: "Logging an incident",
-  summary: "Two taps now, and the details when you can",
+  summary: "Two taps now, and the details later",
   sections: [
     {
       heading: "In the moment",
@@ -60,7 +60,7 @@ const severity: HelpPage = {
       keywords: "level mild moderate intense unsafe crisis colour number",
       paragraphs: [
         "Choose the level that fits the hardest point, even if it was brief. If you are between two, go with your first thought. You can change it later.",
-        "The level says how hard it was. It is not a mark for the child, or for you.",
+        "The level says how hard it was. It is no judgement of the child, or of you.",
       ],
     },
     {
@@ -84,7 +84,7 @@ const severity: HelpPage = {
 
 const categories: HelpPage = {
   title: "The six kinds of category",
-  summary: "The choices you tap, and how to make them yours",
+  summary: "The choices you tap while logging",
   sections: [
     {
       heading: "Which is which?",

@@ -113,7 +113,7 @@ const comparisons: HelpPage = {
       keywords: "intervention medication dose therapy plan",
       steps: [
         "Open the person and tap the three dots.",
-        "Tap **Changes** and add one.",
+        "Tap **Changes**, then **Add a change**.",
         "Say what began and when, such as a new medicine, diet, support plan or school.",
       ],
       paragraphs: ["It then shows on the calendar and the weekly chart."],

@@ -10,7 +10,7 @@ const report: HelpPage = {
       steps: [
         "Open the person and tap the three dots.",
         "Tap **PDF report** and choose the dates.",
-        "Create it, then send, save or print it.",
+        "Tap **Share PDF** to send, save or print it.",
       ],
     },
     {
@@ -74,7 +74,7 @@ const backup: HelpPage = {
       steps: [
         "Open **Settings** and tap **Back up**.",
         "Choose a password and type it twice.",
-        "Pick a folder, and wait until Ebbnote says the copy is saved.",
+        "Tap **Choose where to save**, pick a folder and wait for **Backup saved**.",
       ],
       paragraphs: [
         "Keep the file somewhere other than this phone, such as a computer or your own cloud drive. Backups are not automatic, so Ebbnote suggests a new one after 30 days.",
@@ -93,10 +93,11 @@ const backup: HelpPage = {
       steps: [
         "Put the backup file where the phone can open it.",
         "Open **Settings**, tap **Restore** and pick the file.",
-        "Type its password, check the preview and confirm.",
+        "Type its password, check the preview and tap **Add to this phone**.",
       ],
       paragraphs: [
         "Restoring never deletes what is already on the phone, and restoring the same file again adds nothing twice.",
+        "On a new phone, turn the daily reminder and the app lock on again if you use them.",
       ],
     },
   ],
@@ -112,8 +113,8 @@ const exchange: HelpPage = {
       steps: [
         "Open the person and tap the three dots.",
         "Tap **Send to another caregiver**.",
-        "Choose whether to include notes, photos and videos, and set a password.",
-        "Send the file, and tell them the password another way.",
+        "Choose whether to include notes, photos and videos. Add your name and a password.",
+        "Tap **Send file**, and tell them the password another way.",
       ],
       paragraphs: ["The file holds no records of anyone else you track."],
     },

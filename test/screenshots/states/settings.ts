@@ -1,0 +1,63 @@
+import type { Page } from "@playwright/test";
+
+import { cancelSystemDialog, tapReminder } from "../../e2e/support";
+import { enableAppLock, lockApp, openSettings } from "../../e2e/support/settings";
+import type { ScreenState } from "../screenState";
+
+const openAppLock = (page: Page) => openSettings(page, "App lock");
+
+export const screenStates: ScreenState[] = [
+  { name: "default", scenario: "empty", reach: (page) => openSettings(page) },
+  {
+    name: "reminder-on",
+    scenario: "sample",
+    viewportHeight: 980,
+    async reach(page) {
+      await openSettings(page);
+      await page.getByRole("switch").click();
+      await page.getByText("Reminder time").waitFor();
+    },
+  },
+  {
+    name: "reminder-denied",
+    scenario: "empty",
+    deniedPermissions: ["notifications"],
+    reach: (page) => openSettings(page),
+  },
+  {
+    name: "reminder-tap",
+    scenario: "sample",
+    async reach(page) {
+      await tapReminder(page, "weekly_0_19:30");
+      await page.getByText("Whose daily log?").waitFor();
+    },
+  },
+  { name: "region", scenario: "empty", reach: (page) => openSettings(page, "Region") },
+  { name: "app-lock-off", scenario: "empty", reach: openAppLock },
+  {
+    name: "app-lock-on",
+    scenario: "empty",
+    async reach(page) {
+      await enableAppLock(page);
+      await openAppLock(page);
+    },
+  },
+  {
+    name: "app-lock-unconfirmed",
+    scenario: "empty",
+    async reach(page) {
+      await openAppLock(page);
+      await page.getByRole("switch").click();
+      await cancelSystemDialog(page);
+    },
+  },
+  { name: "app-lock-no-passcode", scenario: "empty", hasPasscode: false, reach: openAppLock },
+  {
+    name: "locked",
+    scenario: "sample",
+    async reach(page) {
+      await enableAppLock(page);
+      await lockApp(page);
+    },
+  },
+];
