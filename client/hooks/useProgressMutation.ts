@@ -1,9 +1,9 @@
-import { useEffect, useRef, useState } from "react";
-
+import { useServices } from "@/contexts/ServicesContext";
 import type { ProgressOptions } from "@/types/progress";
 import type { Services } from "@/types/services";
 
-import { useServiceMutation } from "./useServiceMutation";
+import { useErrorToast } from "./useErrorToast";
+import { useFileOperation } from "./useFileOperation";
 
 export interface ProgressMutation<Variables> {
   mutateIfIdle: (variables: Variables) => void;
@@ -13,32 +13,24 @@ export interface ProgressMutation<Variables> {
   fraction: number;
 }
 
-/** A `useServiceMutation` that reports progress, and aborts on request or on unmount. */
+/** A `useFileOperation` that receives the services and reports its failure in a toast. */
 export function useProgressMutation<Variables = void, Result = void>(
   runAction: (
     services: Services,
     variables: Variables,
     options: ProgressOptions,
   ) => Promise<Result>,
-  onSuccess?: (result: Result, variables: Variables) => void,
+  onSuccess?: (result: Result) => void,
 ): ProgressMutation<Variables> {
-  const [fraction, setFraction] = useState(0);
-  const controllerRef = useRef<AbortController>(null);
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  const services = useServices();
+  const showErrorToast = useErrorToast();
+  const { startOperation, abortOperation, isRunning, fraction } = useFileOperation();
 
-  const { mutateIfIdle, isPending } = useServiceMutation(
-    (services, variables: Variables) => {
-      const controller = new AbortController();
-      controllerRef.current = controller;
-      setFraction(0);
-      return runAction(services, variables, {
-        signal: controller.signal,
-        // Rounding limits an operation to 100 renders.
-        onProgress: (value) => setFraction(Math.round(value * 100) / 100),
-      });
-    },
-    { onSuccess },
-  );
+  function mutateIfIdle(variables: Variables): void {
+    startOperation((options) =>
+      runAction(services, variables, options).then(onSuccess, showErrorToast),
+    );
+  }
 
-  return { mutateIfIdle, isPending, fraction, abortMutation: () => controllerRef.current?.abort() };
+  return { mutateIfIdle, abortMutation: abortOperation, isPending: isRunning, fraction };
 }

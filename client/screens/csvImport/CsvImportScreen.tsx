@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Screen } from "@/components/Screen";
-import { useKeepAwake } from "@/hooks/useKeepAwake";
 import type { StackScreenProps } from "@/types/routes";
 
 import { ColumnsStep } from "./ColumnsStep";
@@ -42,7 +41,6 @@ export function CsvImportScreen({ navigation }: StackScreenProps<"CsvImport">): 
   const pendingMutation = [flow.advancing, flow.importing, flow.undoing].find(
     ({ isPending }) => isPending,
   );
-  useKeepAwake(flow.reading.isPending || pendingMutation !== undefined);
 
   usePreventRemove(
     previousStep !== null || pendingMutation !== undefined,

@@ -31,16 +31,15 @@ export function useImportFlow(): ImportFlow {
   const { t } = useTranslation();
   const region = useSettingsStore((settings) => settings.region);
   const [step, setStep] = useState<ImportStep>(FILE_STEP);
-  const showStep = (nextStep: ImportStep): void => setStep(nextStep);
 
   const reading = useProgressMutation(
     (services, file: PickedFile, options) => openFile(services, file, region, options),
-    showStep,
+    setStep,
   );
   const picking = useServiceMutation(({ adapters }) => adapters.filePicker.pickFile(), {
     onSuccess: (file) => file && reading.mutateIfIdle(file),
   });
-  const advancing = useProgressMutation(advanceStep, showStep);
+  const advancing = useProgressMutation(advanceStep, setStep);
   const importing = useProgressMutation(commitImport, (records) =>
     setStep({ name: "result", records }),
   );

@@ -1,15 +1,11 @@
 import type { Page } from "@playwright/test";
 
+import { clickButtons } from "./app";
 import { chooseFiles } from "./systemDialogs";
 import { SCHOOL_SHEET } from "../../fixtures/schoolSheet";
 
-export function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
-
 export async function openImport(page: Page) {
-  await clickButton(page, "Settings");
-  await clickButton(page, "Import a spreadsheet");
+  await clickButtons(page, "Settings", "Import a spreadsheet");
 }
 
 export async function openCsvFile(page: Page, content: string | Buffer) {
@@ -27,24 +23,23 @@ const SCHOOL_SHEET_STEPS = {
     await page.getByText("Who is this about?").waitFor();
   },
   async columns(page: Page) {
-    await clickButton(page, "Add the rest as new");
-    await clickButton(page, "Continue");
+    await clickButtons(page, "Add the rest as new", "Continue");
     await page.getByText("Check the columns").waitFor();
   },
   async questions(page: Page) {
-    await clickButton(page, "Continue");
+    await clickButtons(page, "Continue");
     await page.getByText("Match the severities").waitFor();
   },
   async preview(page: Page) {
     for (const [index, severityName] of ["Mild", "Intense", "Unsafe"].entries()) {
-      await clickButton(page, `“${index + 1}”, Choose`);
+      await clickButtons(page, `“${index + 1}”, Choose`);
       await page.getByRole("radio", { name: severityName }).click();
     }
-    await clickButton(page, "Continue");
+    await clickButtons(page, "Continue");
     await page.getByText("Ready to import").waitFor();
   },
   async result(page: Page) {
-    await clickButton(page, "Import 5 incidents");
+    await clickButtons(page, "Import 5 incidents");
     await page.getByText("5 incidents imported").waitFor();
   },
 };

@@ -1,14 +1,11 @@
 import type { Page } from "@playwright/test";
 
-import { clickButton, openCsvFile } from "../../e2e/support/csvImport";
-import type { ScreenState } from "../screenState";
-
-const LONG_NAME =
-  "Maximiliana Wilhelmina Featherstonehaugh-Cholmondeley de la Cruz y Santos-Okafor";
+import { clickButtons } from "../../e2e/support";
+import { openCsvFile } from "../../e2e/support/csvImport";
+import { LONG_NAME, type ScreenState } from "../screenState";
 
 async function openExport(page: Page) {
-  await clickButton(page, "Settings");
-  await clickButton(page, "Export");
+  await clickButtons(page, "Settings", "Export");
 }
 
 async function selectImportedIndividual(page: Page) {
@@ -16,9 +13,7 @@ async function selectImportedIndividual(page: Page) {
     page,
     `individual,date,severity,behaviours,precipitators,mitigators\n${LONG_NAME},2026-06-03,2,,Teased by Theo`,
   );
-  await clickButton(page, "Import 1 incident");
-  await clickButton(page, "Done");
-  await clickButton(page, "Export");
+  await clickButtons(page, "Import 1 incident", "Done", "Export");
   await page.getByRole("radio", { name: LONG_NAME }).click();
 }
 
@@ -39,7 +34,7 @@ export const screenStates: ScreenState[] = [
     scenario: "empty",
     async reach(page) {
       await selectImportedIndividual(page);
-      await clickButton(page, /^Date range/);
+      await clickButtons(page, /^Date range/);
       await page.getByRole("radio", { name: "Last 7 days" }).click();
       await page.getByText("No incidents in this period.").waitFor();
     },
@@ -49,7 +44,7 @@ export const screenStates: ScreenState[] = [
     scenario: "sample",
     async reach(page) {
       await selectImportedIndividual(page);
-      await clickButton(page, "Export CSV");
+      await clickButtons(page, "Export CSV");
       await page.getByRole("dialog").waitFor();
     },
   },

@@ -1,13 +1,7 @@
-import {
-  clickButton,
-  importSchoolSheet,
-  openCsvFile,
-  openImport,
-} from "../../e2e/support/csvImport";
-import type { ScreenState } from "../screenState";
+import { clickButtons } from "../../e2e/support";
+import { importSchoolSheet, openCsvFile, openImport } from "../../e2e/support/csvImport";
+import { LONG_NAME, type ScreenState } from "../screenState";
 
-const LONG_NAME =
-  "Maximiliana Wilhelmina Featherstonehaugh-Cholmondeley de la Cruz y Santos-Okafor";
 const EXPORT_HEADER = "individual,date,severity,behaviours,precipitators,mitigators\n";
 
 function createStepState(name, lastStep, { buttonName, viewportHeight } = {}): ScreenState {
@@ -18,7 +12,7 @@ function createStepState(name, lastStep, { buttonName, viewportHeight } = {}): S
     async reach(page) {
       await importSchoolSheet(page, lastStep);
       if (buttonName) {
-        await clickButton(page, buttonName);
+        await clickButtons(page, buttonName);
         await page.getByRole("dialog").waitFor();
       }
     },
@@ -63,7 +57,7 @@ export const screenStates: ScreenState[] = [
       await openCsvFile(page, "Child,Date,Time,Duration\nMaya,2026-06-03,2:15,1:05");
       for (const title of ["Who is this about?", "Check the columns", "Check what it means"]) {
         await page.getByText(title).waitFor();
-        await clickButton(page, "Continue");
+        await clickButtons(page, "Continue");
       }
     },
   },
@@ -76,7 +70,7 @@ export const screenStates: ScreenState[] = [
       await page.evaluate(() => {
         Worker.prototype.postMessage = () => undefined;
       });
-      await clickButton(page, "Import 5 incidents");
+      await clickButtons(page, "Import 5 incidents");
       await page.getByRole("progressbar").waitFor();
     },
   },

@@ -72,6 +72,12 @@ describe("file layout", () => {
     expect(rows).toMatchObject([{ lineNumber: 1, localTime: "15:20", severity: 3, note: "" }]);
   });
 
+  it("reads a long semicolon file in which every cell is quoted", () => {
+    const { rows } = parseText(`"Date";"Severity"\n${'"2026-06-03";"5"\n'.repeat(2000)}`);
+
+    expect(rows).toHaveLength(2000);
+  });
+
   it("reads multi-line rows across parse windows", () => {
     const { rows } = parseText(`${HEADER},Notes\n${`${ROW},"One,\ntwo"\n`.repeat(12_000)}`);
 

@@ -30,6 +30,17 @@ function hasDate({ cells }: CsvRecord): boolean {
   return cells.some(isDateCell);
 }
 
+function readSample(text: string, delimiter: string): CsvRecord[] {
+  const records: CsvRecord[] = [];
+  for (const record of readRecords(text.slice(0, SAMPLE_LENGTH), delimiter)) {
+    records.push(record);
+    if (records.length === SAMPLE_RECORD_COUNT) {
+      break;
+    }
+  }
+  return records;
+}
+
 /** The row that names the most fields, or else the row above the first dated row. */
 function findHeader(records: CsvRecord[]): CsvRecord | undefined {
   const candidate = findMaximum(
@@ -46,10 +57,7 @@ function findHeader(records: CsvRecord[]): CsvRecord | undefined {
 /** papaparse's own detection counts cells per line, which title rows and "; " lists mislead. */
 export function detectLayout(text: string): TableLayout {
   const layouts = DELIMITERS.map((delimiter) => {
-    const records = [...readRecords(text.slice(0, SAMPLE_LENGTH), delimiter)].slice(
-      0,
-      SAMPLE_RECORD_COUNT,
-    );
+    const records = readSample(text, delimiter);
     const header = findHeader(records);
     const scoredRecord = header ?? records[0];
     const score = scoredRecord ? countFields(scoredRecord) + countValues(scoredRecord) : 0;
