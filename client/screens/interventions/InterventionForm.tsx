@@ -27,7 +27,7 @@ interface InterventionFormProps {
 
 export function InterventionForm({ defaultValues, isSaved }: InterventionFormProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit } = useForm<InterventionInput>({
     defaultValues,
     resolver: standardSchemaResolver(interventionInputSchema),
   });

@@ -23,7 +23,10 @@ export function StatsScreen(): ReactElement {
     overviewQuery.isSuccess && overviewQuery.data.period.incidentCount > 0
       ? listCards(t, overviewQuery.data, rangeSelection)
       : [];
-  const { mountedCount, scrollProps, mountAll } = useIncrementalMount(cards.length);
+  const { mountedCount, scrollProps, mountAll } = useIncrementalMount(
+    cards.length,
+    JSON.stringify(overviewQuery.data?.filter ?? null),
+  );
 
   return (
     <ScrollContent hasFloatingButton testID="stats-scroll" {...scrollProps}>
