@@ -7,6 +7,7 @@ export const calendar = {
   highestSeverity: "Highest severity",
   noIncidents: "No incidents",
   intervention: "Change",
+  interventionKind: "Change · {{kind}}",
   day: {
     incidents_one: "{{count}} incident, highest severity {{severity}}",
     incidents_other: "{{count}} incidents, highest severity {{severity}}",

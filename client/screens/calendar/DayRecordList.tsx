@@ -62,12 +62,12 @@ export function DayRecordList({ records, categoryLabels }: DayRecordListProps): 
         />
       )}
       {isLoggable && <DailyLogRow date={date} dailyLog={dailyLog} />}
-      {interventions.map(({ id: interventionId, label }) => (
+      {interventions.map(({ id: interventionId, kind, label }) => (
         <ListRow
           key={interventionId}
           icon="flag"
           title={label}
-          subtitle={t("calendar.intervention")}
+          subtitle={t("calendar.interventionKind", { kind: t(`interventions.kinds.${kind}`) })}
           hasChevron
           onPress={() =>
             navigation.navigate("InterventionEditor", { individualId, interventionId })

@@ -14,7 +14,7 @@ export function useIsTableStacked(): boolean {
 export const columnStyles = StyleSheet.create({
   date: { width: "21%", paddingLeft: SPACING.sm, paddingRight: SPACING.xs },
   severity: { width: "13%" },
-  location: { width: "26%", paddingRight: SPACING.xs },
+  location: { width: "26%", paddingRight: 6 },
   precipitators: { width: "27%" },
   duration: { width: "13%", paddingRight: SPACING.sm },
 });
