@@ -92,6 +92,7 @@ const CHART_RULES = `
 .bar > * + * { margin-left: 1.5pt; }
 .plot { margin-left: 46pt; }
 text { font-size: 7pt; fill: ${colors.onSurfaceVariant}; text-anchor: middle; }
+text.compact { font-size: 6pt; }
 text.axis-title { text-anchor: end; }
 text.value { font-size: 7.5pt; font-weight: bold; fill: ${colors.onSurface}; stroke: ${colors.background}; stroke-width: 3px; paint-order: stroke; }
 .gridline { stroke: ${colors.divider}; stroke-width: 0.6px; }

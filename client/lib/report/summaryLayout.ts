@@ -5,10 +5,10 @@ import type { ReportContext } from "./types";
 // Heights are CSS pixels. Rows on page one never wrap, so the stylesheet fixes their heights.
 const REGIMEN_HEIGHT = 26;
 const INTERVENTION_HEIGHT = 49;
-const MIN_PLOT_HEIGHT = 64;
+const MIN_PLOT_HEIGHT = 56;
 const MAX_PLOT_HEIGHT = 190;
 /** What the other content of page one, at its tallest, leaves for the plot and those rows. */
-const SHARED_HEIGHTS: Record<PaperSize, number> = { A4: 330, Letter: 268 };
+const SHARED_HEIGHTS: Record<PaperSize, number> = { A4: 322, Letter: 260 };
 
 /** Interventions take no space from this many regimens. */
 const RESERVED_REGIMEN_COUNT = 4;

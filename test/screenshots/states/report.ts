@@ -1,13 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import { clickButtons, openIndividual, setDeviceSwitches } from "../../e2e/support";
+import { addIndividual, clickButtons, openIndividual, setDeviceSwitches } from "../../e2e/support";
 import { LONG_NAME, type ScreenState } from "../screenState";
-
-async function addIndividual(page: Page, name: string) {
-  await clickButtons(page, "Add a person");
-  await page.getByRole("textbox", { name: "Name" }).fill(name);
-  await clickButtons(page, "Save");
-}
 
 async function openReport(page: Page, name = "Maya") {
   await openIndividual(page, name);

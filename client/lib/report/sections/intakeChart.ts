@@ -43,7 +43,7 @@ export function renderIntakeChart({ t, formatter, overview, dateRange }: ReportC
     const height = (day.incidentCount / maxCount) * PLOT_HEIGHT;
     return [
       renderColumn("run", { ...column, y: BASELINE_Y - height, height }),
-      renderText(position, BASELINE_Y - height - 3, day.incidentCount),
+      renderText(position, BASELINE_Y - height - 3, day.incidentCount, "compact"),
       INTAKE_FACTORS.map(
         (factor, index) =>
           isFactorKnown(day, factor) &&

@@ -10,6 +10,7 @@ import { html, type Html, type HtmlValue } from "../html";
 import { type MedicationRegimen, selectRegimens } from "../medicationRegimens";
 import type { ReportContext } from "../types";
 
+const PLOT_HEIGHT = 110;
 const TRACK_HEIGHT = 6;
 const MAX_UNTRUNCATED_LENGTH = 24;
 
@@ -94,6 +95,6 @@ export function renderMedicationDetails(context: ReportContext): HtmlValue {
     );
   if (isSummaryComplete) return null;
   const content = html`<p class="introduction">${t("report.medication.caption")}</p>
-    ${renderPeriodTrend(context)}<br />${renderTimelines(context, regimens, "wrapped")}`;
+    ${renderPeriodTrend(context, PLOT_HEIGHT)}<br />${renderTimelines(context, regimens, "wrapped")}`;
   return renderSection(context, t("report.medication.detailsTitle"), [content]);
 }

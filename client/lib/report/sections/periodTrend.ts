@@ -4,7 +4,6 @@ import type { Trend } from "@/types/statistics";
 import { renderBlock } from "./layout";
 import { renderTrendChart, renderTrendLegend } from "./trendChart";
 import type { Html } from "../html";
-import { planSummaryLayout } from "../summaryLayout";
 import type { ReportContext } from "../types";
 
 const MIN_PLOT_WIDTH = 580;
@@ -18,14 +17,14 @@ export function buildTimeAxis({ overview, dateRange, firstWeekday }: ReportConte
   return { trend, phaseLines: listPhaseLines(trend.buckets, overview.interventions) };
 }
 
-export function renderPeriodTrend(context: ReportContext): Html {
+export function renderPeriodTrend(context: ReportContext, plotHeight: number): Html {
   const { trend, phaseLines } = buildTimeAxis(context);
   return renderBlock(
     context.t(`stats.trend.${trend.unit}.title`),
     renderTrendLegend(context, trend),
     renderTrendChart(context, trend, phaseLines, {
       minWidth: MIN_PLOT_WIDTH,
-      height: planSummaryLayout(context).plotHeight,
+      height: plotHeight,
       hasPhaseMarkers: phaseLines.length > 0,
     }),
   );

@@ -17,6 +17,7 @@ import { renderBar, renderBlock, renderColumns, renderSeverityLabel } from "./la
 import { renderMedicationSummary } from "./medication";
 import { renderPeriodTrend } from "./periodTrend";
 import { html, type Html, type HtmlValue } from "../html";
+import { planSummaryLayout } from "../summaryLayout";
 import type { ReportContext } from "../types";
 
 const MAX_CATEGORY_COUNT = 5;
@@ -113,7 +114,7 @@ export function renderSummaryPage(context: ReportContext): Html {
     renderHeader(context),
     hasLoggedDays && [
       renderFigures(context),
-      renderPeriodTrend(context),
+      renderPeriodTrend(context, planSummaryLayout(context).plotHeight),
       renderMedicationSummary(context),
     ],
     (hasLoggedDays || context.interventionResults.length > 0) && renderInterventionSummary(context),
