@@ -84,7 +84,20 @@ it("erases what remains of a truncated box", async () => {
 });
 
 it.each([
-  ["a WebM header", "1a45dfa39f4286810142f7810142f2810442f381"],
+  ["a known size", "40ff"],
+  ["an unknown size", "01ffffffffffffff"],
+])("erases the tags of a WebM segment of %s", async (_, segmentSize) => {
+  const ebmlHeader = "1a45dfa380";
+  const cluster = "1f43b67582abcd";
+  const prefix = `${ebmlHeader}18538067${segmentSize}${cluster}1254c36792`;
+
+  const output = await processFile(Buffer.from(prefix, "hex"), Buffer.from(LOCATION));
+
+  expect(output.toString("hex")).toBe(`${prefix}ec0100000000000009${"00".repeat(9)}`);
+});
+
+it.each([
+  ["a truncated WebM header", "1a45dfa39f4286810142f7810142f2810442f381"],
   ["a size below the header length", "0000000475647461ffffffff"],
   ["a truncated 64-bit header", "0000000175647461ffff"],
 ])("leaves a file with %s unchanged", async (_, hex) => {
