@@ -33,12 +33,11 @@ export function NoteList({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [searchTerm, scope]);
 
+  // With a keyExtractor, FlashList 2.0.2 can keep the cell of a deleted item and draw a row twice.
   return (
     <FlashList
       ref={listRef}
-      testID="note-list"
       data={notes}
-      keyExtractor={(note) => note.id}
       renderItem={({ item }) => <NoteRow note={item} searchTerm={searchTerm} />}
       // The default keeps the previous first row in view, which hides a note added above it.
       maintainVisibleContentPosition={{ disabled: true }}
