@@ -1,0 +1,29 @@
+import type { Page } from "@playwright/test";
+
+import { clickButtons } from "../../e2e/support";
+import { buildIndividual } from "../../fixtures/builders";
+import { chooseBackupFile } from "../backupFiles";
+import type { ScreenState } from "../screenState";
+
+const waitForRetry = (page: Page) => page.getByRole("button", { name: "Retry" }).waitFor();
+
+export const screenStates: ScreenState[] = [
+  { name: "failed", scenario: "empty", databaseFailure: "generic", reach: waitForRetry },
+  { name: "corrupt", scenario: "empty", databaseFailure: "corrupt", reach: waitForRetry },
+  {
+    name: "newer-version",
+    scenario: "empty",
+    databaseFailure: "newerVersion",
+    reach: waitForRetry,
+  },
+  {
+    name: "recovery-preview",
+    scenario: "empty",
+    databaseFailure: "corrupt",
+    async reach(page) {
+      await clickButtons(page, "Restore a backup");
+      await chooseBackupFile(page, { individuals: [buildIndividual({ name: "Maya" })] });
+      await page.getByText("What will happen").waitFor();
+    },
+  },
+];
