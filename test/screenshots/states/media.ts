@@ -14,7 +14,7 @@ import type { ScreenState } from "../screenState";
 
 async function openViewer(page: Page, name: RegExp) {
   await openGallery(page);
-  await clickButtons(page, name);
+  await getFirstButton(page, name).click();
   await getFirstButton(page, "E-mail").waitFor();
 }
 
