@@ -6,6 +6,8 @@ import { SEVERITIES } from "@/constants/severities";
 import { SPACING } from "@/constants/theme";
 import { useFormatter } from "@/contexts/LocaleContext";
 import { useTheme } from "@/contexts/ThemeContext";
+import { listSegmentWidths } from "@/lib/statistics/chartLayout";
+import { sumBy } from "@/lib/statistics/sumBy";
 import type { Severity } from "@/types/entities";
 import type { SeverityCounts } from "@/types/statistics";
 
@@ -18,8 +20,6 @@ import { useChartMetrics } from "./useChartMetrics";
 const BAR_HEIGHT = 24;
 const BAR_RADIUS = 6;
 const SEGMENT_GAP = 2;
-/** Added to every segment, so that one incident among thousands stays visible. */
-const SEGMENT_BASE_WIDTH = 2;
 
 interface StackedBarProps {
   label: string;
@@ -40,11 +40,13 @@ export function StackedBar({
   const formatter = useFormatter();
   const { severityColors } = useTheme();
   const { width: chartWidth, digitWidth } = useChartMetrics();
-  const scaleWidth =
-    chartWidth - SEVERITIES.length * (SEGMENT_BASE_WIDTH + SEGMENT_GAP) + SEGMENT_GAP;
-  const segments = SEVERITIES.filter((severity) => severityCounts[severity] > 0).map((severity) => {
+  const severities = SEVERITIES.filter((severity) => severityCounts[severity] > 0);
+  const counts = severities.map((severity) => severityCounts[severity]);
+  const barWidth = Math.floor((sumBy(counts, (count) => count) / maxCount) * chartWidth);
+  const widths = listSegmentWidths(counts, barWidth, SEGMENT_GAP);
+  const segments = severities.map((severity, index) => {
     const count = severityCounts[severity];
-    const width = SEGMENT_BASE_WIDTH + Math.floor((count / maxCount) * scaleWidth);
+    const width = widths[index] ?? 0;
     return { severity, count, width, isCountInside: width > String(count).length * digitWidth + 1 };
   });
 

@@ -1,7 +1,9 @@
+import { sumBy } from "./sumBy";
 import type { PhaseLine } from "./trend";
 
 const MAX_TICK_INTERVAL_COUNT = 4;
 const TICK_STEP_MULTIPLIERS = [1, 2, 5];
+const MIN_SEGMENT_WIDTH = 2;
 
 export interface PhaseMarker {
   /** The one-based numbers of its phase lines: "2" or "2–4". */
@@ -37,4 +39,18 @@ export function listPhaseMarkers(
     position,
     text: firstNumber === lastNumber ? `${firstNumber}` : `${firstNumber}–${lastNumber}`,
   }));
+}
+
+/** Splits `barWidth`, gaps included. The largest segment gives up the width that tiny ones need. */
+export function listSegmentWidths(counts: number[], barWidth: number, gap: number): number[] {
+  const availableWidth = barWidth - gap * (counts.length - 1);
+  const widthPerCount = availableWidth / sumBy(counts, (count) => count);
+  const widths = counts.map((count) =>
+    Math.max(MIN_SEGMENT_WIDTH, Math.round(count * widthPerCount)),
+  );
+  const excessWidth = sumBy(widths, (width) => width) - availableWidth;
+  const largestIndex = counts.indexOf(Math.max(...counts));
+  return widths.map((width, index) =>
+    index === largestIndex ? Math.max(MIN_SEGMENT_WIDTH, width - excessWidth) : width,
+  );
 }

@@ -37,13 +37,18 @@ export function describeFactorRequirement(
   return t(`comparisons.requirements.${kind}`, { ...counts, ...getGroupNames(t, factor) });
 }
 
-export function describeFactorOutcome(t: TFunction, comparison: FactorComparison): OutcomeText {
+export function describeFactorOutcome(
+  t: TFunction,
+  comparison: FactorComparison,
+  maxRequirementCount = Infinity,
+): OutcomeText {
   const { factor, state } = comparison;
   switch (state) {
     case "insufficientData":
       return {
         title: t("comparisons.insufficientData"),
         message: comparison.unmetRequirements
+          .slice(0, maxRequirementCount)
           .map((requirement) => `${describeFactorRequirement(t, factor, requirement)}.`)
           .join(" "),
       };

@@ -25,7 +25,7 @@ export const interventions = {
     editTitle: "Edit change",
     kind: "What kind of change?",
     label: "What changed?",
-    labelHint: "A few words for the charts, such as “Melatonin 2 mg”.",
+    labelHint: "A few words, such as “New teacher”.",
     date: "First day",
     explanation:
       "It is marked on the calendar and the weekly chart. After 4 weeks of logging, you can compare before and after.",

@@ -30,10 +30,18 @@ export const stats = {
     filteredMessage: "Nothing matches the filters you chose.",
     showAllTime: "Show all time",
   },
+  jumpTo: "Jump to",
+  sectionNames: {
+    overview: "Overview",
+    responses: "Responses",
+    factors: "Food and sleep",
+    patterns: "Patterns",
+    interventions: "Changes",
+  },
   sections: {
     responses: "What happened next",
     factors: "Food and sleep",
-    patterns: "A closer look",
+    patterns: "When and how",
     interventions: "Changes and reports",
   },
   headline: {

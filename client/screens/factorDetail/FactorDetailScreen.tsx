@@ -20,12 +20,13 @@ import { RequirementsCard } from "./RequirementsCard";
 function FactorDetail({ comparison }: { comparison: FactorComparison }): ReactElement {
   const { t } = useTranslation();
   const coOccurrence = describeCoOccurrence(t, useFormatter(), comparison);
+  const { exposed, unexposed } = comparison.totalCounts;
   // tabIndex lets a keyboard scroll content that has no focusable control.
   return (
     <ScrollContent tabIndex={0}>
       <OutcomeHeader comparison={comparison} />
       {coOccurrence !== null && <Notice icon="link" message={coOccurrence} />}
-      <CountsCard comparison={comparison} />
+      {exposed.dayCount + unexposed.dayCount > 0 && <CountsCard comparison={comparison} />}
       {comparison.state === "insufficientData" && (
         <RequirementsCard factor={comparison.factor} requirements={comparison.unmetRequirements} />
       )}

@@ -14,6 +14,9 @@ import type { FactorComparison } from "@/types/comparisons";
 
 import { QueryCard } from "./QueryCard";
 
+/** The detail screen lists the rest. */
+const MAX_REQUIREMENT_COUNT = 3;
+
 interface FactorRowProps {
   individualId: string;
   comparison: FactorComparison;
@@ -25,7 +28,7 @@ function FactorRow({ individualId, comparison }: FactorRowProps): ReactElement {
   const navigation = useNavigation();
   const { factor, state } = comparison;
   const name = t(`comparisons.factors.${factor}.title`);
-  const { title, message } = describeFactorOutcome(t, comparison);
+  const { title, message } = describeFactorOutcome(t, comparison, MAX_REQUIREMENT_COUNT);
   const backgroundColor = state === "pattern" ? colors.primaryContainer : colors.background;
   return (
     <Touchable

@@ -1,5 +1,7 @@
-import { type ReactElement, useState } from "react";
+import { useScrollToTop } from "@react-navigation/native";
+import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { ScrollView } from "react-native";
 
 import { Button } from "@/components/Button";
 import type { CategoryFilter } from "@/components/CategoryFilterSheet";
@@ -9,8 +11,10 @@ import type { DateRangeSelection } from "@/types/dates";
 
 import { EmptyPeriodView } from "./EmptyPeriodView";
 import { FilterBar } from "./FilterBar";
-import { listCards } from "./listCards";
+import { HeadlineFigures } from "./HeadlineFigures";
+import { listCards, type Section } from "./listCards";
 import { RangeControl } from "./RangeControl";
+import { SectionChips } from "./SectionChips";
 import { useIncrementalMount } from "./useIncrementalMount";
 import { useOverview } from "./useOverview";
 
@@ -18,18 +22,21 @@ export function StatsScreen(): ReactElement {
   const { t } = useTranslation();
   const [rangeSelection, setRangeSelection] = useState<DateRangeSelection>("8weeks");
   const [categoryFilter, setCategoryFilter] = useState<CategoryFilter>({});
+  const [firstSection, setFirstSection] = useState<Section>("overview");
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
   const overviewQuery = useOverview(rangeSelection, categoryFilter);
   const cards =
     overviewQuery.isSuccess && overviewQuery.data.period.incidentCount > 0
-      ? listCards(t, overviewQuery.data, rangeSelection)
+      ? listCards(t, overviewQuery.data, firstSection)
       : [];
   const { mountedCount, scrollProps, mountAll } = useIncrementalMount(
     cards.length,
-    JSON.stringify(overviewQuery.data?.filter ?? null),
+    JSON.stringify([overviewQuery.data?.filter, firstSection]),
   );
 
   return (
-    <ScrollContent hasFloatingButton testID="stats-scroll" {...scrollProps}>
+    <ScrollContent ref={scrollRef} hasFloatingButton testID="stats-scroll" {...scrollProps}>
       <RangeControl selection={rangeSelection} onChange={setRangeSelection} />
       <FilterBar
         filter={categoryFilter}
@@ -46,7 +53,11 @@ export function StatsScreen(): ReactElement {
               onSelectAllTime={() => setRangeSelection("all")}
             />
           ) : (
-            cards.slice(0, mountedCount)
+            <>
+              <HeadlineFigures overview={overview} />
+              <SectionChips selectedSection={firstSection} onSelect={setFirstSection} />
+              {cards.slice(0, mountedCount)}
+            </>
           )
         }
       </QueryView>

@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 import { type ScrollViewProps, useWindowDimensions } from "react-native";
 
-const INITIAL_COUNT = 3;
+const INITIAL_COUNT = 2;
 /** Content is kept mounted to this many window heights below the scroll offset. */
 const LOOKAHEAD_WINDOW_COUNT = 1.5;
 

@@ -43,7 +43,7 @@ describe("factor comparisons", () => {
     await launchApp(device);
     await openIndividual("Sam", "Stats");
     await pressByRole("radio", "4 wk");
-    await pressButton("Show more charts");
+    await pressByRole("radio", "Food and sleep");
   }
 
   it("uses the whole history and does not headline the ratio", async () => {

@@ -121,6 +121,16 @@ it("mounts the next card when the end of the content approaches", async () => {
   expect(screen.getByText("Locations by severity")).toBeOnTheScreen();
 });
 
+it("jumps to a section without mounting the cards before it", async () => {
+  await insertIncidents({});
+  await openStats();
+
+  await pressLabel("Patterns");
+
+  expect(screen.getByText("When they happen")).toBeOnTheScreen();
+  expect(screen.queryByText("Locations by severity")).toBeNull();
+});
+
 it("collapses a long category list", async () => {
   const categories = await device.repositories.categories.listCategories();
   const precipitators = categories.filter(({ kind }) => kind === "precipitator");

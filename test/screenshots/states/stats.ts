@@ -29,14 +29,13 @@ async function openNewIndividual(page: Page, hasIncident: boolean) {
   await page.getByRole("tab", { name: "Stats" }).click();
 }
 
-async function pressCardButton(page: Page, name: RegExp) {
-  // A click would first scroll the button into view, which mounts cards above it and moves it.
-  await page.getByRole("button", { name: "Show more charts" }).dispatchEvent("click");
-  await clickButtons(page, name);
+function selectSection(page: Page, name: string) {
+  return page.getByRole("radio", { name }).click();
 }
 
 async function openFactor(page: Page, name: RegExp) {
-  await pressCardButton(page, name);
+  await selectSection(page, "Food and sleep");
+  await clickButtons(page, name);
   await page.getByText("How days are compared").waitFor();
 }
 
@@ -101,10 +100,12 @@ export const screenStates: ScreenState[] = [
   },
   {
     name: "precipitator-sheet",
+    viewportHeight: 1600,
     scenario: "sample",
     async reach(page) {
       await openStats(page);
-      await pressCardButton(page, /^Precipitator,/);
+      await selectSection(page, "Patterns");
+      await clickButtons(page, /^Precipitator,/);
     },
   },
   {

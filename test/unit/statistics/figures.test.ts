@@ -59,6 +59,18 @@ describe("figures of a date range", () => {
     ]);
   });
 
+  it("keeps one incident on each day around a DST transition", async () => {
+    setTimeZone("America/New_York");
+    filter.dateRange = { startDate: "2026-03-07", endDate: "2026-03-09" };
+    await addIncident("2026-03-07", { time: "23:30" });
+    await addIncident("2026-03-08", { time: "23:30" });
+    await addIncident("2026-03-09", { time: "00:30" });
+
+    const { loggedDays } = await getOverview();
+
+    expect(loggedDays.map(({ incidentCount }) => incidentCount)).toEqual([1, 1, 1]);
+  });
+
   it("counts an incident dated after the device's date", async () => {
     await addIncident("2026-06-10");
 

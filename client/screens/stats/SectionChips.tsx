@@ -1,0 +1,42 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+
+import { Chip } from "@/components/Chip";
+import { SPACING } from "@/constants/theme";
+
+import { type Section, SECTIONS } from "./listCards";
+
+interface SectionChipsProps {
+  selectedSection: Section;
+  onSelect: (section: Section) => void;
+}
+
+export function SectionChips({ selectedSection, onSelect }: SectionChipsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      role="radiogroup"
+      aria-label={t("stats.jumpTo")}
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
+      {SECTIONS.map((section) => (
+        <Chip
+          key={section}
+          role="radio"
+          label={t(`stats.sectionNames.${section}`)}
+          isSelected={section === selectedSection}
+          onPress={() => onSelect(section)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, marginHorizontal: -SPACING.lg },
+  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+});
