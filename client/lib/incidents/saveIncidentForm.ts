@@ -1,20 +1,32 @@
 import { buildCategoryIds } from "@/lib/categories/incidentCategoryIds";
-import type { Incident } from "@/types/entities";
 import type { Repositories } from "@/types/repositories";
 
 import type { EditorSnapshot } from "./editorSnapshot";
-import { pickChangedValues } from "./formChanges";
+import { hasChangedValues, pickChangedValues } from "./formChanges";
 import type { ValidIncidentFormValues } from "./incidentForm";
 
+async function hasDraftMedia({ media }: Repositories, draftId: string): Promise<boolean> {
+  return (await media.listMediaIds({ draftId })).length > 0;
+}
+
 /** Saves the incident, its changed notes and its draft's media in one transaction. */
-export function saveIncidentForm(
-  { incidents }: Repositories,
-  { incidentId, draftId, baselineValues }: EditorSnapshot,
+export async function saveIncidentForm(
+  repositories: Repositories,
+  { incidentId, draftId, savedIncident, baselineValues }: EditorSnapshot,
   values: ValidIncidentFormValues,
-): Promise<Incident> {
+): Promise<void> {
+  const isUnchanged =
+    savedIncident !== null &&
+    !hasChangedValues(values, baselineValues) &&
+    !(await hasDraftMedia(repositories, draftId));
+  if (isUnchanged) {
+    // A revision without a change would conflict with another caregiver's edit in a merge.
+    await repositories.drafts.deleteDraft(draftId);
+    return;
+  }
   const { individualId, start, durationMin, severity } = values;
   const { noteBodies = {} } = pickChangedValues(values, baselineValues);
-  return incidents.saveIncident(
+  await repositories.incidents.saveIncident(
     {
       id: incidentId,
       individualId,

@@ -47,9 +47,8 @@ export function IncidentForm({ snapshot, categories }: IncidentFormProps): React
   const form: IncidentFormApi = useForm({
     resolver: standardSchemaResolver(incidentFormSchema),
     defaultValues: initialValues,
-    mode: "onChange",
   });
-  const { control, handleSubmit, setFocus, setValue } = form;
+  const { control, handleSubmit, setFocus, setValue, trigger } = form;
   const individualId = useWatch({ control, name: "individualId" });
   const draft = useIncidentDraft(snapshot, form);
   const saveMutation = useSaveIncident(snapshot, draft);
@@ -120,7 +119,11 @@ export function IncidentForm({ snapshot, categories }: IncidentFormProps): React
         }
       >
         <EditorNotices snapshot={snapshot} />
-        <TimingFields control={control} onLayout={(event) => recordLayout("start", event)} />
+        <TimingFields
+          control={control}
+          onStartChange={() => trigger("start")}
+          onLayout={(event) => recordLayout("start", event)}
+        />
         <SeverityField
           control={control}
           individual={individual}

@@ -17,10 +17,15 @@ const MIN_DURATION_WIDTH = 122;
 
 interface TimingFieldsProps extends Pick<ViewProps, "onLayout"> {
   control: IncidentControl;
+  onStartChange: () => void;
 }
 
 /** The start and the duration, each of which opens a sheet of presets. */
-export function TimingFields({ control, onLayout }: TimingFieldsProps): ReactElement {
+export function TimingFields({
+  control,
+  onStartChange,
+  onLayout,
+}: TimingFieldsProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { fontScale } = useWindowDimensions();
@@ -57,7 +62,15 @@ export function TimingFields({ control, onLayout }: TimingFieldsProps): ReactEle
         style={{ flexGrow: 1, flexBasis: MIN_DURATION_WIDTH * fontScale, flexShrink: 1 }}
       />
       {openSheet === "start" && (
-        <StartSheet start={start} error={startError} onChange={setStart} onClose={closeSheet} />
+        <StartSheet
+          start={start}
+          error={startError}
+          onChange={(nextStart) => {
+            setStart(nextStart);
+            onStartChange();
+          }}
+          onClose={closeSheet}
+        />
       )}
       {openSheet === "duration" && (
         <DurationSheet

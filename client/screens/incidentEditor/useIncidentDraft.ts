@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { startTransition, useEffect, useEffectEvent, useState } from "react";
 
 import { useAttachedMedia } from "@/hooks/useAttachedMedia";
 import { type DraftAutosave, useDraftAutosave } from "@/hooks/useDraftAutosave";
@@ -7,15 +7,11 @@ import { hasChangedValues } from "@/lib/incidents/formChanges";
 
 import type { IncidentFormApi } from "./formTypes";
 
-export interface IncidentDraft extends DraftAutosave {
-  hasChanges: boolean;
-}
-
-/** Autosaves the form, and re-renders the caller only when `hasChanges` changes. */
+/** Autosaves the form without re-rendering the caller on each change. */
 export function useIncidentDraft(
   snapshot: EditorSnapshot,
   { getValues, subscribe }: IncidentFormApi,
-): IncidentDraft {
+): DraftAutosave {
   const [hasEdits, setHasEdits] = useState(false);
   const { data: draftMedia } = useAttachedMedia({ draftId: snapshot.draftId });
   const hasChanges = snapshot.isResumed || hasEdits || Boolean(draftMedia?.length);
@@ -25,7 +21,8 @@ export function useIncidentDraft(
   });
 
   const handleChange = useEffectEvent(() => {
-    setHasEdits(hasChangedValues(getValues(), snapshot.baselineValues));
+    // Arming the discard guard re-renders the navigator, which must not delay the tapped field.
+    startTransition(() => setHasEdits(hasChangedValues(getValues(), snapshot.baselineValues)));
     autosave.scheduleSave();
   });
   useEffect(
@@ -33,5 +30,5 @@ export function useIncidentDraft(
     [subscribe],
   );
 
-  return { ...autosave, hasChanges };
+  return autosave;
 }

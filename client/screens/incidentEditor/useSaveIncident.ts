@@ -1,14 +1,13 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import type { DraftAutosave } from "@/hooks/useDraftAutosave";
 import { type ServiceMutation, useServiceMutation } from "@/hooks/useServiceMutation";
 import type { EditorSnapshot } from "@/lib/incidents/editorSnapshot";
 import type { ValidIncidentFormValues } from "@/lib/incidents/incidentForm";
 import { saveIncidentForm } from "@/lib/incidents/saveIncidentForm";
 import { showToast } from "@/stores/toastStore";
 import type { Services } from "@/types/services";
-
-import type { IncidentDraft } from "./useIncidentDraft";
 
 interface SaveRequest {
   values: ValidIncidentFormValues;
@@ -18,7 +17,7 @@ interface SaveRequest {
 
 export function useSaveIncident(
   snapshot: EditorSnapshot,
-  { hasChanges, commitDraft, closeScreen }: IncidentDraft,
+  { commitDraft, closeScreen }: DraftAutosave,
 ): ServiceMutation<SaveRequest> {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -32,10 +31,7 @@ export function useSaveIncident(
     const targetIndividual = isMoved
       ? await repositories.individuals.getIndividual(values.individualId)
       : null;
-    // A revision without a change would conflict with another caregiver's edit in a merge.
-    if (hasChanges || isMoved || !snapshot.savedIncident) {
-      await commitDraft(() => saveIncidentForm(repositories, snapshot, values));
-    }
+    await commitDraft(() => saveIncidentForm(repositories, snapshot, values));
     return targetIndividual
       ? t("incidentEditor.moved", { name: targetIndividual.name })
       : t("incidentEditor.saved");

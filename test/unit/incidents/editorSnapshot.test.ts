@@ -96,6 +96,17 @@ describe("a saved incident", () => {
     expect((await repositories.notes.getNote(note.id)).body).toBe("Edited elsewhere");
   });
 
+  it("gains the media of its draft when no field changed", async () => {
+    const { id: incidentId } = await insertIncident(repositories, { individualId });
+    const params = await saveEditorDraft({ incidentId }, {});
+    const media = await insertMedia(repositories, { draftId: params.draftId });
+    const snapshot = await readSnapshot(params);
+
+    await saveIncidentForm(repositories, snapshot, snapshot.initialValues);
+
+    expect(await repositories.media.getMedia(media.id)).toMatchObject({ incidentId });
+  });
+
   it("regains the media of its draft when its deletion is undone", async () => {
     const incident = await insertIncident(repositories, { individualId });
     const draft = await insertDraft(repositories, { individualId, recordId: incident.id });
