@@ -11,7 +11,7 @@ export const report = {
     notLogged: "The report will have no figures for these dates. Try a longer date range.",
     tooLongTitle: "Too many incidents to list",
     tooLongMessage:
-      "A report can list {{maxCount, number}}. Choose fewer dates, or switch off the list and notes.",
+      "A report can list up to {{maxCount, number}}. Choose fewer dates, or switch off the list and notes.",
     preparing: "Preparing the report",
     submit: "Share PDF",
   },

@@ -25,7 +25,7 @@ export function PeriodCard({ individualName, periodQuery }: PeriodCardProps): Re
       <View style={styles.row}>
         <Illustration size={72} icon="file-text" />
         <View style={styles.text}>
-          <AppText variant="label" color="primary">
+          <AppText variant="label" color="primary" numberOfLines={2}>
             {individualName}
           </AppText>
           <QueryView query={periodQuery} isInline>
