@@ -1,13 +1,31 @@
 import { createId } from "@/lib/createId";
 import { deleteQueuedFiles } from "@/lib/files/deleteQueuedFiles";
+import type { FileSystemAdapter } from "@/types/adapters/files";
 import type { Media } from "@/types/entities";
 import type { ProgressOptions } from "@/types/progress";
 import type { Services } from "@/types/services";
 
+import { hasAudioTrack } from "./hasAudioTrack";
 import { deleteCacheFile, writeQueuedFiles, writeVideo } from "./mediaFiles";
 
 /** Bounds the retries of a video that fails, or crashes the native encoder, on every launch. */
 export const MAX_COMPRESSION_ATTEMPT_COUNT = 3;
+
+async function shouldReplaceOriginal(
+  fileSystem: FileSystemAdapter,
+  media: Media,
+  outputUri: string,
+): Promise<boolean> {
+  const outputBytes = await fileSystem.getFileSize(outputUri);
+  if (!outputBytes || outputBytes >= media.sizeBytes) {
+    return false;
+  }
+  // The Android compressor silently drops audio that has an unsupported sample rate.
+  return (
+    (await hasAudioTrack(fileSystem, outputUri)) ||
+    !(await hasAudioTrack(fileSystem, fileSystem.resolveDocumentUri(media.fileUri)))
+  );
+}
 
 async function replaceOriginal(services: Services, media: Media, outputUri: string): Promise<void> {
   const fileUri = `media/${createId()}.mp4`;
@@ -49,8 +67,7 @@ export async function compressStoredVideo(
     return;
   }
   try {
-    const outputBytes = await adapters.fileSystem.getFileSize(outputUri);
-    if (outputBytes && outputBytes < media.sizeBytes) {
+    if (await shouldReplaceOriginal(adapters.fileSystem, media, outputUri)) {
       await replaceOriginal(services, media, outputUri);
     } else {
       await repositories.media.skipCompression(mediaId);

@@ -6,6 +6,7 @@ import {
 import { createFakeDevice } from "../../fakes/device";
 import { insertIncident } from "../../fixtures";
 import {
+  buildBox,
   buildVideoFile,
   insertStoredMedia,
   LOCATION,
@@ -13,6 +14,11 @@ import {
 } from "../../fixtures/mediaFiles";
 
 const SMALLER_FILE = buildVideoFile(100);
+const FILE_WITH_AUDIO = buildBox(
+  "moov",
+  buildBox("trak"),
+  buildBox("trak", buildBox("mdia", buildBox("minf", buildBox("smhd")))),
+);
 
 let device;
 let fileSystem;
@@ -59,6 +65,26 @@ it("removes the location from the compressed file", async () => {
   await compressStoredVideo(device, video.id);
 
   expect(readDocumentFile(device, (await getRow()).fileUri).toString()).not.toContain(LOCATION);
+});
+
+describe("an original with audio", () => {
+  beforeEach(() => {
+    fileSystem.writeFile(fileSystem.resolveDocumentUri(video.fileUri), FILE_WITH_AUDIO);
+  });
+
+  it("is kept when the output has no audio", async () => {
+    await compressStoredVideo(device, video.id);
+
+    expect(await getRow()).toEqual({ ...video, isCompressionPending: false });
+  });
+
+  it("is replaced when the output has audio", async () => {
+    stubCompressor(FILE_WITH_AUDIO);
+
+    await compressStoredVideo(device, video.id);
+
+    expect((await getRow()).fileUri).not.toBe(video.fileUri);
+  });
 });
 
 it("adds no revision", async () => {
