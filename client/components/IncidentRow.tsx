@@ -39,7 +39,7 @@ export function IncidentRow({
   const navigation = useNavigation();
   const { id: incidentId, individualId, severity, durationMin, receivedFrom } = incident;
 
-  const behaviours = listCategoryLabels(incident, "behaviour", categoryLabels).join(", ");
+  const behaviours = listCategoryLabels(incident, "behaviour", categoryLabels);
   const details = [
     isDateHidden ? formatter.formatStartTime(incident) : formatter.formatStart(incident),
     durationMin !== null && formatter.formatDuration(durationMin),
@@ -50,7 +50,7 @@ export function IncidentRow({
   const detailsPrompt = isMissingDetails(incident) && t("table.row.addDetails");
   const accessibleName = [
     formatter.formatSeverity(severity),
-    behaviours,
+    ...behaviours,
     ...details,
     ...attachmentTypes.map(({ countField, labelKey }) =>
       t(labelKey, { count: incident[countField] }),
@@ -63,7 +63,7 @@ export function IncidentRow({
   return (
     <ListRow
       aria-label={accessibleName}
-      title={behaviours || t(`severity.names.level${severity}`)}
+      title={behaviours.join(" · ") || t(`severity.names.level${severity}`)}
       subtitle={details.join(" · ")}
       leading={<SeverityBadge severity={severity} />}
       trailing={

@@ -31,15 +31,18 @@ function toMinuteOfDay(time: LocalTime | null): number {
     : Number(time.slice(0, 2)) * minutesInHour + Number(time.slice(3));
 }
 
-/** Inserts or replaces by ID, and sorts by time with untimed doses last. */
+/** Untimed doses sort last. */
+export function sortDosesByTime(doses: MedicationDose[]): MedicationDose[] {
+  return [...doses].sort((first, second) => toMinuteOfDay(first.time) - toMinuteOfDay(second.time));
+}
+
+/** Inserts or replaces by ID, and sorts by time. */
 export function upsertDoses(
   doses: MedicationDose[],
   changedDoses: MedicationDose[],
 ): MedicationDose[] {
   const dosesById = new Map([...doses, ...changedDoses].map((dose) => [dose.id, dose]));
-  return [...dosesById.values()].sort(
-    (first, second) => toMinuteOfDay(first.time) - toMinuteOfDay(second.time),
-  );
+  return sortDosesByTime([...dosesById.values()]);
 }
 
 /** The candidate of the same name that is nearest in time; an equal amount breaks a tie. */

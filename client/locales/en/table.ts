@@ -24,6 +24,7 @@ export const table = {
   row: {
     addDetails: "Add details",
     receivedFrom: "From {{name}}",
+    dateWithYear: "{{date}} ’{{year}}",
     moreLabels: "{{label}} +{{count}}",
     underMinute: "<1",
     photoCount_one: "{{count}} photo",

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { ListRow } from "@/components/ListRow";
 import { useToday } from "@/contexts/LocaleContext";
 import { createDateParams } from "@/hooks/useSelectedDate";
-import { formatMedication } from "@/lib/dailyLogs/medicationDoses";
+import { formatMedication, sortDosesByTime } from "@/lib/dailyLogs/medicationDoses";
 import type { LocalDate } from "@/types/dates";
 import type { DailyLog } from "@/types/entities";
 import type { TabScreenProps } from "@/types/routes";
@@ -22,7 +22,7 @@ function describeDailyLog(t: TFunction, dailyLog: DailyLog): string {
     gluten !== "unknown" && t(`calendar.dailyLog.gluten.${gluten}`),
     casein !== "unknown" && t(`calendar.dailyLog.casein.${casein}`),
     sleep !== "unknown" && t(`calendar.dailyLog.sleep.${sleep}`),
-    ...medicationDoses.map(formatMedication),
+    ...sortDosesByTime(medicationDoses).map(formatMedication),
   ]
     .filter(Boolean)
     .join(" · ");

@@ -9,7 +9,12 @@ import { Icon } from "@/components/Icon";
 import { ListRow } from "@/components/ListRow";
 import { useFormatter } from "@/contexts/LocaleContext";
 import { createId } from "@/lib/createId";
-import { formatMedication, listMissingDoses, upsertDoses } from "@/lib/dailyLogs/medicationDoses";
+import {
+  formatMedication,
+  listMissingDoses,
+  sortDosesByTime,
+  upsertDoses,
+} from "@/lib/dailyLogs/medicationDoses";
 import type { LocalDate } from "@/types/dates";
 import type { MedicationDose } from "@/types/entities";
 
@@ -63,7 +68,7 @@ export function MedicationCard({
       description={doses.length === 0 ? t("dailyLog.medication.empty") : undefined}
       trailing={isSaved && <SavedIndicator />}
     >
-      {doses.map((dose) => (
+      {sortDosesByTime(doses).map((dose) => (
         <ListRow
           key={dose.id}
           aria-label={t("dailyLog.medication.edit", { dose: describeDose(dose) })}

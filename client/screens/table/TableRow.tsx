@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 
 import { Touchable } from "@/components/Touchable";
 import { SPACING } from "@/constants/theme";
-import { useFormatter } from "@/contexts/LocaleContext";
+import { useFormatter, useToday } from "@/contexts/LocaleContext";
 import { useTheme } from "@/contexts/ThemeContext";
 import { listCategoryLabels } from "@/lib/categories/listCategoryLabels";
 import { isMissingDetails } from "@/lib/incidents/isMissingDetails";
@@ -23,10 +23,20 @@ export function TableRow({ incident, categoryLabels, isStacked }: TableRowProps)
   const { t } = useTranslation();
   const { colors } = useTheme();
   const formatter = useFormatter();
+  const today = useToday();
   const navigation = useNavigation();
-  const { id: incidentId, individualId, severity, durationMin, receivedFrom } = incident;
+  const { id: incidentId, individualId, localDate, severity, durationMin, receivedFrom } = incident;
+  const isCurrentYear = localDate.slice(0, 4) === today.slice(0, 4);
+  const shortDate = formatter.formatShortDate(localDate);
   const values: CellValues = {
-    date: formatter.formatShortDate(incident.localDate),
+    // A four-digit year does not fit on one line of the date column.
+    date:
+      isStacked || isCurrentYear
+        ? shortDate
+        : t("table.row.dateWithYear", {
+            date: formatter.formatDayMonth(localDate),
+            year: localDate.slice(2, 4),
+          }),
     time: formatter.formatStartTime(incident),
     severity,
     location: listCategoryLabels(incident, "location", categoryLabels)[0],
@@ -36,7 +46,7 @@ export function TableRow({ incident, categoryLabels, isStacked }: TableRowProps)
     detailsPrompt: isMissingDetails(incident) ? t("table.row.addDetails") : undefined,
   };
   const accessibleName = [
-    values.date,
+    shortDate,
     values.time,
     formatter.formatSeverity(severity),
     values.location,

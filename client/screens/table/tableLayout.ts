@@ -12,9 +12,9 @@ export function useIsTableStacked(): boolean {
 }
 
 export const columnStyles = StyleSheet.create({
-  date: { width: "21%", paddingLeft: SPACING.sm, paddingRight: SPACING.xs },
-  severity: { width: "13%" },
-  location: { width: "26%", paddingRight: 6 },
+  date: { width: "21%", paddingLeft: SPACING.sm, paddingRight: 2 },
+  severity: { width: "12.5%" },
+  location: { width: "27%", paddingRight: SPACING.sm },
   precipitators: { width: "27%" },
-  duration: { width: "13%", paddingRight: SPACING.sm },
+  duration: { width: "12.5%", paddingRight: SPACING.sm },
 });
