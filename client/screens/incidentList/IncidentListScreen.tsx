@@ -51,7 +51,7 @@ export function IncidentListScreen({
           ) : (
             <FlashList
               data={incidents}
-              keyExtractor={({ id }) => id}
+              // With a keyExtractor, FlashList 2.0.2 can keep the cell of a deleted item mounted.
               renderItem={({ item }) => (
                 <View style={styles.item}>
                   <IncidentRow incident={item} categoryLabels={categoryLabels} />

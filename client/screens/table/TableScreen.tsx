@@ -61,7 +61,7 @@ export function TableScreen(): ReactElement {
             ref={listRef}
             testID="incident-table"
             data={incidents}
-            keyExtractor={({ id }) => id}
+            // With a keyExtractor, FlashList 2.0.2 can keep the cell of a deleted item mounted.
             renderItem={({ item }) => (
               <TableRow incident={item} categoryLabels={categoryLabels} isStacked={isStacked} />
             )}
