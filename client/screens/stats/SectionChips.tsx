@@ -38,5 +38,5 @@ export function SectionChips({ selectedSection, onSelect }: SectionChipsProps): 
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -SPACING.lg },
-  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  chips: { gap: SPACING.xs, paddingHorizontal: SPACING.lg },
 });
