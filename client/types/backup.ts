@@ -14,10 +14,17 @@ export interface Tombstone {
   individualId: string | null;
 }
 
+/** Identifies the CSV row from which the incident `id` was imported. */
+export interface ImportFingerprint {
+  id: string;
+  fingerprint: string;
+}
+
 /** Saved records and their merge history at one instant. Excludes drafts and timers. */
 export interface Snapshot extends RecordSet {
   aliases: Alias[];
   tombstones: Tombstone[];
+  importFingerprints: ImportFingerprint[];
 }
 
 export type SnapshotTable = keyof Snapshot;

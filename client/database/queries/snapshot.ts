@@ -10,6 +10,7 @@ import { selectRow } from "../statements";
 import { selectAliases } from "../tables/aliases";
 import { selectCategories } from "../tables/categories";
 import { selectDailyLogs } from "../tables/dailyLogs";
+import { selectImportFingerprints } from "../tables/importFingerprints";
 import { selectIncidents } from "../tables/incidents";
 import { selectIndividuals } from "../tables/individuals";
 import { selectInterventions } from "../tables/interventions";
@@ -48,6 +49,7 @@ const TABLE_SOURCES: Record<SnapshotTable, TableSource> = {
     condition: `${IS_IN_SCOPE} OR category_id IN (SELECT id FROM categories WHERE ${IS_CATEGORY_USED})`,
   },
   tombstones: { selectRows: selectTombstones, condition: "?1 IS NULL" },
+  importFingerprints: { selectRows: selectImportFingerprints, condition: "?1 IS NULL" },
 };
 
 export function measureRecords(

@@ -12,6 +12,7 @@ import {
 } from "../queries/snapshot";
 import { JSON_LIST, selectRow, selectValues } from "../statements";
 import { insertAliases } from "../tables/aliases";
+import { insertImportFingerprints } from "../tables/importFingerprints";
 import { selectMedia } from "../tables/media";
 import { upsertRecordSet } from "../tables/recordSet";
 import { upsertTombstones } from "../tables/tombstones";
@@ -30,6 +31,7 @@ async function writeChanges(
   await upsertRecordSet(transaction, changes, options);
   await insertAliases(transaction, changes.aliases);
   await upsertTombstones(transaction, changes.tombstones);
+  await insertImportFingerprints(transaction, changes.importFingerprints);
 }
 
 export function createBackupRepository(connection: Connection): BackupRepository {

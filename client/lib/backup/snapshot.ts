@@ -15,6 +15,7 @@ export const SNAPSHOT_TABLES: readonly SnapshotTable[] = [
   ...RECORD_TABLES,
   "aliases",
   "tombstones",
+  "importFingerprints",
 ];
 
 export function createEmptySnapshot(): Snapshot {
@@ -28,6 +29,7 @@ export function createEmptySnapshot(): Snapshot {
     categories: [],
     aliases: [],
     tombstones: [],
+    importFingerprints: [],
   };
 }
 

@@ -59,7 +59,7 @@ export const backup = {
     senderNameHint: "Shown on the incidents you send",
     submit: "Send file",
     running: "Preparing the file",
-    doneTitle: "On their phone",
+    doneTitle: "What they do next",
     doneMessage: "They save the file, then choose Restore in Ebbnote’s settings.",
     sharePassword: "Tell them the password separately, in person or by phone.",
     sendAgain: "Send again",

@@ -65,7 +65,7 @@ export const screenStates: ScreenState[] = [
     async reach(page) {
       await openExchange(page);
       await clickButtons(page, "Send file");
-      await page.getByText("On their phone").waitFor();
+      await page.getByText("What they do next").waitFor();
     },
   },
 ];

@@ -1,5 +1,7 @@
+import { insertImportFingerprints } from "@/database/tables/importFingerprints";
 import { mergeBackup } from "@/lib/backup/mergeBackup";
 import { restoreSettings } from "@/lib/backup/restoreSettings";
+import { openServices } from "@/lib/openServices";
 import { readSettings } from "@/lib/settings/settingsStorage";
 
 import { createFakeDevice } from "../../fakes/device";
@@ -45,6 +47,7 @@ beforeEach(async () => {
   });
   await insertNote(repositories, { incidentId, body: 'Zoë said "no"\n🙂' });
   await insertDailyLog(repositories, { individualId, medicationDoses: [buildMedicationDose()] });
+  await insertImportFingerprints(source.sqlDriver, [{ id: incidentId, fingerprint: "row" }]);
   await insertIntervention(repositories, { individualId });
   await repositories.notes.deleteNote((await insertNote(repositories, { individualId })).id);
   photo = await storeMedia(source, { incidentId }, "photo");
@@ -182,6 +185,20 @@ it.each([
   Object.assign(target.sqlDriver, workingDriver);
   expect(await readSnapshot(target)).toEqual(before);
   expect(readDocuments(target)).toEqual({});
+});
+
+it("leaves no file at the launch after a kill between the file moves and the commit", async () => {
+  const { adapters, repositories } = target;
+  const request = await previewFile(target, await createBackupFile(source));
+  await new Promise<void>((resolve) => {
+    repositories.backup.mergeSnapshot = () => new Promise(() => resolve());
+    void mergeBackup(target, request);
+  });
+  expect(readDocuments(target)).toEqual(readDocuments(source));
+
+  await openServices({ adapters, openRepositories: async () => repositories });
+
+  expect(adapters.fileSystem.files.size).toBe(0);
 });
 
 it("completes a merge that is retried after Cancel", async () => {

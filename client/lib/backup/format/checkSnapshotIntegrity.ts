@@ -58,6 +58,7 @@ export async function checkSnapshotIntegrity(
   await checkTable(snapshot.media, hasOwner);
   await checkTable(snapshot.interventions, hasIndividual);
   await checkTable(snapshot.tombstones, hasIndividual);
+  await checkTable(snapshot.importFingerprints, ({ id }) => incidents.has(id));
   await checkTable(
     snapshot.aliases,
     ({ recordId }) => individuals.has(recordId) || categories.has(recordId),

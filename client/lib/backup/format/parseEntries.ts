@@ -39,6 +39,7 @@ const ROW_SCHEMAS: { [Table in SnapshotTable]: z.ZodType<SnapshotRow<Table>> } =
   interventions: interventionSchema,
   aliases: z.object({ id: idSchema, recordId: idSchema }),
   tombstones: z.object({ id: idSchema, individualId: idSchema.nullable() }),
+  importFingerprints: z.object({ id: idSchema, fingerprint: z.string() }),
 };
 
 function parseEntry<Value>(

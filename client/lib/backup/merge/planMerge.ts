@@ -78,6 +78,9 @@ export async function planMerge(
       interventions: planInterventions(context),
       aliases,
       tombstones: isFresh ? context.incoming.tombstones : [],
+      importFingerprints: context.incoming.importFingerprints.filter(({ id }) =>
+        storedIncidents.has(id),
+      ),
     },
   };
 }
