@@ -1,10 +1,11 @@
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, useContext, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { IsLockedContext } from "@/contexts/AppLockContext";
 import { useAdapters } from "@/contexts/ServicesContext";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useSheetStore } from "@/stores/sheetStore";
@@ -30,17 +31,18 @@ export function ToastHost(): ReactNode {
   const { haptics } = useAdapters();
   const insets = useSafeAreaInsets();
   const { toast, bottomOffset } = useToastStore();
+  const isLocked = useContext(IsLockedContext);
   const isSheetOpen = useSheetStore(({ sheetIds }) => sheetIds.length > 0);
 
   useEffect(() => {
-    if (toast === null) {
+    if (toast === null || isLocked) {
       return undefined;
     }
     haptics.playEffect(toast.tone ?? "success");
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timeoutId = setTimeout(expireToast, getTimeoutMs(toast));
     return () => clearTimeout(timeoutId);
-  }, [toast, haptics]);
+  }, [toast, isLocked, haptics]);
 
   if (toast === null) {
     return null;

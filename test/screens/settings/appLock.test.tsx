@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { Keyboard } from "react-native";
 
+import { LONG_TOAST_TIMEOUT_MS } from "@/components/ToastHost";
 import { BACKGROUND_RESULT_TIMEOUT_MS } from "@/stores/appLockStore";
 
 import { createFakeDevice } from "../../fakes/device";
@@ -141,6 +142,18 @@ describe("lock screen", () => {
     await pressButton("Unlock");
 
     expect(screen.getByText("How hard was it for Maya?")).toBeOnTheScreen();
+  });
+
+  it("keeps Undo available until the app is unlocked", async () => {
+    await launchWithLock();
+    await pressButton("Log now for Maya");
+    await pressButton(/^Severity 2/);
+    await lockApp();
+
+    await advanceTime(LONG_TOAST_TIMEOUT_MS);
+    await pressButton("Unlock");
+
+    expect(screen.getByRole("button", { name: "Undo" })).toBeOnTheScreen();
   });
 
   it("turns itself off once the device passcode is removed", async () => {
