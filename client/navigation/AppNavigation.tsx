@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { DialogHost } from "@/components/DialogHost";
 import { MediaJobHost } from "@/components/media/MediaJobHost";
 import { QuickLogHost } from "@/components/quickLog/QuickLogHost";
-import { ReminderHost } from "@/components/ReminderHost";
+import { ReminderHost } from "@/components/reminder/ReminderHost";
 import { ToastHost } from "@/components/ToastHost";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useSheetStore } from "@/stores/sheetStore";

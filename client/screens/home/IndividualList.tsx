@@ -2,13 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { BackupPrompt } from "@/components/BackupPrompt";
 import { Card } from "@/components/Card";
-import { DraftNotices } from "@/components/DraftNotices";
 import { ListRow } from "@/components/ListRow";
 import { ScrollContent } from "@/components/ScrollContent";
 import type { IndividualListItem } from "@/types/repositories/individuals";
 
+import { BackupPrompt } from "./BackupPrompt";
+import { DraftNotices } from "./DraftNotices";
 import { Greeting } from "./Greeting";
 import { IndividualCardHeader } from "./IndividualCardHeader";
 import { MissingDetailsLink } from "./MissingDetailsLink";

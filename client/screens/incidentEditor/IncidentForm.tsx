@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet } from "react-native";
 
 import { FormContent } from "@/components/FormContent";
-import { MediaAttachments } from "@/components/media/MediaAttachments";
 import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
 import { SPACING } from "@/constants/theme";
@@ -21,6 +20,7 @@ import { EditorFooter } from "./EditorFooter";
 import { EditorMenu } from "./EditorMenu";
 import { EditorNotices } from "./EditorNotices";
 import type { IncidentFormApi } from "./formTypes";
+import { MediaAttachments } from "./MediaAttachments";
 import { NoteFields } from "./NoteFields";
 import { SeverityField } from "./SeverityField";
 import { TimingFields } from "./TimingFields";

@@ -6,7 +6,6 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/Button";
 import { FormContent } from "@/components/FormContent";
 import { FormTextField } from "@/components/FormTextField";
-import { ProfilePhotoField } from "@/components/media/ProfilePhotoField";
 import { PickerField } from "@/components/PickerField";
 import { useFormatter, useToday } from "@/contexts/LocaleContext";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
@@ -15,6 +14,8 @@ import { saveIndividual } from "@/lib/individuals/saveIndividual";
 import { individualInputSchema } from "@/lib/validation/individual";
 import { pickDate } from "@/stores/dialogStore";
 import type { IndividualInput } from "@/types/repositories/individuals";
+
+import { ProfilePhotoField } from "./ProfilePhotoField";
 
 export function IndividualForm({
   initialValues,

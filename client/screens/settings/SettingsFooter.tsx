@@ -6,9 +6,9 @@ import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { Illustration } from "@/components/Illustration";
 import { SPACING } from "@/constants/theme";
-import { useMediaUsage } from "@/hooks/useMediaUsage";
 import { formatByteCount } from "@/lib/files/formatByteCount";
 
+import { useMediaUsage } from "./useMediaUsage";
 import { version } from "../../../package.json";
 
 export function SettingsFooter(): ReactElement {

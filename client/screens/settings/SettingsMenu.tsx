@@ -2,10 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { MenuGroup, MenuRow } from "@/components/MenuRow";
 import { useFormatter, useToday } from "@/contexts/LocaleContext";
 import { toEpochDay, toLocalDate } from "@/lib/dates/localDate";
 import { useSettingsStore } from "@/stores/settingsStore";
+
+import { MenuGroup, MenuRow } from "./MenuRow";
 
 const MAX_RELATIVE_DAY_COUNT = 30;
 

@@ -3,16 +3,15 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { Icon } from "@/components/Icon";
+import { ListRow } from "@/components/ListRow";
+import { CompressionProgress } from "@/components/media/CompressionProgress";
+import { MediaThumbnail } from "@/components/media/MediaThumbnail";
+import { QueryView } from "@/components/QueryView";
+import { Touchable } from "@/components/Touchable";
 import { RADII, SPACING } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useAttachedMedia } from "@/hooks/useAttachedMedia";
-
-import { Icon } from "../Icon";
-import { ListRow } from "../ListRow";
-import { QueryView } from "../QueryView";
-import { Touchable } from "../Touchable";
-import { CompressionProgress } from "./CompressionProgress";
-import { MediaThumbnail } from "./MediaThumbnail";
 
 const TILE_SIZE = 83;
 

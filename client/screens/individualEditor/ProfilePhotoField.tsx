@@ -2,16 +2,16 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { AppText } from "@/components/AppText";
+import { IconBadge } from "@/components/IconBadge";
+import { IndividualAvatar } from "@/components/IndividualAvatar";
+import { Touchable } from "@/components/Touchable";
 import { SPACING } from "@/constants/theme";
 import { useMediaSourceMenu } from "@/hooks/useMediaSourceMenu";
-import { useProfilePhoto } from "@/hooks/useProfilePhoto";
 import type { MenuAction } from "@/stores/dialogStore";
 import type { Individual } from "@/types/entities";
 
-import { AppText } from "../AppText";
-import { IconBadge } from "../IconBadge";
-import { IndividualAvatar } from "../IndividualAvatar";
-import { Touchable } from "../Touchable";
+import { useProfilePhoto } from "./useProfilePhoto";
 
 const PHOTO_SIZE = 104;
 

@@ -2,14 +2,13 @@ import { useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef } from "react";
 
 import { useServices } from "@/contexts/ServicesContext";
+import { usePermissionGate } from "@/hooks/usePermissionGate";
+import { useServiceMutation } from "@/hooks/useServiceMutation";
 import { deleteQueuedFiles } from "@/lib/files/deleteQueuedFiles";
 import { deleteCacheFile } from "@/lib/media/mediaFiles";
 import { storeProfilePhoto } from "@/lib/media/storeProfilePhoto";
 import type { StackScreenProps } from "@/types/routes";
 import type { Services } from "@/types/services";
-
-import { usePermissionGate } from "./usePermissionGate";
-import { useServiceMutation } from "./useServiceMutation";
 
 interface ProfilePhotoActions {
   takePhoto: () => void;

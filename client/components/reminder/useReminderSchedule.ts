@@ -3,13 +3,12 @@ import { useTranslation } from "react-i18next";
 
 import { useToday } from "@/contexts/LocaleContext";
 import { useAdapters } from "@/contexts/ServicesContext";
+import { useForegroundEffect } from "@/hooks/useForegroundEffect";
+import { usePermission } from "@/hooks/usePermission";
+import { useRepositoryQuery } from "@/hooks/useRepositoryQuery";
 import { createReminderReconciler } from "@/lib/reminders/createReminderReconciler";
 import { useSettingsStore } from "@/stores/settingsStore";
 import { showToast } from "@/stores/toastStore";
-
-import { useForegroundEffect } from "./useForegroundEffect";
-import { usePermission } from "./usePermission";
-import { useRepositoryQuery } from "./useRepositoryQuery";
 
 /** Keeps the scheduled reminders current. Call it once, outside any screen. */
 export function useReminderSchedule(): void {

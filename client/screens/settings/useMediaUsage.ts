@@ -1,8 +1,7 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 
+import { useRepositoryQuery } from "@/hooks/useRepositoryQuery";
 import type { MediaUsage } from "@/types/repositories/media";
-
-import { useRepositoryQuery } from "./useRepositoryQuery";
 
 export function useMediaUsage(): UseQueryResult<MediaUsage> {
   return useRepositoryQuery(["mediaUsage"], ({ media }) => media.getUsage());

@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
+import { DraftNotice } from "@/components/DraftNotice";
 import { useRepositoryQuery } from "@/hooks/useRepositoryQuery";
 import type { Draft } from "@/types/entities";
-
-import { DraftNotice } from "./DraftNotice";
 
 /** One notice per unsaved draft, as siblings, so the parent's `gap` spaces them. */
 export function DraftNotices({ individualId }: { individualId: string }): ReactNode {

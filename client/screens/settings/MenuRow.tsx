@@ -1,14 +1,13 @@
 import { Children, Fragment, type PropsWithChildren, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AppText } from "@/components/AppText";
+import { Card } from "@/components/Card";
+import { Icon } from "@/components/Icon";
+import { Touchable } from "@/components/Touchable";
 import { SPACING } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import type { IconName } from "@/types/icons";
-
-import { AppText } from "./AppText";
-import { Card } from "./Card";
-import { Icon } from "./Icon";
-import { Touchable } from "./Touchable";
 
 interface MenuRowProps {
   icon: IconName;

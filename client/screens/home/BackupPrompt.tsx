@@ -2,14 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Button } from "@/components/Button";
+import { Notice } from "@/components/Notice";
 import { useToday } from "@/contexts/LocaleContext";
 import { useRepositoryQuery } from "@/hooks/useRepositoryQuery";
 import { useUpdateSettings } from "@/hooks/useUpdateSettings";
 import { isBackupDue, MIN_PROMPT_RECORD_COUNT } from "@/lib/backup/isBackupDue";
 import { useSettingsStore } from "@/stores/settingsStore";
-
-import { Button } from "./Button";
-import { Notice } from "./Notice";
 
 /** Offers a backup when one is due, and otherwise renders nothing. */
 export function BackupPrompt(): ReactNode {

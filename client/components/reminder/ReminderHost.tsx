@@ -2,16 +2,16 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { IndividualPickerSheet } from "@/components/IndividualPickerSheet";
 import { useFormatter } from "@/contexts/LocaleContext";
 import { useServices } from "@/contexts/ServicesContext";
 import { useErrorToast } from "@/hooks/useErrorToast";
-import { useReminderSchedule } from "@/hooks/useReminderSchedule";
 import { resolveReminderDate } from "@/lib/reminders/reminderId";
 import type { ReminderTap } from "@/types/adapters/notifications";
 import type { LocalDate } from "@/types/dates";
 import type { Individual } from "@/types/entities";
 
-import { IndividualPickerSheet } from "./IndividualPickerSheet";
+import { useReminderSchedule } from "./useReminderSchedule";
 
 interface PickerRequest {
   date: LocalDate;
