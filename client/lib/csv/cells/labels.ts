@@ -5,6 +5,7 @@ import type { CategoryKind } from "@/types/entities";
 import { foldText } from "./foldText";
 import { removePlaceholder } from "./placeholder";
 
+const MAX_LIST_LENGTH = 500;
 const MAX_LIST_ITEM_WORD_COUNT = 4;
 const MAX_LABEL_PART_COUNT = 5;
 const TICKED = /^(x|y|yes|true|[✓✔☑✅]\uFE0F?)$/i;
@@ -30,7 +31,10 @@ function splitText(text: string, separator: RegExp): string[] {
 
 /** Splits a list at the commas that are not part of a known label. A sentence stays whole. */
 function splitAtCommas(text: string, isKnownLabel: (label: string) => boolean): string[] {
-  const parts = splitText(text, /,(?![^(),]*(?:,[^(),]*){0,5}\))/);
+  if (text.length > MAX_LIST_LENGTH) {
+    return [text];
+  }
+  const parts = splitText(text, /,(?![^()]*\))/);
   const items: string[] = [];
   while (parts.length > 0) {
     let partCount = Math.min(parts.length, MAX_LABEL_PART_COUNT);

@@ -9,6 +9,7 @@ import type { Category, CategoryKind, Individual } from "@/types/entities";
 import type { ProgressOptions } from "@/types/progress";
 import type { Repositories } from "@/types/repositories";
 
+import { memoizeParser } from "./memoizeParser";
 import type { NameTargets } from "./nameTargets";
 import { parseTable } from "./parseTable";
 import { type DailyLogPlan, planDailyLogs } from "./planDailyLogs";
@@ -68,9 +69,14 @@ function* assignRows(
   const rows: AssignedRow[] = [];
   const individuals = new Map<string, Pick<Individual, "id" | "name">>();
   const labels: Assignment["labels"] = new Map();
+  const getNameKey = memoizeParser(foldText);
+  const keyParsers = CATEGORY_KINDS.map((kind) => ({
+    kind,
+    getLabelKey: memoizeParser((label) => createLabelKey(kind, label)),
+  }));
 
   yield* visitItems(parsedRows, (row) => {
-    const nameKey = foldText(row.individualName);
+    const nameKey = getNameKey(row.individualName);
     const target = nameTargets.get(nameKey);
     if (target?.type === "new" && !individuals.has(nameKey)) {
       const name = truncateText(row.individualName.replace(/\n/g, " "), MAX_NAME_LENGTH).trim();
@@ -82,9 +88,9 @@ function* assignRows(
       return;
     }
     const labelKeys = new Set<string>();
-    for (const kind of CATEGORY_KINDS) {
+    for (const { kind, getLabelKey } of keyParsers) {
       for (const label of row[`${kind}Labels`]) {
-        const key = createLabelKey(kind, label);
+        const key = getLabelKey(label);
         labels.set(key, labels.get(key) ?? { key, kind, label });
         labelKeys.add(key);
       }

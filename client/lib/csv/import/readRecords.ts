@@ -5,7 +5,7 @@ import type { CsvRecord } from "./types";
 
 // In UTF-16 code units. A row must fit into one window.
 const WINDOW_LENGTH = 200_000;
-const MAX_QUOTE_ERROR_COUNT = 1000;
+const MAX_QUOTE_ERROR_COUNT = 200;
 const NON_BREAKING_SPACES = /[\u00A0\u2007\u2009\u202F]/g;
 const INVISIBLE_CHARACTERS = /[\x1A\u200B\u200E\u200F\u2060]/g;
 
@@ -50,16 +50,24 @@ function parseWindow(windowText: string, delimiter: string, isLastWindow: boolea
   return rows;
 }
 
-// papaparse accepts no space before an opening quote or after the last closing quote.
+// Excel writes every formatted row, so a million empty ones can follow the data.
+function removeTrailingEmptyCells(text: string, delimiter: string): string {
+  const emptyCharacters = `${delimiter} \n`;
+  let length = text.length;
+  while (length > 0 && emptyCharacters.includes(text.charAt(length - 1))) {
+    length -= 1;
+  }
+  return text.slice(0, length);
+}
+
+// papaparse recognizes an opening quote only as the first character of a cell.
 function removeQuotePadding(text: string, delimiter: string): string {
-  return text
-    .replace(new RegExp(`(^|[${delimiter}\\n])[ \\u00A0]+"(?!"[^"])`, "g"), '$1"')
-    .trimEnd();
+  return text.replace(new RegExp(`(^|[${delimiter}\\n])[ \\u00A0]+"(?!"[^"])`, "g"), '$1"');
 }
 
 /** Lazily yields the rows of `fileText` that are not empty. */
 export function* readRecords(fileText: string, delimiter: string): Generator<SourceRecord, void> {
-  const text = removeQuotePadding(fileText, delimiter);
+  const text = removeQuotePadding(removeTrailingEmptyCells(fileText, delimiter), delimiter);
   let offset = 0;
   let lineNumber = 1;
   let quoteErrorCount = 0;

@@ -62,7 +62,7 @@ export function* readTable(bytes: Uint8Array): BatchedTask<CsvTable> {
     }
 
     const rowCount = records.length + errors.length;
-    if (rowCount > MAX_ROW_COUNT) {
+    if (Math.max(rowCount, skippedRowCount) > MAX_ROW_COUNT) {
       throw new CsvFileError("tooManyRows", `rowCount must be at most ${MAX_ROW_COUNT}`);
     }
     if (rowCount % PROGRESS_INTERVAL === 0) {

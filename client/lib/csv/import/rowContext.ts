@@ -7,6 +7,7 @@ import { createStartFromInstant, getStartDate, getStartTime } from "@/lib/dates/
 import type { CategoryKind, Severity } from "@/types/entities";
 
 import { matchHeader } from "./detectFields";
+import { memoizeParser } from "./memoizeParser";
 import { createSeverityKey, getSuggestedScale } from "./severityQuestions";
 import type { TableSurvey } from "./surveyTable";
 import type { ColumnField, CsvTable, ParseOptions } from "./types";
@@ -39,19 +40,6 @@ export interface RowContext extends Omit<TableSurvey, "questions"> {
   parseDuration: (cell: string) => number | null;
   parseMedications: (cell: string) => DoseValues[] | null;
   parseSeverity: (cell: string) => Severity | null;
-}
-
-/** Columns repeat a few values many times. */
-function memoizeParser<Result>(parseCell: (cell: string) => Result): (cell: string) => Result {
-  const results = new Map<string, Result>();
-  return (cell) => {
-    let result = results.get(cell);
-    if (result === undefined) {
-      result = parseCell(cell);
-      results.set(cell, result);
-    }
-    return result;
-  };
 }
 
 function listLabelColumns(
