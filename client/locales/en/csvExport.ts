@@ -14,10 +14,9 @@ export const csvExport = {
   layout: {
     title: "What goes in the file?",
     incidents: "One row per incident",
-    incidentsDescription: "Its details, that day’s food and medication, and the start of its note",
+    incidentsDescription: "Details, food, medication and the start of each note",
     days: "One row per day",
-    daysDescription:
-      "Incident counts, food, sleep and medication, including days without incidents",
+    daysDescription: "Counts and daily logs, even on days without incidents",
   },
   loggedDayCount_one: "{{count, number}} day logged",
   loggedDayCount_other: "{{count, number}} days logged",

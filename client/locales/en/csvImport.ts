@@ -1,6 +1,3 @@
-const SAVE_AS_CSV =
-  "In Excel, choose File, Save As, then “CSV UTF-8”. In Google Sheets, choose File, Download, then “Comma-separated values”.";
-
 export const csvImport = {
   title: "Import a spreadsheet",
   step: "Step {{stepNumber}} of {{stepCount}}",
@@ -20,10 +17,9 @@ export const csvImport = {
     message:
       "Choose the behaviour log or ABC sheet that you or the school already keep, saved as a CSV file.",
     helpTitle: "How to save as CSV",
-    help: SAVE_AS_CSV,
+    help: "Excel: File, Save As, CSV UTF-8.\nGoogle Sheets: File, Download, CSV.\nNumbers: File, Export To, CSV.",
     privacyTitle: "You check everything first",
-    privacy:
-      "The file is read on this phone. Nothing is added until you say so, and you can undo it.",
+    privacy: "The file stays on this phone, and nothing is added until you say so.",
     choose: "Choose a CSV file",
     chooseAnother: "Choose another file",
   },
@@ -148,6 +144,8 @@ export const csvImport = {
   preview: {
     title: "Ready to import",
     emptyTitle: "Nothing new to import",
+    newCount_one: "{{count, number}} new incident",
+    newCount_other: "{{count, number}} new incidents",
     newIndividuals: "New in Ebbnote: {{names}}.",
     newDailyLogs_one: "{{count, number}} daily log with food or medication is added too.",
     newDailyLogs_other: "{{count, number}} daily logs with food or medication are added too.",

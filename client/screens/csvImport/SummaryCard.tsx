@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -22,7 +22,7 @@ function SummaryLine({ icon, text }: { icon: IconName; text: string }): ReactEle
 }
 
 /** Accounts for every row of the file that is readable. */
-export function SummaryCard({ plan }: { plan: ImportPlan }): ReactElement {
+export function SummaryCard({ plan }: { plan: ImportPlan }): ReactNode {
   const { t } = useTranslation();
   const { formatDateRange, formatList } = useFormatter();
   const { newRows, newIndividuals } = plan;
@@ -44,11 +44,14 @@ export function SummaryCard({ plan }: { plan: ImportPlan }): ReactElement {
     { key: "overflowLabels", icon: "tag", count: plan.overflowLabelCount },
     { key: "skippedRows", icon: "minus-circle", count: plan.table.skippedRowCount },
   ] as const;
+  if (newRows.length === 0 && lines.every(({ count }) => count === 0)) {
+    return null;
+  }
 
   return (
     <Card
       icon="download"
-      title={t("common.incidentCount", { count: newRows.length })}
+      title={t("csvImport.preview.newCount", { count: newRows.length })}
       description={newRows.length > 0 ? formatDateRange(plan.dateRange) : undefined}
     >
       {newIndividuals.length > 0 && (

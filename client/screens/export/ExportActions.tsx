@@ -9,9 +9,13 @@ import { useRepositoryQuery } from "@/hooks/useRepositoryQuery";
 import { countExportRecords } from "@/lib/csv/export/countExportRecords";
 import type { ExportLayout } from "@/lib/csv/export/types";
 import { resolveDateRange } from "@/lib/dates/resolveDateRange";
+import { truncateText } from "@/lib/text";
 import type { DateRangeSelection } from "@/types/dates";
 
 import { useShareCsv } from "./useShareCsv";
+
+// A long name would make the pinned bar cover the form.
+const MAX_SHOWN_NAME_LENGTH = 20;
 
 interface ExportActionsProps {
   /** Undefined for every individual. */
@@ -60,6 +64,10 @@ export function ExportActions({
     );
   }
 
+  const shortName =
+    subjectName.length > MAX_SHOWN_NAME_LENGTH
+      ? `${truncateText(subjectName, MAX_SHOWN_NAME_LENGTH)}…`
+      : subjectName;
   const isByDay = layout === "days";
   const count = isByDay ? data?.loggedDayCount : data?.incidentCount;
   const countKey = isByDay ? "csvExport.loggedDayCount" : "common.incidentCount";
@@ -74,7 +82,7 @@ export function ExportActions({
         <Notice
           icon="file-text"
           title={count === undefined ? t("common.loading") : t(countKey, { count })}
-          message={`${subjectName} · ${formatter.formatRangeSelection(data?.scope.dateRange ?? rangeSelection)}`}
+          message={`${shortName} · ${formatter.formatRangeSelection(data?.scope.dateRange ?? rangeSelection)}`}
         />
       )}
       <Button
