@@ -1,4 +1,4 @@
-import { expect, openApp, reloadApp, test } from "./support";
+import { clickButtons, expect, openApp, reloadApp, test } from "./support";
 import { openCategories, openNewIncident, waitForAutosave } from "./support/incidentEditor";
 
 test("a reload does not lose a draft", async ({ page }) => {
@@ -10,7 +10,7 @@ test("a reload does not lose a draft", async ({ page }) => {
   await waitForAutosave(page);
 
   await reloadApp(page);
-  await page.getByRole("button", { name: "Resume" }).click();
+  await clickButtons(page, "Resume");
 
   await expect(page.getByRole("radio", { name: /^Severity 4/ })).toBeChecked();
   await expect(page.getByRole("checkbox", { name: "Shouting" })).toBeChecked();
@@ -20,10 +20,10 @@ test("a reload does not lose a draft", async ({ page }) => {
 test("saving from the note without a severity scrolls to the flagged field", async ({ page }) => {
   await openApp(page, { scenario: "sample" });
   await openNewIncident(page);
-  await page.getByRole("button", { name: "Write a note" }).click();
+  await clickButtons(page, "Write a note");
   await expect(page.getByRole("textbox", { name: "Note" })).toBeInViewport();
 
-  await page.getByRole("button", { name: "Save" }).click();
+  await clickButtons(page, "Save");
 
   await expect(page.getByText("Choose a severity.")).toBeInViewport();
 });
@@ -31,7 +31,7 @@ test("saving from the note without a severity scrolls to the flagged field", asy
 test("dragging a category changes its position in the editor", async ({ page }) => {
   await openApp(page, { scenario: "sample" });
   await openCategories(page);
-  await page.getByRole("button", { name: /^Locations/ }).click();
+  await clickButtons(page, /^Locations/);
   const handles = page.getByTestId("drag-handle");
   await handles.first().hover();
   const target = await handles.nth(2).boundingBox();

@@ -1,5 +1,4 @@
 import type { Page } from "@playwright/test";
-import path from "node:path";
 
 import {
   confirmSystemDialog,
@@ -9,8 +8,7 @@ import {
   setDeviceSwitches,
   test,
 } from "./support";
-
-const VIDEO_PATH = path.resolve(__dirname, "../../dev/public/sampleVideo.mp4");
+import { SAMPLE_VIDEO_PATH } from "./support/media";
 
 function writeDocument(page: Page, relativePath: string, text: string) {
   return page.evaluate(
@@ -101,7 +99,7 @@ test("reads the duration of a picked video", async ({ page }) => {
     }),
   );
 
-  await (await chooser).setFiles(VIDEO_PATH);
+  await (await chooser).setFiles(SAMPLE_VIDEO_PATH);
 
   expect(await sources).toMatchObject([{ type: "video", durationMs: 6000 }]);
 });

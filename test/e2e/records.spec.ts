@@ -1,13 +1,20 @@
 import { getMonthRange } from "@/lib/dates/getMonthRange";
 import { getToday } from "@/lib/dates/localDate";
 
-import { clickButtons, expect, openApp, openIndividual, reloadApp, test } from "./support";
+import {
+  addIndividual,
+  clickButtons,
+  expect,
+  openApp,
+  openIndividual,
+  reloadApp,
+  selectDateRange,
+  test,
+} from "./support";
 
 test("a daily log survives a reload and appears in the calendar", async ({ page }) => {
   await openApp(page, { scenario: "empty" });
-  await clickButtons(page, "Add a person");
-  await page.getByLabel("Name").fill("Sam");
-  await clickButtons(page, "Save");
+  await addIndividual(page, "Sam");
   await openIndividual(page, "Sam", "Daily log");
 
   await page.getByRole("radiogroup", { name: "Gluten" }).getByLabel("Some").click();
@@ -26,7 +33,7 @@ test("a daily log survives a reload and appears in the calendar", async ({ page 
 test("a swipe to the right shows the previous month", async ({ page }) => {
   await openApp(page, { scenario: "sample" });
   await openIndividual(page, "Maya");
-  const { y, height } = (await page.getByTestId("month-grid").boundingBox())!;
+  const { y, height } = await page.getByTestId("month-grid").boundingBox();
 
   await page.mouse.move(100, y + height / 2);
   await page.mouse.down();
@@ -40,8 +47,7 @@ test("a swipe to the right shows the previous month", async ({ page }) => {
 test("sorting a scrolled table returns to its first row", async ({ page }) => {
   await openApp(page, { scenario: "large", incidentCount: 500 });
   await openIndividual(page, "Maya", "Table");
-  await clickButtons(page, /^Date range/);
-  await page.getByRole("radio", { name: "All time" }).click();
+  await selectDateRange(page, "All time");
   const table = page.getByTestId("incident-table");
   await expect
     .poll(() => table.evaluate((element) => (element.scrollTop += 1000)))

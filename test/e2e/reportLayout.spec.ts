@@ -51,7 +51,7 @@ for (const { format, region, widthPt, heightPt } of PAPERS) {
       const pdf = await page.pdf({ format });
 
       expect(documentWidth).toBe(viewport.width);
-      expect(summaryBox!.height).toBeLessThanOrEqual(viewport.height);
+      expect(summaryBox.height).toBeLessThanOrEqual(viewport.height);
       expect(pdf.toString("latin1").match(/\/Type \/Page\b/g)).toHaveLength(1);
     });
   }

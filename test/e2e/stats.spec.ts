@@ -1,9 +1,8 @@
-import { clickButtons, expect, openApp, test } from "./support";
+import { expect, openApp, openIndividual, test } from "./support";
 
 test.beforeEach(async ({ page }) => {
   await openApp(page, { scenario: "sample" });
-  await clickButtons(page, /^Open Maya/);
-  await page.getByRole("tab", { name: "Stats" }).click();
+  await openIndividual(page, "Maya", "Stats");
 });
 
 test("scrolling alone reaches the last Stats card", async ({ page }) => {

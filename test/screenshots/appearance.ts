@@ -28,6 +28,6 @@ export async function setTheme(page: Page, colorScheme: "light" | "dark") {
 }
 
 export async function setViewportWidth(page: Page, width: number) {
-  await page.setViewportSize({ width, height: page.viewportSize()!.height });
+  await page.setViewportSize({ width, height: page.viewportSize().height });
   await waitForIdleLayout(page);
 }

@@ -23,7 +23,7 @@ export interface ScreenState extends PreviewOptions {
   /** Patterns of the console errors that reaching the state logs. */
   expectedErrors?: RegExp[];
   /** Navigates from launch to the state, and waits for its content. */
-  reach(page: Page): Promise<unknown>;
+  navigateToState(page: Page): Promise<unknown>;
 }
 
 /** Prefixes each name with the name of its file. */
@@ -43,11 +43,11 @@ export async function openScreenState(page: Page, state: ScreenState) {
   const {
     name,
     expectedErrors,
-    reach,
+    navigateToState,
     viewportHeight = DEFAULT_VIEWPORT_HEIGHT,
     ...options
   } = state;
   await page.setViewportSize({ width: VIEWPORT_WIDTHS.regular, height: viewportHeight });
   await openApp(page, options);
-  await reach(page);
+  await navigateToState(page);
 }

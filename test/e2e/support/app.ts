@@ -43,3 +43,9 @@ export async function addIndividual(page: Page, name: string) {
   await clickButtons(page, "Save");
   await page.getByText("No incidents logged").waitFor();
 }
+
+/** Selects a preset in the date range sheet of the current screen. */
+export async function selectDateRange(page: Page, presetName: string) {
+  await clickButtons(page, /^Date range/);
+  await page.getByRole("radio", { name: presetName }).click();
+}

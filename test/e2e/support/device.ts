@@ -27,3 +27,10 @@ export function tapReminder(page: Page, reminderId: string, deliveredAt = Date.n
     deliveredAt,
   });
 }
+
+/** Drops every later message to the SQLite worker, so each new statement stays pending. */
+export function suspendDatabase(page: Page) {
+  return page.evaluate(() => {
+    Worker.prototype.postMessage = () => undefined;
+  });
+}

@@ -53,5 +53,5 @@ export const test = baseTest.extend<TestFixtures, { previewServer: PreviewServer
   },
   context: async ({ launchProfile }, provideFixture) => provideFixture(await launchProfile()),
   // A persistent context starts with one blank page.
-  page: ({ context }, provideFixture) => provideFixture(context.pages()[0]!),
+  page: ({ context }, provideFixture) => provideFixture(context.pages()[0]),
 });

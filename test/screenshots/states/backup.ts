@@ -23,11 +23,11 @@ async function openExchange(page: Page) {
 }
 
 export const screenStates: ScreenState[] = [
-  { name: "form", scenario: "sample", reach: openBackup },
+  { name: "form", scenario: "sample", navigateToState: openBackup },
   {
     name: "password-mismatch",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await submitBackup(page, "correct house");
       await page.getByText("The two passwords are different.").waitFor();
     },
@@ -35,7 +35,7 @@ export const screenStates: ScreenState[] = [
   {
     name: "progress",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await suspendArchiveOperations(page);
       await submitBackup(page);
       await page.getByText("72%").waitFor();
@@ -44,7 +44,7 @@ export const screenStates: ScreenState[] = [
   {
     name: "storage-full",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await setDeviceSwitches(page, { isDiskFull: true });
       await submitBackup(page);
       await page.getByText("Not enough space").waitFor();
@@ -53,16 +53,16 @@ export const screenStates: ScreenState[] = [
   {
     name: "saved",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await submitBackup(page);
       await page.getByText("Backup saved").waitFor();
     },
   },
-  { name: "exchange-form", scenario: "sample", reach: openExchange },
+  { name: "exchange-form", scenario: "sample", navigateToState: openExchange },
   {
     name: "exchange-shared",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await openExchange(page);
       await clickButtons(page, "Send file");
       await page.getByText("What they do next").waitFor();

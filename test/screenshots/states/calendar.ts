@@ -2,14 +2,14 @@ import type { Page } from "@playwright/test";
 
 import { addDays, getToday } from "@/lib/dates/localDate";
 
-import { openIndividual, pickDateTime } from "../../e2e/support";
+import { clickButtons, openIndividual, pickDateTime } from "../../e2e/support";
 import type { ScreenState } from "../screenState";
 
 const INTERVENTION_DAYS_AGO = 42;
 
 async function openPastDay(page: Page, daysAgo: number) {
   await openIndividual(page, "Maya");
-  await page.getByRole("button", { name: /go to a date/ }).click();
+  await clickButtons(page, /go to a date/);
   await pickDateTime(page, addDays(getToday(), -daysAgo));
 }
 
@@ -17,7 +17,7 @@ export const screenStates: ScreenState[] = [
   {
     name: "today",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await openIndividual(page, "Maya");
       await page.getByRole("button", { name: /^Daily log/ }).waitFor();
     },
@@ -25,7 +25,7 @@ export const screenStates: ScreenState[] = [
   {
     name: "incidents",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await openPastDay(page, 75);
       await page
         .getByRole("radio", { name: /3 incidents/ })
@@ -40,7 +40,7 @@ export const screenStates: ScreenState[] = [
   {
     name: "intervention",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await openPastDay(page, INTERVENTION_DAYS_AGO);
       await page.getByText("Started a picture timetable").waitFor();
     },
@@ -48,7 +48,7 @@ export const screenStates: ScreenState[] = [
   {
     name: "empty",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await openPastDay(page, 480);
       await page.getByText("Nothing logged").waitFor();
     },

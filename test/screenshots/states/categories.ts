@@ -6,19 +6,26 @@ import type { ScreenState } from "../screenState";
 
 /** Each state starts from the list of the six kinds. */
 const managerStates: ScreenState[] = [
-  { name: "kinds", reach: async () => undefined },
-  { name: "list", reach: (page) => clickButtons(page, /^Precipitators/) },
-  { name: "menu", reach: (page) => clickButtons(page, /^Locations/, "Supermarket") },
-  { name: "rename", reach: (page) => clickButtons(page, /^Locations/, "Supermarket", /^Rename/) },
-  { name: "remove", reach: (page) => clickButtons(page, /^Locations/, "Supermarket", "Remove") },
+  { name: "kinds", navigateToState: async () => undefined },
+  { name: "list", navigateToState: (page) => clickButtons(page, /^Precipitators/) },
+  { name: "menu", navigateToState: (page) => clickButtons(page, /^Locations/, "Supermarket") },
+  {
+    name: "rename",
+    navigateToState: (page) => clickButtons(page, /^Locations/, "Supermarket", /^Rename/),
+  },
+  {
+    name: "remove",
+    navigateToState: (page) => clickButtons(page, /^Locations/, "Supermarket", "Remove"),
+  },
   {
     name: "hidden",
-    reach: (page) => clickButtons(page, /^Locations/, "Playground or park", /^Hide/, "Dismiss"),
+    navigateToState: (page) =>
+      clickButtons(page, /^Locations/, "Playground or park", /^Hide/, "Dismiss"),
   },
   {
     name: "empty",
     scenario: "empty",
-    async reach(page) {
+    async navigateToState(page) {
       await clickButtons(page, /^Locations/);
       for (const [label] of DEFAULT_CATEGORIES.location) {
         await clickButtons(page, label, /^Hide/, "Dismiss");
@@ -27,12 +34,12 @@ const managerStates: ScreenState[] = [
   },
   {
     name: "add-invalid",
-    reach: (page) => clickButtons(page, /^Locations/, "Add a location", "Add"),
+    navigateToState: (page) => clickButtons(page, /^Locations/, "Add a location", "Add"),
   },
   ...Object.entries({ "icon-search": "food", "icon-search-no-results": "meltdown" }).map(
     ([name, searchText]) => ({
       name,
-      async reach(page) {
+      async navigateToState(page) {
         await clickButtons(page, /^Locations/, "Add a location");
         await page.getByRole("textbox", { name: "Name" }).fill("Canteen");
         await page.getByLabel("Search icons").fill(searchText);
@@ -44,8 +51,8 @@ const managerStates: ScreenState[] = [
 export const screenStates: ScreenState[] = managerStates.map((state) => ({
   scenario: "sample",
   ...state,
-  async reach(page) {
+  async navigateToState(page) {
     await openCategories(page);
-    await state.reach(page);
+    await state.navigateToState(page);
   },
 }));

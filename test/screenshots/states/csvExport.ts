@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { clickButtons } from "../../e2e/support";
+import { clickButtons, selectDateRange } from "../../e2e/support";
 import { openCsvFile } from "../../e2e/support/csvImport";
 import { LONG_NAME, type ScreenState } from "../screenState";
 
@@ -18,31 +18,30 @@ async function selectImportedIndividual(page: Page) {
 }
 
 export const screenStates: ScreenState[] = [
-  { name: "empty", scenario: "empty", reach: openExport },
-  { name: "unselected", scenario: "sample", reach: openExport },
+  { name: "empty", scenario: "empty", navigateToState: openExport },
+  { name: "unselected", scenario: "sample", navigateToState: openExport },
   {
     name: "selected",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await openExport(page);
       await page.getByRole("radio", { name: "Maya" }).click();
     },
   },
-  { name: "long-name", scenario: "sample", reach: selectImportedIndividual },
+  { name: "long-name", scenario: "sample", navigateToState: selectImportedIndividual },
   {
     name: "empty-range",
     scenario: "empty",
-    async reach(page) {
+    async navigateToState(page) {
       await selectImportedIndividual(page);
-      await clickButtons(page, /^Date range/);
-      await page.getByRole("radio", { name: "Last 7 days" }).click();
+      await selectDateRange(page, "Last 7 days");
       await page.getByText("No incidents in this period.").waitFor();
     },
   },
   {
     name: "other-name",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await selectImportedIndividual(page);
       await clickButtons(page, "Export CSV");
       await page.getByRole("dialog").waitFor();

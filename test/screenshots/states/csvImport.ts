@@ -1,4 +1,4 @@
-import { clickButtons } from "../../e2e/support";
+import { clickButtons, suspendDatabase } from "../../e2e/support";
 import { importSchoolSheet, openCsvFile, openImport } from "../../e2e/support/csvImport";
 import { LONG_NAME, type ScreenState } from "../screenState";
 
@@ -9,7 +9,7 @@ function createStepState(name, lastStep, { buttonName, viewportHeight } = {}): S
     name,
     scenario: "sample",
     viewportHeight,
-    async reach(page) {
+    async navigateToState(page) {
       await importSchoolSheet(page, lastStep);
       if (buttonName) {
         await clickButtons(page, buttonName);
@@ -23,7 +23,7 @@ function createFileState(name, content, expectedText): ScreenState {
   return {
     name,
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await openCsvFile(page, content);
       await page.getByText(expectedText).waitFor();
     },
@@ -31,7 +31,7 @@ function createFileState(name, content, expectedText): ScreenState {
 }
 
 export const screenStates: ScreenState[] = [
-  { name: "start", scenario: "empty", reach: openImport },
+  { name: "start", scenario: "empty", navigateToState: openImport },
   createFileState("workbook", "PK\x03\x04", "This isn’t a CSV file"),
   createFileState("no-names", "Date,Severity\n2026-06-03,Mild", "The file names nobody"),
   createFileState(
@@ -53,7 +53,7 @@ export const screenStates: ScreenState[] = [
     name: "unanswered",
     scenario: "sample",
     viewportHeight: 1100,
-    async reach(page) {
+    async navigateToState(page) {
       await openCsvFile(page, "Child,Date,Time,Duration\nMaya,2026-06-03,2:15,1:05");
       for (const title of ["Who is this about?", "Check the columns", "Check what it means"]) {
         await page.getByText(title).waitFor();
@@ -64,12 +64,9 @@ export const screenStates: ScreenState[] = [
   {
     name: "importing",
     scenario: "empty",
-    async reach(page) {
+    async navigateToState(page) {
       await importSchoolSheet(page, "preview");
-      // The database worker receives no further statement, so the import stays in progress.
-      await page.evaluate(() => {
-        Worker.prototype.postMessage = () => undefined;
-      });
+      await suspendDatabase(page);
       await clickButtons(page, "Import 5 incidents");
       await page.getByRole("progressbar").waitFor();
     },

@@ -2,12 +2,12 @@ import type { Page } from "@playwright/test";
 
 import { addDays, getToday } from "@/lib/dates/localDate";
 
-import { openIndividual, pickDateTime, setDeviceSwitches } from "../../e2e/support";
+import { clickButtons, openIndividual, pickDateTime, setDeviceSwitches } from "../../e2e/support";
 import type { ScreenState } from "../screenState";
 
 async function openPastDay(page: Page, daysAgo: number) {
   await openIndividual(page, "Maya", "Daily log");
-  await page.getByRole("button", { name: /choose a day/ }).click();
+  await clickButtons(page, /choose a day/);
   await pickDateTime(page, addDays(getToday(), -daysAgo));
 }
 
@@ -18,15 +18,15 @@ async function openLoggedDay(page: Page) {
 
 async function requestDeletion(page: Page) {
   await openLoggedDay(page);
-  await page.getByRole("button", { name: "Delete this day’s log" }).click();
+  await clickButtons(page, "Delete this day’s log");
 }
 
 export const screenStates: ScreenState[] = [
-  { name: "populated", scenario: "sample", viewportHeight: 1100, reach: openLoggedDay },
+  { name: "populated", scenario: "sample", viewportHeight: 1100, navigateToState: openLoggedDay },
   {
     name: "empty",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await openPastDay(page, 480);
       await page.getByRole("button", { name: "No incidents", exact: true }).waitFor();
     },
@@ -35,17 +35,17 @@ export const screenStates: ScreenState[] = [
     name: "saved",
     scenario: "sample",
     viewportHeight: 1100,
-    async reach(page) {
+    async navigateToState(page) {
       await openLoggedDay(page);
       await page.getByRole("button", { name: "Edit Melatonin" }).click();
-      await page.getByRole("button", { name: "Remove this dose" }).click();
+      await clickButtons(page, "Remove this dose");
       await page.getByTestId("saved-indicator").waitFor();
     },
   },
   {
     name: "save-failed",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await openLoggedDay(page);
       await setDeviceSwitches(page, { isDiskFull: true });
       await page.getByRole("radio", { name: "Poor" }).click();
@@ -55,20 +55,19 @@ export const screenStates: ScreenState[] = [
   {
     name: "add-dose-invalid",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await openLoggedDay(page);
-      await page.getByRole("button", { name: "Add a dose" }).click();
-      await page.getByRole("button", { name: "Save" }).click();
+      await clickButtons(page, "Add a dose", "Save");
       await page.getByText(/^Enter the medication/).waitFor();
     },
   },
   {
     name: "edit-dose",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await openLoggedDay(page);
       await page.getByRole("button", { name: "Edit Melatonin" }).click();
     },
   },
-  { name: "delete-confirmation", scenario: "sample", reach: requestDeletion },
+  { name: "delete-confirmation", scenario: "sample", navigateToState: requestDeletion },
 ];

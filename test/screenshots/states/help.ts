@@ -16,13 +16,17 @@ async function searchHelp(page: Page, searchText: string) {
 }
 
 export const screenStates: ScreenState[] = [
-  { name: "index", scenario: "empty", reach: (page) => clickButtons(page, "Help") },
-  { name: "search", scenario: "empty", reach: (page) => searchHelp(page, "sleep") },
-  { name: "no-results", scenario: "empty", reach: (page) => searchHelp(page, "xylophone") },
+  { name: "index", scenario: "empty", navigateToState: (page) => clickButtons(page, "Help") },
+  { name: "search", scenario: "empty", navigateToState: (page) => searchHelp(page, "sleep") },
+  {
+    name: "no-results",
+    scenario: "empty",
+    navigateToState: (page) => searchHelp(page, "xylophone"),
+  },
   {
     name: "opened-result",
     scenario: "empty",
-    async reach(page) {
+    async navigateToState(page) {
       await searchHelp(page, "gluten");
       await clickButtons(page, /^Gluten and casein days/);
     },
@@ -31,6 +35,6 @@ export const screenStates: ScreenState[] = [
     name: `page-${name}`,
     scenario: "empty",
     viewportHeight: 1300,
-    reach: (page) => clickButtons(page, "Help", title),
+    navigateToState: (page) => clickButtons(page, "Help", title),
   })),
 ];

@@ -5,23 +5,31 @@ export const screenStates: ScreenState[] = [
   {
     name: "first-launch",
     scenario: "empty",
-    reach: (page) => page.getByText("Add the first person").waitFor(),
+    navigateToState: (page) => page.getByText("Add the first person").waitFor(),
   },
-  { name: "long-name", scenario: "empty", reach: (page) => addIndividual(page, LONG_NAME) },
+  {
+    name: "long-name",
+    scenario: "empty",
+    navigateToState: (page) => addIndividual(page, LONG_NAME),
+  },
   {
     name: "timer-running",
     scenario: "sample",
     viewportHeight: 1100,
-    async reach(page) {
+    async navigateToState(page) {
       await clickButtons(page, "Start timer for Theo");
       await page.getByRole("timer").waitFor();
     },
   },
-  { name: "log-now", scenario: "sample", reach: (page) => clickButtons(page, "Log now for Maya") },
+  {
+    name: "log-now",
+    scenario: "sample",
+    navigateToState: (page) => clickButtons(page, "Log now for Maya"),
+  },
   {
     name: "log-now-saved",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await clickButtons(page, "Log now for Maya", /^Severity 4/);
       await page.getByRole("alert").waitFor();
     },
@@ -29,12 +37,13 @@ export const screenStates: ScreenState[] = [
   {
     name: "timer-stop",
     scenario: "sample",
-    reach: (page) => clickButtons(page, "Start timer for Maya", "Open Maya", "Stop timer for Maya"),
+    navigateToState: (page) =>
+      clickButtons(page, "Start timer for Maya", "Open Maya", "Stop timer for Maya"),
   },
   {
     name: "timer-overrun",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await clickButtons(page, "Start timer for Maya");
       await page.clock.setSystemTime(Date.now() + 11 * 3_600_000);
       await clickButtons(page, "Stop timer for Maya");
@@ -44,11 +53,15 @@ export const screenStates: ScreenState[] = [
   {
     name: "shortcut",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await page.getByText("Maya").waitFor();
       await triggerLogAction(page);
       await page.getByRole("dialog").waitFor();
     },
   },
-  { name: "menu", scenario: "sample", reach: (page) => clickButtons(page, "Options for Maya") },
+  {
+    name: "menu",
+    scenario: "sample",
+    navigateToState: (page) => clickButtons(page, "Options for Maya"),
+  },
 ];

@@ -8,6 +8,7 @@ import {
   setDeviceSwitches,
 } from "../../e2e/support";
 import { openNewIncident, waitForAutosave } from "../../e2e/support/incidentEditor";
+import { SAMPLE_PHOTO_PATH } from "../../e2e/support/media";
 import { LONG_NAME, type ScreenState } from "../screenState";
 
 async function fillIncident(page: Page) {
@@ -24,27 +25,27 @@ async function reopenSavedIncident(page: Page) {
 
 /** Each state starts from a blank editor. */
 const editorStates: ScreenState[] = [
-  { name: "new", reach: async () => undefined },
-  { name: "filled", reach: fillIncident },
+  { name: "new", navigateToState: async () => undefined },
+  { name: "filled", navigateToState: fillIncident },
   {
     name: "whole",
     viewportHeight: 3100,
-    async reach(page) {
+    async navigateToState(page) {
       await fillIncident(page);
       await page.getByRole("radio", { name: "Supermarket" }).click();
       await clickButtons(page, "Attach a photo or video");
       await chooseFiles(
         page.getByRole("button", { name: "Import from library" }),
-        "assets/icon.png",
+        SAMPLE_PHOTO_PATH,
       );
       await clickButtons(page, "Dismiss");
     },
   },
-  { name: "severity-missing", reach: (page) => clickButtons(page, "Save") },
-  { name: "start", reach: (page) => clickButtons(page, /^Started/) },
+  { name: "severity-missing", navigateToState: (page) => clickButtons(page, "Save") },
+  { name: "start", navigateToState: (page) => clickButtons(page, /^Started/) },
   {
     name: "start-in-future",
-    async reach(page) {
+    async navigateToState(page) {
       await clickButtons(page, /^Started/, /^Time,/);
       await pickDateTime(page, "23:59");
       await clickButtons(page, "Done");
@@ -52,12 +53,15 @@ const editorStates: ScreenState[] = [
   },
   {
     name: "time-unknown",
-    reach: (page) => clickButtons(page, /^Started/, "I don’t know the time", "Done"),
+    navigateToState: (page) => clickButtons(page, /^Started/, "I don’t know the time", "Done"),
   },
-  { name: "duration", reach: (page) => clickButtons(page, /^Started/, "15 min ago", /^Duration/) },
+  {
+    name: "duration",
+    navigateToState: (page) => clickButtons(page, /^Started/, "15 min ago", /^Duration/),
+  },
   {
     name: "duration-invalid",
-    async reach(page) {
+    async navigateToState(page) {
       await clickButtons(page, /^Duration/);
       await page.getByRole("textbox", { name: "Or type the minutes" }).fill("900");
       await clickButtons(page, "Done");
@@ -65,14 +69,14 @@ const editorStates: ScreenState[] = [
   },
   {
     name: "discard",
-    async reach(page) {
+    async navigateToState(page) {
       await fillIncident(page);
       await clickButtons(page, "Close");
     },
   },
   {
     name: "disk-full",
-    async reach(page) {
+    async navigateToState(page) {
       await fillIncident(page);
       await setDeviceSwitches(page, { isDiskFull: true });
       await clickButtons(page, "Save");
@@ -81,14 +85,14 @@ const editorStates: ScreenState[] = [
   },
   {
     name: "draft-offer",
-    async reach(page) {
+    async navigateToState(page) {
       await fillIncident(page);
       await waitForAutosave(page);
       await reloadApp(page);
       await openNewIncident(page);
     },
   },
-  { name: "menu", reach: reopenSavedIncident },
+  { name: "menu", navigateToState: reopenSavedIncident },
   ...Object.entries({
     move: ["Move to someone else"],
     delete: ["Delete incident"],
@@ -96,14 +100,14 @@ const editorStates: ScreenState[] = [
     "log-another": [/^Log another/],
   }).map(([name, buttonNames]) => ({
     name,
-    async reach(page: Page) {
+    async navigateToState(page: Page) {
       await reopenSavedIncident(page);
       await clickButtons(page, ...buttonNames);
     },
   })),
   {
     name: "long-name",
-    async reach(page) {
+    async navigateToState(page) {
       await clickButtons(page, "Close", "More options", "Edit person");
       await page.getByRole("textbox", { name: "Name" }).fill(LONG_NAME);
       await clickButtons(page, "Save", "Add incident");
@@ -115,8 +119,8 @@ const editorStates: ScreenState[] = [
 export const screenStates: ScreenState[] = editorStates.map((state) => ({
   ...state,
   scenario: "sample",
-  async reach(page) {
+  async navigateToState(page) {
     await openNewIncident(page);
-    await state.reach(page);
+    await state.navigateToState(page);
   },
 }));

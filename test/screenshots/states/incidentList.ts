@@ -1,12 +1,11 @@
 import type { Page } from "@playwright/test";
 
-import { clickButtons, openIndividual } from "../../e2e/support";
+import { addIndividual, clickButtons, openIndividual } from "../../e2e/support";
 import type { ScreenState } from "../screenState";
 
 async function openMissingDetailsList(page: Page) {
-  await clickButtons(page, "Add a person");
-  await page.getByLabel("Name").fill("Sam");
-  await clickButtons(page, "Save", "Log now for Sam", /^Severity 3/, "1 incident needs details");
+  await addIndividual(page, "Sam");
+  await clickButtons(page, "Log now for Sam", /^Severity 3/, "1 incident needs details");
 }
 
 export const screenStates: ScreenState[] = [
@@ -14,7 +13,7 @@ export const screenStates: ScreenState[] = [
     name: "populated",
     scenario: "large",
     incidentCount: 16_000,
-    async reach(page) {
+    async navigateToState(page) {
       await openIndividual(page, "Maya");
       await clickButtons(page, "Previous month");
       await page.getByRole("radio", { name: /^Today/ }).waitFor({ state: "detached" });
@@ -29,7 +28,7 @@ export const screenStates: ScreenState[] = [
   {
     name: "needs-details",
     scenario: "empty",
-    async reach(page) {
+    async navigateToState(page) {
       await openMissingDetailsList(page);
       await page.getByText(/1 incident · /).waitFor();
     },
@@ -37,7 +36,7 @@ export const screenStates: ScreenState[] = [
   {
     name: "empty",
     scenario: "empty",
-    async reach(page) {
+    async navigateToState(page) {
       await openMissingDetailsList(page);
       await clickButtons(page, /^Severity 3.*Add details$/);
       await page.getByRole("checkbox", { name: "Crying" }).click();

@@ -14,7 +14,7 @@ export const screenStates: ScreenState[] = [
     name: "list",
     scenario: "sample",
     viewportHeight: 2000,
-    async reach(page) {
+    async navigateToState(page) {
       await openInterventions(page, "Maya", "Add a change");
       await page.getByRole("radio", { name: "Other" }).click();
       await page.getByLabel("What changed?").fill(LONG_LABEL);
@@ -25,7 +25,7 @@ export const screenStates: ScreenState[] = [
   {
     name: "empty",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await openInterventions(page, "Theo", /^Edit Iron/, "Delete change", "Delete");
       await page.getByText("No changes yet").waitFor();
     },
@@ -33,7 +33,7 @@ export const screenStates: ScreenState[] = [
   {
     name: "editor-errors",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await openInterventions(page, "Maya", "Add a change", "Save");
       await page.getByText("Say what changed.").waitFor();
     },
@@ -41,6 +41,6 @@ export const screenStates: ScreenState[] = [
   {
     name: "delete",
     scenario: "sample",
-    reach: (page) => openInterventions(page, "Theo", /^Edit Iron/, "Delete change"),
+    navigateToState: (page) => openInterventions(page, "Theo", /^Edit Iron/, "Delete change"),
   },
 ];

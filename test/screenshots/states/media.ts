@@ -44,10 +44,10 @@ function deleteMediaFiles(page: Page) {
 }
 
 const states: ScreenState[] = [
-  { name: "gallery", reach: openGallery },
+  { name: "gallery", navigateToState: openGallery },
   {
     name: "gallery-empty",
-    async reach(page) {
+    async navigateToState(page) {
       await openGallery(page, "Theo");
       await deleteEveryItem(page);
       await page.getByText("No photos or videos yet").waitFor();
@@ -55,7 +55,7 @@ const states: ScreenState[] = [
   },
   {
     name: "gallery-filter",
-    async reach(page) {
+    async navigateToState(page) {
       await openGallery(page);
       await clickButtons(page, /^Filter by incident/);
       await page.getByText("One incident").waitFor();
@@ -63,7 +63,7 @@ const states: ScreenState[] = [
   },
   {
     name: "gallery-no-results",
-    async reach(page) {
+    async navigateToState(page) {
       await openGallery(page);
       await clickButtons(page, /^Filter by incident/);
       await page.getByRole("radio", { name: /^General/ }).click();
@@ -75,7 +75,7 @@ const states: ScreenState[] = [
   {
     name: "import-denied",
     deniedPermissions: ["photos"],
-    async reach(page) {
+    async navigateToState(page) {
       await openGallery(page);
       await clickButtons(page, "Import");
       await page.getByText("Photo access is off").waitFor();
@@ -83,7 +83,7 @@ const states: ScreenState[] = [
   },
   {
     name: "import-progress",
-    async reach(page) {
+    async navigateToState(page) {
       await openGallery(page);
       // A listener keeps the chooser open, and with it the progress sheet.
       page.on("filechooser", () => undefined);
@@ -93,7 +93,7 @@ const states: ScreenState[] = [
   },
   {
     name: "compression-progress",
-    async reach(page) {
+    async navigateToState(page) {
       await page.evaluate(() => {
         window.previewControls.adapters.mediaProcessing.compressVideo = (_, { onProgress }) =>
           new Promise(() => onProgress?.(0.4));
@@ -106,7 +106,7 @@ const states: ScreenState[] = [
   },
   {
     name: "attachments",
-    async reach(page) {
+    async navigateToState(page) {
       await openAttachmentMenu(page);
       const filePaths = [SAMPLE_PHOTO_PATH, SAMPLE_VIDEO_PATH, SAMPLE_PHOTO_PATH];
       await chooseFiles(getFirstButton(page, "Import from library"), filePaths);
@@ -114,20 +114,24 @@ const states: ScreenState[] = [
       await getFirstButton(page, /^Video,/).evaluate((element) => element.scrollIntoView());
     },
   },
-  { name: "attachment-menu-denied", deniedPermissions: ["photos"], reach: openAttachmentMenu },
+  {
+    name: "attachment-menu-denied",
+    deniedPermissions: ["photos"],
+    navigateToState: openAttachmentMenu,
+  },
   {
     name: "profile-photo-menu",
-    async reach(page) {
+    async navigateToState(page) {
       await clickButtons(page, /^Open Maya/, "More options", "Edit person");
       await clickButtons(page, "Add a photo", "Take a photo", "Take photo", "Change photo");
       await page.getByRole("dialog").waitFor();
     },
   },
-  { name: "viewer-photo", reach: (page) => openViewer(page, /^Photo,/) },
-  { name: "viewer-video", reach: (page) => openViewer(page, /^Video,/) },
+  { name: "viewer-photo", navigateToState: (page) => openViewer(page, /^Photo,/) },
+  { name: "viewer-video", navigateToState: (page) => openViewer(page, /^Video,/) },
   {
     name: "viewer-playing",
-    async reach(page) {
+    async navigateToState(page) {
       await openViewer(page, /^Video,/);
       await clickButtons(page, "Play video");
       await page.waitForFunction(() => document.querySelector("video")?.currentTime);
@@ -135,7 +139,7 @@ const states: ScreenState[] = [
   },
   {
     name: "viewer-delete",
-    async reach(page) {
+    async navigateToState(page) {
       await openViewer(page, /^Photo,/);
       await clickButtons(page, "Delete");
       await page.getByRole("dialog").waitFor();
@@ -143,26 +147,26 @@ const states: ScreenState[] = [
   },
   {
     name: "viewer-missing-file",
-    async reach(page) {
+    async navigateToState(page) {
       await deleteMediaFiles(page);
       await openViewer(page, /^Photo,/);
     },
   },
-  { name: "camera", reach: openCamera },
-  { name: "camera-denied", deniedPermissions: ["camera"], reach: openCamera },
+  { name: "camera", navigateToState: openCamera },
+  { name: "camera-denied", deniedPermissions: ["camera"], navigateToState: openCamera },
   {
     name: "camera-microphone-denied",
     deniedPermissions: ["microphone"],
-    async reach(page) {
+    async navigateToState(page) {
       await openCamera(page);
       await page.getByRole("radio", { name: "Video" }).click();
       await page.getByText("Microphone access is off").waitFor();
     },
   },
-  { name: "camera-recording", reach: startRecording },
+  { name: "camera-recording", navigateToState: startRecording },
   {
     name: "camera-storage-full",
-    async reach(page) {
+    async navigateToState(page) {
       await startRecording(page);
       await page.evaluate(() => {
         window.previewControls.adapters.fileSystem.getAvailableBytes = async () => 0;
@@ -173,7 +177,7 @@ const states: ScreenState[] = [
   },
   {
     name: "import-storage-full",
-    async reach(page) {
+    async navigateToState(page) {
       await openGallery(page);
       await setDeviceSwitches(page, { isDiskFull: true });
       await importFiles(page, [SAMPLE_VIDEO_PATH]);

@@ -26,16 +26,16 @@ export const screenStates: ScreenState[] = [
   {
     name: "empty-long-name",
     scenario: "empty",
-    async reach(page) {
+    async navigateToState(page) {
       await addIndividual(page, LONG_NAME);
       await openNotes(page, LONG_NAME);
     },
   },
-  { name: "list", scenario: "sample", reach: (page) => openNotes(page) },
+  { name: "list", scenario: "sample", navigateToState: (page) => openNotes(page) },
   {
     name: "search",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await searchNotes(page, "school");
       await page.getByTestId("search-match").first().waitFor();
     },
@@ -43,16 +43,16 @@ export const screenStates: ScreenState[] = [
   {
     name: "no-results",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await searchNotes(page, "xylophone");
       await page.getByText("No notes match").waitFor();
     },
   },
-  { name: "editor-new", scenario: "sample", reach: (page) => openNewNote(page) },
+  { name: "editor-new", scenario: "sample", navigateToState: (page) => openNewNote(page) },
   {
     name: "editor-blank",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await openNewNote(page);
       await clickButtons(page, "Save");
       await page.getByText("Write something before saving.").waitFor();
@@ -61,7 +61,7 @@ export const screenStates: ScreenState[] = [
   {
     name: "editor-limit",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await openNewNote(page);
       await getNoteInput(page).fill(SENTENCE.repeat(800));
     },
@@ -69,12 +69,12 @@ export const screenStates: ScreenState[] = [
   {
     name: "editor-incident",
     scenario: "sample",
-    reach: (page) => openNote(page, /^Incident note/),
+    navigateToState: (page) => openNote(page, /^Incident note/),
   },
   {
     name: "share-menu",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await openNote(page, /^Incident note/);
       await clickButtons(page, "Share note");
     },
@@ -82,7 +82,7 @@ export const screenStates: ScreenState[] = [
   {
     name: "editor-recovered",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await openNewNote(page);
       await getNoteInput(page).pressSequentially(SENTENCE, { delay: 30 });
       await reloadApp(page);
@@ -93,7 +93,7 @@ export const screenStates: ScreenState[] = [
   {
     name: "deleted",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await openNote(page, /^General note/);
       await clickButtons(page, "Delete note");
       await page.getByText("Note deleted").waitFor();

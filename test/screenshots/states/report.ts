@@ -1,6 +1,13 @@
 import type { Page } from "@playwright/test";
 
-import { addIndividual, clickButtons, openIndividual, setDeviceSwitches } from "../../e2e/support";
+import {
+  addIndividual,
+  clickButtons,
+  openIndividual,
+  selectDateRange,
+  setDeviceSwitches,
+  suspendDatabase,
+} from "../../e2e/support";
 import { LONG_NAME, type ScreenState } from "../screenState";
 
 async function openReport(page: Page, name = "Maya") {
@@ -11,16 +18,15 @@ async function openReport(page: Page, name = "Maya") {
 
 async function openAllTimeReport(page: Page) {
   await openReport(page);
-  await clickButtons(page, /^Date range/);
-  await page.getByRole("radio", { name: "All time" }).click();
+  await selectDateRange(page, "All time");
 }
 
 export const screenStates: ScreenState[] = [
-  { name: "default", scenario: "sample", reach: (page) => openReport(page) },
+  { name: "default", scenario: "sample", navigateToState: (page) => openReport(page) },
   {
     name: "empty-long-name",
     scenario: "empty",
-    async reach(page) {
+    async navigateToState(page) {
       await addIndividual(page, LONG_NAME);
       await openReport(page, LONG_NAME);
     },
@@ -28,7 +34,7 @@ export const screenStates: ScreenState[] = [
   {
     name: "other-name-warning",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       // A sample note mentions this name.
       await addIndividual(page, "Okafor");
       await openAllTimeReport(page);
@@ -40,12 +46,9 @@ export const screenStates: ScreenState[] = [
   {
     name: "in-progress",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await openReport(page);
-      // The SQLite worker receives no further query, so the report stays pending.
-      await page.evaluate(() => {
-        Worker.prototype.postMessage = () => undefined;
-      });
+      await suspendDatabase(page);
       await clickButtons(page, "Share PDF");
       await page.getByRole("progressbar", { name: "Preparing the report" }).waitFor();
     },
@@ -53,7 +56,7 @@ export const screenStates: ScreenState[] = [
   {
     name: "storage-full",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await openReport(page);
       await setDeviceSwitches(page, { isDiskFull: true });
       await clickButtons(page, "Share PDF");
@@ -64,7 +67,7 @@ export const screenStates: ScreenState[] = [
     name: "too-many-incidents",
     scenario: "large",
     incidentCount: 10_001,
-    async reach(page) {
+    async navigateToState(page) {
       await openAllTimeReport(page);
       await page.getByText("Too many incidents to list").waitFor();
     },

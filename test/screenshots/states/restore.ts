@@ -76,21 +76,21 @@ async function receiveFile(page: Page, snapshot) {
 const states: Omit<ScreenState, "scenario">[] = [
   {
     name: "start",
-    async reach(page) {
+    async navigateToState(page) {
       await clickButtons(page, "Restore from a file");
       await page.getByText("Bring records in").waitFor();
     },
   },
   {
     name: "refused",
-    async reach(page) {
+    async navigateToState(page) {
       await chooseLocalSnapshot(page, { format: "other" });
       await page.getByText("This isn’t an Ebbnote file").waitFor();
     },
   },
   {
     name: "wrong-password",
-    async reach(page) {
+    async navigateToState(page) {
       await chooseLocalSnapshot(page, { password: "correct horse" });
       await page.getByLabel("Password", { exact: true }).fill("wrong horse");
       await clickButtons(page, "Open file");
@@ -99,7 +99,7 @@ const states: Omit<ScreenState, "scenario">[] = [
   },
   {
     name: "progress",
-    async reach(page) {
+    async navigateToState(page) {
       await suspendArchiveOperations(page);
       await chooseLocalSnapshot(page);
       await page.getByText("21%").waitFor();
@@ -107,14 +107,14 @@ const states: Omit<ScreenState, "scenario">[] = [
   },
   {
     name: "preview",
-    async reach(page) {
+    async navigateToState(page) {
       await chooseLocalSnapshot(page, { hasMedia: false });
       await page.getByText("What will happen").waitFor();
     },
   },
   {
     name: "same-person",
-    async reach(page) {
+    async navigateToState(page) {
       await receiveFile(page, { individuals: [buildIndividual({ name: "Maya R." })] });
       await page.getByRole("radio", { name: "Yes, this is Maya" }).click();
     },
@@ -122,14 +122,14 @@ const states: Omit<ScreenState, "scenario">[] = [
   {
     name: "conflicts",
     viewportHeight: 1900,
-    async reach(page) {
+    async navigateToState(page) {
       await receiveFile(page, conflictingSnapshot);
       await page.getByRole("radio", { name: /^The file, Severity/ }).click();
     },
   },
   {
     name: "result",
-    async reach(page) {
+    async navigateToState(page) {
       await chooseLocalSnapshot(page, { settings: { reminderOn: true } });
       await clickButtons(page, "Add to this phone");
       await page.getByText("Records added").waitFor();

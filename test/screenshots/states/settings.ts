@@ -7,12 +7,12 @@ import type { ScreenState } from "../screenState";
 const openAppLock = (page: Page) => openSettings(page, "App lock");
 
 export const screenStates: ScreenState[] = [
-  { name: "default", scenario: "empty", reach: (page) => openSettings(page) },
+  { name: "default", scenario: "empty", navigateToState: (page) => openSettings(page) },
   {
     name: "reminder-on",
     scenario: "sample",
     viewportHeight: 980,
-    async reach(page) {
+    async navigateToState(page) {
       await openSettings(page);
       await page.getByRole("switch").click();
       await page.getByText("Reminder time").waitFor();
@@ -22,22 +22,22 @@ export const screenStates: ScreenState[] = [
     name: "reminder-denied",
     scenario: "empty",
     deniedPermissions: ["notifications"],
-    reach: (page) => openSettings(page),
+    navigateToState: (page) => openSettings(page),
   },
   {
     name: "reminder-tap",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await tapReminder(page, "weekly_0_19:30");
       await page.getByText("Whose daily log?").waitFor();
     },
   },
-  { name: "region", scenario: "empty", reach: (page) => openSettings(page, "Region") },
-  { name: "app-lock-off", scenario: "empty", reach: openAppLock },
+  { name: "region", scenario: "empty", navigateToState: (page) => openSettings(page, "Region") },
+  { name: "app-lock-off", scenario: "empty", navigateToState: openAppLock },
   {
     name: "app-lock-on",
     scenario: "empty",
-    async reach(page) {
+    async navigateToState(page) {
       await enableAppLock(page);
       await openAppLock(page);
     },
@@ -45,17 +45,22 @@ export const screenStates: ScreenState[] = [
   {
     name: "app-lock-unconfirmed",
     scenario: "empty",
-    async reach(page) {
+    async navigateToState(page) {
       await openAppLock(page);
       await page.getByRole("switch").click();
       await cancelSystemDialog(page);
     },
   },
-  { name: "app-lock-no-passcode", scenario: "empty", hasPasscode: false, reach: openAppLock },
+  {
+    name: "app-lock-no-passcode",
+    scenario: "empty",
+    hasPasscode: false,
+    navigateToState: openAppLock,
+  },
   {
     name: "locked",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await enableAppLock(page);
       await lockApp(page);
     },

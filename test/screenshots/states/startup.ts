@@ -8,19 +8,19 @@ import type { ScreenState } from "../screenState";
 const waitForRetry = (page: Page) => page.getByRole("button", { name: "Retry" }).waitFor();
 
 export const screenStates: ScreenState[] = [
-  { name: "failed", scenario: "empty", databaseFailure: "generic", reach: waitForRetry },
-  { name: "corrupt", scenario: "empty", databaseFailure: "corrupt", reach: waitForRetry },
+  { name: "failed", scenario: "empty", databaseFailure: "generic", navigateToState: waitForRetry },
+  { name: "corrupt", scenario: "empty", databaseFailure: "corrupt", navigateToState: waitForRetry },
   {
     name: "newer-version",
     scenario: "empty",
     databaseFailure: "newerVersion",
-    reach: waitForRetry,
+    navigateToState: waitForRetry,
   },
   {
     name: "recovery-preview",
     scenario: "empty",
     databaseFailure: "corrupt",
-    async reach(page) {
+    async navigateToState(page) {
       await clickButtons(page, "Restore a backup");
       await chooseBackupFile(page, { individuals: [buildIndividual({ name: "Maya" })] });
       await page.getByText("What will happen").waitFor();

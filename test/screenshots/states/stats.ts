@@ -1,13 +1,12 @@
 import type { Page } from "@playwright/test";
 
-import { clickButtons } from "../../e2e/support";
+import { addIndividual, clickButtons, openIndividual } from "../../e2e/support";
 import { LONG_NAME, type ScreenState } from "../screenState";
 
 const FULL_HEIGHT = 8200;
 
 async function openStats(page: Page, rangeName?: string) {
-  await clickButtons(page, /^Open Maya/);
-  await page.getByRole("tab", { name: "Stats" }).click();
+  await openIndividual(page, "Maya", "Stats");
   if (rangeName) {
     await page.getByRole("radio", { name: rangeName, exact: true }).click();
   }
@@ -19,14 +18,11 @@ function waitForLastCard(page: Page) {
 }
 
 async function openNewIndividual(page: Page, hasIncident: boolean) {
-  await clickButtons(page, "Add a person");
-  await page.getByLabel("Name").fill(LONG_NAME);
-  await clickButtons(page, "Save");
+  await addIndividual(page, LONG_NAME);
   if (hasIncident) {
     await clickButtons(page, /^Log now for/, /^Severity 2/);
   }
-  await clickButtons(page, `Open ${LONG_NAME}`);
-  await page.getByRole("tab", { name: "Stats" }).click();
+  await openIndividual(page, LONG_NAME, "Stats");
 }
 
 function selectSection(page: Page, name: string) {
@@ -40,13 +36,13 @@ async function openFactor(page: Page, name: RegExp) {
 }
 
 export const screenStates: ScreenState[] = [
-  { name: "top", scenario: "sample", reach: (page) => openStats(page) },
-  { name: "six-months", scenario: "sample", reach: (page) => openStats(page, "6 mo") },
+  { name: "top", scenario: "sample", navigateToState: (page) => openStats(page) },
+  { name: "six-months", scenario: "sample", navigateToState: (page) => openStats(page, "6 mo") },
   {
     name: "all-cards",
     scenario: "sample",
     viewportHeight: FULL_HEIGHT,
-    async reach(page) {
+    async navigateToState(page) {
       await openStats(page);
       await waitForLastCard(page);
     },
@@ -55,7 +51,7 @@ export const screenStates: ScreenState[] = [
     name: "five-years",
     scenario: "large",
     viewportHeight: FULL_HEIGHT,
-    async reach(page) {
+    async navigateToState(page) {
       await openStats(page, "All");
       await page.getByText("Incidents per quarter").waitFor();
       await waitForLastCard(page);
@@ -65,7 +61,7 @@ export const screenStates: ScreenState[] = [
     name: "five-years-by-week",
     scenario: "large",
     incidentCount: 1000,
-    async reach(page) {
+    async navigateToState(page) {
       await openStats(page, "All");
       await page.getByRole("radio", { name: "Weeks" }).click();
     },
@@ -73,7 +69,7 @@ export const screenStates: ScreenState[] = [
   {
     name: "empty",
     scenario: "empty",
-    async reach(page) {
+    async navigateToState(page) {
       await openNewIndividual(page, false);
       await page.getByText("No incidents in this period.").waitFor();
     },
@@ -82,7 +78,7 @@ export const screenStates: ScreenState[] = [
     name: "first-incident",
     scenario: "empty",
     viewportHeight: 4000,
-    async reach(page) {
+    async navigateToState(page) {
       await openNewIndividual(page, true);
       await page.getByText("Note a new medicine").waitFor();
     },
@@ -90,7 +86,7 @@ export const screenStates: ScreenState[] = [
   {
     name: "no-results",
     scenario: "empty",
-    async reach(page) {
+    async navigateToState(page) {
       await openNewIndividual(page, true);
       await clickButtons(page, "Filter");
       await page.getByRole("checkbox", { name: "Crying" }).click();
@@ -102,7 +98,7 @@ export const screenStates: ScreenState[] = [
     name: "precipitator-sheet",
     viewportHeight: 1600,
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await openStats(page);
       await selectSection(page, "Patterns");
       await clickButtons(page, /^Precipitator,/);
@@ -111,7 +107,7 @@ export const screenStates: ScreenState[] = [
   {
     name: "factor-pattern",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await openStats(page);
       await openFactor(page, /^Sleep\./);
     },
@@ -119,7 +115,7 @@ export const screenStates: ScreenState[] = [
   {
     name: "factor-no-pattern",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await openStats(page);
       await openFactor(page, /^Gluten\./);
     },
@@ -127,7 +123,7 @@ export const screenStates: ScreenState[] = [
   {
     name: "factor-insufficient-data",
     scenario: "empty",
-    async reach(page) {
+    async navigateToState(page) {
       await openNewIndividual(page, true);
       await openFactor(page, /^Gluten\./);
     },

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { clickButtons, openIndividual } from "../../e2e/support";
+import { addIndividual, clickButtons, openIndividual, selectDateRange } from "../../e2e/support";
 import { LONG_NAME, type ScreenState } from "../screenState";
 
 async function openTable(page: Page) {
@@ -9,14 +9,12 @@ async function openTable(page: Page) {
 }
 
 export const screenStates: ScreenState[] = [
-  { name: "populated", scenario: "sample", reach: openTable },
+  { name: "populated", scenario: "sample", navigateToState: openTable },
   {
     name: "empty-long-name",
     scenario: "empty",
-    async reach(page) {
-      await clickButtons(page, "Add a person");
-      await page.getByLabel("Name").fill(LONG_NAME);
-      await clickButtons(page, "Save");
+    async navigateToState(page) {
+      await addIndividual(page, LONG_NAME);
       await openIndividual(page, LONG_NAME, "Table");
       await page.getByText("No incidents yet").waitFor();
     },
@@ -24,29 +22,27 @@ export const screenStates: ScreenState[] = [
   {
     name: "sorted",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await openTable(page);
-      await page.getByRole("button", { name: /^Date range/ }).click();
-      await page.getByRole("radio", { name: "All time" }).click();
-      await page.getByRole("button", { name: "Sort by precipitators" }).click();
+      await selectDateRange(page, "All time");
+      await clickButtons(page, "Sort by precipitators");
     },
   },
   {
     name: "needs-details",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await openTable(page);
-      await page.getByRole("button", { name: /^Date range/ }).click();
-      await page.getByRole("radio", { name: "Last 6 months" }).click();
+      await selectDateRange(page, "Last 6 months");
       await page.getByRole("checkbox", { name: "Needs details" }).click();
     },
   },
   {
     name: "severity-filter",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await openTable(page);
-      await page.getByRole("button", { name: "Severity", exact: true }).click();
+      await clickButtons(page, "Severity");
       await page.getByRole("checkbox", { name: "Severity 3" }).click();
       await page.getByRole("checkbox", { name: "Severity 4" }).click();
     },
@@ -54,7 +50,7 @@ export const screenStates: ScreenState[] = [
   {
     name: "category-filter",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await openTable(page);
       await page.getByRole("button", { name: "More filters" }).click();
       await page.getByRole("checkbox", { name: "Crying" }).click();
@@ -63,12 +59,12 @@ export const screenStates: ScreenState[] = [
   {
     name: "no-results",
     scenario: "sample",
-    async reach(page) {
+    async navigateToState(page) {
       await openTable(page);
       await page.getByRole("checkbox", { name: "Needs details" }).click();
       await page.getByRole("button", { name: "More filters" }).click();
       await page.getByRole("checkbox", { name: "Crying" }).click();
-      await page.getByRole("button", { name: "Show 0 incidents" }).click();
+      await clickButtons(page, "Show 0 incidents");
       await page.getByText("No incidents match").waitFor();
     },
   },

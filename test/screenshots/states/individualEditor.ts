@@ -17,25 +17,34 @@ export const screenStates: ScreenState[] = [
   {
     name: "add-invalid",
     scenario: "empty",
-    reach: (page) => clickButtons(page, "Add a person", "Save"),
+    navigateToState: (page) => clickButtons(page, "Add a person", "Save"),
   },
-  { name: "edit", scenario: "sample", reach: (page) => openMenuItem(page, "Edit person", "Save") },
+  {
+    name: "edit",
+    scenario: "sample",
+    navigateToState: (page) => openMenuItem(page, "Edit person", "Save"),
+  },
   {
     name: "delete",
     scenario: "sample",
-    reach: (page) => openMenuItem(page, "Delete person", "Delete"),
+    navigateToState: (page) => openMenuItem(page, "Delete person", "Delete"),
   },
   {
     name: "severity-levels",
     scenario: "sample",
-    reach: (page) => openMenuItem(page, "Describe severity levels", "Save"),
+    navigateToState: (page) => openMenuItem(page, "Describe severity levels", "Save"),
   },
-  { name: "contacts", scenario: "empty", reach: openContacts },
-  { name: "contacts-limited", scenario: "empty", hasLimitedContacts: true, reach: openContacts },
+  { name: "contacts", scenario: "empty", navigateToState: openContacts },
+  {
+    name: "contacts-limited",
+    scenario: "empty",
+    hasLimitedContacts: true,
+    navigateToState: openContacts,
+  },
   {
     name: "contacts-no-results",
     scenario: "empty",
-    async reach(page) {
+    async navigateToState(page) {
       await openContacts(page);
       await page.getByLabel("Search contacts").fill("Xyz");
       await page.getByText("No contact matches").waitFor();
@@ -45,7 +54,7 @@ export const screenStates: ScreenState[] = [
     name: "contacts-denied",
     scenario: "empty",
     deniedPermissions: ["contacts"],
-    async reach(page) {
+    async navigateToState(page) {
       await clickButtons(page, "Import from contacts");
       await page.getByText("Contacts access is off").waitFor();
     },
