@@ -19,6 +19,7 @@ export const appLock = {
       message: "Anyone who can unlock this phone can also unlock Ebbnote.",
     },
   },
+  privacyLink: "More about privacy",
   notEnrolledTitle: "This phone has no passcode",
   notEnrolledMessage: "Set a passcode or screen lock in your phone’s settings, then come back.",
   notConfirmed: "The phone couldn’t confirm it was you, so nothing was changed.",

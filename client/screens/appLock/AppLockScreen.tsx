@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { FieldError } from "@/components/FieldError";
 import { MessageView } from "@/components/MessageView";
@@ -14,6 +15,7 @@ import { useForegroundEffect } from "@/hooks/useForegroundEffect";
 import { useUpdateSettings } from "@/hooks/useUpdateSettings";
 import { requestAuthentication, useAppLockStore } from "@/stores/appLockStore";
 import { useSettingsStore } from "@/stores/settingsStore";
+import type { StackScreenProps } from "@/types/routes";
 
 const FACTS = [
   { key: "switcher", icon: "eye-off" },
@@ -21,7 +23,7 @@ const FACTS = [
   { key: "passcode", icon: "key" },
 ] as const;
 
-export function AppLockScreen(): ReactElement {
+export function AppLockScreen({ navigation }: StackScreenProps<"AppLock">): ReactElement {
   const { t } = useTranslation();
   const { authentication } = useAdapters();
   const updateSettings = useUpdateSettings();
@@ -80,6 +82,12 @@ export function AppLockScreen(): ReactElement {
             />
           ))}
         </Card>
+        <Button
+          variant="text"
+          icon="shield"
+          label={t("appLock.privacyLink")}
+          onPress={() => navigation.navigate("HelpPage", { pageId: "privacy" })}
+        />
       </ScrollContent>
     </Screen>
   );
