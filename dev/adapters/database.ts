@@ -5,6 +5,7 @@ import type { SqlDriver, SqlValue } from "@/types/sql";
 import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
 import { getDeviceState, updateDeviceState } from "../simulator/deviceState";
+import { countStatement } from "../simulator/sqlCounts";
 import { joinUri, resolveUri, writeBlob } from "../storage/blobStore";
 
 const WRITE_STATEMENT_PATTERN = /^\s*(INSERT|UPDATE|DELETE)\b/i;
@@ -22,17 +23,18 @@ function throwIfOpenFails(): void {
   }
 }
 
-/** Opens the phone's driver, with the faults that the device switches inject. */
+/** Opens the phone's driver, with statement counting and the device switches' faults. */
 export async function openSimulatedDriver(): Promise<SqlDriver> {
   throwIfOpenFails();
   const driver = await openSqlDriver();
   return {
     ...driver,
+    executeScript: (sql) => countStatement(driver.executeScript(sql)),
     async executeStatement<Row>(sql: string, parameters: readonly SqlValue[]): Promise<Row[]> {
       if (getDeviceState().isDiskFull && WRITE_STATEMENT_PATTERN.test(sql)) {
         throw new AppError("storageFull", "database or disk is full");
       }
-      return driver.executeStatement<Row>(sql, parameters);
+      return countStatement(driver.executeStatement<Row>(sql, parameters));
     },
   };
 }
