@@ -3,6 +3,8 @@ import { registerRootComponent } from "expo";
 import type { ComponentType, ReactElement } from "react";
 
 import { previewServices } from "./previewServices";
+import { applyFontScale } from "./simulator/applyFontScale";
+import { getDeviceState } from "./simulator/deviceState";
 import { previewControls } from "./simulator/previewControls";
 import { acquireTabLock } from "./startup/acquireTabLock";
 import { registerServiceWorker } from "./startup/registerServiceWorker";
@@ -25,6 +27,10 @@ async function loadRootComponent(): Promise<ComponentType> {
   if (location.search) {
     const { applyUrlParameters } = await import("./scenarios/applyUrlParameters");
     await applyUrlParameters();
+  }
+  const { fontScale } = getDeviceState();
+  if (fontScale !== 1) {
+    applyFontScale(fontScale);
   }
   return PreviewApp;
 }

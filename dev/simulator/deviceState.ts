@@ -24,6 +24,7 @@ export const INITIAL_DEVICE_STATE: DeviceState = {
   hasPasscode: true,
   hasMailAccount: true,
   databaseFailure: "none",
+  fontScale: 1,
   grantedPermissions: [],
   scheduledReminders: [],
   composedMail: [],

@@ -2,6 +2,8 @@ import type { PermissionKind } from "@/types/adapters/permissions";
 import { z } from "zod";
 
 const MAX_INCIDENT_COUNT = 200_000;
+// The largest accessibility text size of iOS.
+const MAX_FONT_SCALE = 3.6;
 
 export const PERMISSION_KINDS = [
   "camera",
@@ -24,6 +26,7 @@ const switchesSchema = z.object({
   hasPasscode: booleanSchema,
   hasMailAccount: booleanSchema,
   databaseFailure: z.enum(["none", "generic", "corrupt", "newerVersion"]),
+  fontScale: z.coerce.number().min(1).max(MAX_FONT_SCALE),
 });
 
 const optionsSchema = switchesSchema
