@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { MAX_NOTE_LENGTH } from "@/constants/limits";
 import { SPACING } from "@/constants/theme";
+import { useTheme } from "@/contexts/ThemeContext";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { truncateText } from "@/lib/text";
 
@@ -35,6 +36,20 @@ function CharacterCounter({ characterCount }: { characterCount: number }): React
   );
 }
 
+/**
+ * The native input reverts to its `defaultValue` whenever its text colour or size changes. Returns
+ * `text` as it was at the last such change.
+ */
+function useNativeDefaultValue(text: string): string {
+  const { isDark } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const [snapshot, setSnapshot] = useState({ isDark, fontScale, text });
+  if (snapshot.isDark !== isDark || snapshot.fontScale !== fontScale) {
+    setSnapshot({ isDark, fontScale, text });
+  }
+  return snapshot.text;
+}
+
 /** Uncontrolled, because a controlled input sends the whole text back to the native view per key. */
 export function NoteInput({
   defaultValue,
@@ -42,13 +57,13 @@ export function NoteInput({
   style,
   ...textFieldProps
 }: NoteInputProps): ReactElement {
-  const [initialText] = useState(defaultValue);
-  const [characterCount, setCharacterCount] = useState(initialText.length);
+  const [currentText, setCurrentText] = useState(defaultValue);
+  const nativeDefaultValue = useNativeDefaultValue(currentText);
   const { shouldFillParent } = textFieldProps;
 
   function handleChangeText(text: string): void {
     const acceptedText = truncateText(text, MAX_NOTE_LENGTH);
-    setCharacterCount(acceptedText.length);
+    setCurrentText(acceptedText);
     onChangeText(acceptedText);
   }
 
@@ -58,11 +73,11 @@ export function NoteInput({
         {...textFieldProps}
         multiline
         maxLength={MAX_NOTE_LENGTH}
-        defaultValue={initialText}
+        defaultValue={nativeDefaultValue}
         onChangeText={handleChangeText}
         style={[!shouldFillParent && styles.boundedInput, style]}
       />
-      <CharacterCounter characterCount={characterCount} />
+      <CharacterCounter characterCount={currentText.length} />
     </View>
   );
 }

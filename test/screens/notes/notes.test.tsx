@@ -1,7 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { LONG_TOAST_TIMEOUT_MS } from "@/components/ToastHost";
 import { LIGHT_THEME } from "@/constants/theme";
 import { AUTOSAVE_INTERVAL_MS } from "@/hooks/useDraftAutosave";
+import { useSettingsStore } from "@/stores/settingsStore";
 
 import { createFakeDevice, getSharedFile } from "../../fakes/device";
 import { insertIncident, insertIndividual, insertNote } from "../../fixtures";
@@ -167,6 +169,14 @@ describe("editor", () => {
     await pressButton("Undo");
 
     expect(screen.getByText("School rang.")).toBeOnTheScreen();
+  });
+
+  it("passes the typed text to the native input when the theme changes", async () => {
+    await typeNewNote("School rang.");
+
+    act(() => useSettingsStore.setState({ theme: "dark" }));
+
+    expect(screen.getByLabelText("Note")).toHaveProp("defaultValue", "School rang.");
   });
 
   it("opens the incident of an incident note", async () => {
