@@ -15,7 +15,12 @@ export function AppStack(): ReactElement {
   const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }}
+      screenOptions={{
+        headerShown: false,
+        animation: isMotionReduced ? "none" : "default",
+        // From iOS 26 the default goes back on any rightward swipe, such as one on the calendar.
+        fullScreenGestureEnabled: false,
+      }}
     >
       <Stack.Screen name="Home" component={HomeScreen} />
       <Stack.Screen
