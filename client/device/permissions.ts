@@ -70,9 +70,12 @@ export const permissionsAdapter: PermissionsAdapter = {
   getStatus: (kind) => resolveStatus(kind, "get"),
 
   async requestPermission(kind) {
-    const status = await resolveStatus(kind, "request");
-    if (status === "granted" || status === "limited") {
-      return status;
+    // On Android even a redundant request can pause the activity, which engages the app lock.
+    for (const operation of ["get", "request"] as const) {
+      const status = await resolveStatus(kind, operation);
+      if (status === "granted" || status === "limited") {
+        return status;
+      }
     }
     kindsDeniedSinceLaunch.add(kind);
     return "denied";

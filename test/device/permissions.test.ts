@@ -32,9 +32,11 @@ function mockResponse(
 }
 
 const GRANTED = createResponse(PermissionStatus.GRANTED);
+const UNDETERMINED = createResponse(PermissionStatus.UNDETERMINED);
 const BLOCKED = createResponse(PermissionStatus.DENIED, false);
 
 beforeEach(() => {
+  jest.clearAllMocks();
   jest.spyOn(Platform, "Version", "get").mockReturnValue(29);
 });
 
@@ -52,7 +54,7 @@ describe.each([
 ] as const)("%s", (kind, getPermission, requestPermission) => {
   it.each([
     ["granted", GRANTED],
-    ["undetermined", createResponse(PermissionStatus.UNDETERMINED)],
+    ["undetermined", UNDETERMINED],
     ["denied", BLOCKED],
   ])("reports the %s status", async (expected, response) => {
     mockResponse(getPermission, response);
@@ -61,9 +63,18 @@ describe.each([
   });
 
   it("reports a granted request", async () => {
+    mockResponse(getPermission, UNDETERMINED);
     mockResponse(requestPermission, GRANTED);
 
     expect(await permissionsAdapter.requestPermission(kind)).toBe("granted");
+  });
+
+  it("does not request a permission that is already granted", async () => {
+    mockResponse(getPermission, GRANTED);
+
+    await permissionsAdapter.requestPermission(kind);
+
+    expect(requestPermission).not.toHaveBeenCalled();
   });
 });
 
@@ -90,6 +101,7 @@ it("keeps reporting denied after the user declines the prompt", async () => {
 });
 
 it("requests write-only access for saving photos", async () => {
+  mockResponse(MediaLibrary.getPermissionsAsync, UNDETERMINED);
   mockResponse(MediaLibrary.requestPermissionsAsync, GRANTED);
 
   await permissionsAdapter.requestPermission("photoSaving");
