@@ -16,7 +16,7 @@ import { mediaProcessing } from "./adapters/mediaProcessing";
 import { notifications } from "./adapters/notifications";
 import { permissions } from "./adapters/permissions";
 import { mail, print, sharing } from "./adapters/sharing";
-import { haptics, lifecycle, quickActions, screen } from "./adapters/system";
+import { haptics, lifecycle, quickActions, screen, screenReader } from "./adapters/system";
 import { Camera } from "./views/Camera";
 import { DateTimePicker } from "./views/DateTimePicker";
 
@@ -41,6 +41,7 @@ export const previewServices: RootServices = {
     print,
     quickActions,
     screen,
+    screenReader,
     sharing,
     views: { Camera, DateTimePicker, VideoPlayer },
   },

@@ -1,24 +1,36 @@
 import { StatusBar } from "expo-status-bar";
-import type { PropsWithChildren, ReactElement } from "react";
+import { type PropsWithChildren, type ReactElement, useEffect } from "react";
 import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
 import { DARK_THEME, LIGHT_THEME } from "@/constants/theme";
+import { useAdapters } from "@/contexts/ServicesContext";
 import { ThemeContext } from "@/contexts/ThemeContext";
 import { useSettingsStore } from "@/stores/settingsStore";
 
 /** The root view: active theme, status bar, and the gesture, safe area and keyboard providers. */
 export function AppFrame({ children }: PropsWithChildren): ReactElement {
+  const { screen } = useAdapters();
   const preference = useSettingsStore((settings) => settings.theme);
   const systemScheme = useColorScheme();
   const scheme = preference === "system" ? systemScheme : preference;
   const theme = scheme === "dark" ? DARK_THEME : LIGHT_THEME;
+  const backgroundColor = theme.colors.background;
+
+  useEffect(() => screen.setColorScheme(preference), [screen, preference]);
+  useEffect(() => {
+    screen
+      .setBackgroundColor(backgroundColor)
+      .catch((error: unknown) =>
+        console.warn(`setBackgroundColor(${backgroundColor}) failed`, error),
+      );
+  }, [screen, backgroundColor]);
   return (
     <ThemeContext value={theme}>
       <StatusBar style={theme.isDark ? "light" : "dark"} />
-      <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor }}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>{children}</KeyboardProvider>
         </SafeAreaProvider>

@@ -1,10 +1,14 @@
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 
-import { type ColorName, FONT_FAMILIES, TEXT_STYLES } from "@/constants/theme";
+import { type ColorName, FONT_FAMILIES, MAX_FONT_SCALE, TEXT_STYLES } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 
+// Above this size, a long word in a headline no longer fits on one line.
+const MAX_FONT_SIZE = 36;
+
 export interface AppTextProps extends TextProps {
+  ref?: Ref<Text>;
   variant?: keyof typeof TEXT_STYLES;
   /** Overrides the weight of `variant`. */
   weight?: keyof typeof FONT_FAMILIES;
@@ -23,7 +27,10 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={Math.min(
+        MAX_FONT_SCALE,
+        MAX_FONT_SIZE / TEXT_STYLES[variant].fontSize,
+      )}
       {...textProps}
       style={[
         styles.base,

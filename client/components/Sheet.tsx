@@ -7,9 +7,10 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { RADII, SPACING } from "@/constants/theme";
+import { COMPACT_MAX_FONT_SCALE, RADII, SPACING } from "@/constants/theme";
 import { useAdapters } from "@/contexts/ServicesContext";
 import { IsOnSurfaceContext, useTheme } from "@/contexts/ThemeContext";
+import { useSheetFocus } from "@/hooks/useSheetFocus";
 import { useSheetMotion } from "@/hooks/useSheetMotion";
 import { registerSheet, useSheetStore } from "@/stores/sheetStore";
 
@@ -34,6 +35,7 @@ function SheetLayer({ title, description, onClose, footer, children }: SheetProp
   const sheetId = useId();
   const isCovered = useSheetStore(({ sheetIds }) => sheetIds.slice(0, -1).includes(sheetId));
   const { scrimStyle, panelStyle, dragGesture } = useSheetMotion(onClose);
+  const { titleRef, scrollViewRef, contentRef } = useSheetFocus();
   const handleBackPress = useEffectEvent(onClose);
 
   useEffect(() => registerSheet(sheetId), [sheetId]);
@@ -46,7 +48,13 @@ function SheetLayer({ title, description, onClose, footer, children }: SheetProp
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.fill} />
       </Animated.View>
-      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.container}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the bottom safe area, which the panel already pads.
+        keyboardVerticalOffset={-insets.bottom}
+        pointerEvents="box-none"
+        style={styles.container}
+      >
         <Animated.View
           role="dialog"
           aria-modal
@@ -66,7 +74,14 @@ function SheetLayer({ title, description, onClose, footer, children }: SheetProp
             <View collapsable={false}>
               <View style={[styles.handle, { backgroundColor: colors.outline }]} />
               <View style={styles.header}>
-                <AppText role="heading" variant="title" numberOfLines={4} style={styles.fill}>
+                <AppText
+                  ref={titleRef}
+                  role="heading"
+                  variant="title"
+                  numberOfLines={4}
+                  maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                  style={styles.fill}
+                >
                   {title}
                 </AppText>
                 <IconButton icon="x" label={t("common.close")} onPress={onClose} />
@@ -75,16 +90,18 @@ function SheetLayer({ title, description, onClose, footer, children }: SheetProp
           </GestureDetector>
           <IsOnSurfaceContext value>
             <ScrollView
+              ref={scrollViewRef}
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
             >
-              {description !== undefined && (
-                <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.description}>
-                  {description}
-                </AppText>
-              )}
-              {children}
+              <View ref={contentRef} style={styles.content}>
+                {description !== undefined && (
+                  <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.description}>
+                    {description}
+                  </AppText>
+                )}
+                {children}
+              </View>
             </ScrollView>
             {footer !== undefined && <View style={[styles.content, styles.footer]}>{footer}</View>}
           </IsOnSurfaceContext>

@@ -1,7 +1,14 @@
 import { type ReactElement, type ReactNode, type Ref, useContext, useState } from "react";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
-import { FONT_FAMILIES, RADII, SIZES, SPACING, TEXT_STYLES } from "@/constants/theme";
+import {
+  FONT_FAMILIES,
+  MAX_FONT_SCALE,
+  RADII,
+  SIZES,
+  SPACING,
+  TEXT_STYLES,
+} from "@/constants/theme";
 import { IsLockedContext } from "@/contexts/AppLockContext";
 import { useTheme } from "@/contexts/ThemeContext";
 import type { IconName } from "@/types/icons";
@@ -50,6 +57,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={hint}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.onSurfaceVariant}
           selectionColor={colors.secondary}
           cursorColor={colors.primary}

@@ -126,5 +126,7 @@ export const TEXT_STYLES = {
   caption: { fontSize: 12, lineHeight: 16, fontFamily: FONT_FAMILIES.medium },
 } as const;
 
+export const MAX_FONT_SCALE = 2;
+
 /** Font scale limit for text in a fixed-size container, such as a badge, tab or table cell. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;

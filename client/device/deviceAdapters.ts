@@ -21,6 +21,7 @@ import { permissionsAdapter } from "./permissions";
 import { printAdapter } from "./print";
 import { quickActionsAdapter } from "./quickActions";
 import { screenAdapter } from "./screen";
+import { screenReaderAdapter } from "./screenReader";
 import { sharingAdapter } from "./sharing";
 
 export const deviceAdapters: Adapters = {
@@ -43,6 +44,7 @@ export const deviceAdapters: Adapters = {
   print: printAdapter,
   quickActions: quickActionsAdapter,
   screen: screenAdapter,
+  screenReader: screenReaderAdapter,
   sharing: sharingAdapter,
   views: {
     get Camera() {

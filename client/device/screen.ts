@@ -5,16 +5,21 @@ import {
   enableAppSwitcherProtectionAsync,
   preventScreenCaptureAsync,
 } from "expo-screen-capture";
-import { Platform } from "react-native";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { Appearance, Platform } from "react-native";
 
 import type { ScreenAdapter } from "@/types/adapters/system";
 
-const KEEP_AWAKE_TAG = "ebbnote";
 const MAX_BLUR_INTENSITY = 1;
 
 export const screenAdapter: ScreenAdapter = {
-  setKeepAwake: (isEnabled) =>
-    isEnabled ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
+  setKeepAwake: (isEnabled, tag) =>
+    isEnabled ? activateKeepAwakeAsync(tag) : deactivateKeepAwake(tag),
+
+  setColorScheme: (preference) =>
+    Appearance.setColorScheme(preference === "system" ? "unspecified" : preference),
+
+  setBackgroundColor: (color) => setBackgroundColorAsync(color),
 
   setContentProtection(isEnabled) {
     if (Platform.OS === "ios") {

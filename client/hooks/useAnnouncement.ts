@@ -1,14 +1,24 @@
-import { useContext, useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
+import { useContext, useEffect, useState } from "react";
 
 import { IsLockedContext } from "@/contexts/AppLockContext";
+import { useAdapters } from "@/contexts/ServicesContext";
 
 /** Speaks `message` through VoiceOver or TalkBack whenever it changes, but never while locked. */
 export function useAnnouncement(message: string | undefined): void {
+  const { screenReader } = useAdapters();
   const isLocked = useContext(IsLockedContext);
   useEffect(() => {
     if (message && !isLocked) {
-      AccessibilityInfo.announceForAccessibility(message);
+      screenReader.announceMessage(message);
     }
-  }, [message, isLocked]);
+  }, [message, isLocked, screenReader]);
+}
+
+/** Skips the first defined `message`. It replaces `aria-live`, which has no effect on iOS. */
+export function useChangeAnnouncement(message: string | undefined): void {
+  const [latest, setLatest] = useState({ message, isFirst: true });
+  if (message !== undefined && message !== latest.message) {
+    setLatest({ message, isFirst: latest.message === undefined });
+  }
+  useAnnouncement(latest.isFirst ? undefined : latest.message);
 }

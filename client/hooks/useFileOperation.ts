@@ -1,9 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
-import { useAdapters } from "@/contexts/ServicesContext";
 import { hasErrorCode } from "@/lib/errors";
 import type { ProgressOptions } from "@/types/progress";
+
+import { useKeepAwake } from "./useKeepAwake";
 
 type Operation = (options: ProgressOptions) => Promise<void>;
 
@@ -23,7 +24,6 @@ export interface FileOperation {
  * Unmounting aborts the operation and calls `releaseResources` once it has settled.
  */
 export function useFileOperation(releaseResources?: () => Promise<void>): FileOperation {
-  const { screen } = useAdapters();
   const [fraction, setFraction] = useState(0);
   const runRef = useRef<{ controller: AbortController; completion: Promise<void> }>(null);
   const { mutateAsync, isPending, error } = useMutation({
@@ -37,15 +37,10 @@ export function useFileOperation(releaseResources?: () => Promise<void>): FileOp
   });
   useEffect(() => () => void handleUnmount(), []);
 
-  function setKeepAwake(isEnabled: boolean): void {
-    screen
-      .setKeepAwake(isEnabled)
-      .catch((cause: unknown) => console.warn(`setKeepAwake(${isEnabled}) failed`, cause));
-  }
+  useKeepAwake(isPending);
 
   function finishOperation(): void {
     runRef.current = null;
-    setKeepAwake(false);
   }
 
   function startOperation(operation: Operation): void {
@@ -59,7 +54,6 @@ export function useFileOperation(releaseResources?: () => Promise<void>): FileOp
       onProgress: (value) => setFraction(Math.round(value * 100) / 100),
     };
     setFraction(0);
-    setKeepAwake(true);
     const completion = mutateAsync(() => operation(options)).then(finishOperation, finishOperation);
     runRef.current = { controller, completion };
   }

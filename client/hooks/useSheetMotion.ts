@@ -11,7 +11,9 @@ import {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-const TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
+export const SHEET_ENTRY_DURATION_MS = 220;
+
+const TIMING = { duration: SHEET_ENTRY_DURATION_MS, easing: Easing.out(Easing.cubic) };
 const ENTRY_DISTANCE = 400;
 const CLOSE_DRAG_DISTANCE = 80;
 

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
@@ -34,6 +34,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         const tabName = route.name as TabName;
         const label = t(`individual.tabs.${tabName}`);
         const isSelected = index === state.index;
+        const position = t("individual.tabPosition", {
+          position: index + 1,
+          totalCount: state.routes.length,
+        });
         const color = isSelected ? "primary" : "onSurfaceVariant";
         return (
           <Touchable
@@ -41,6 +45,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             role="tab"
             aria-label={label}
             aria-selected={isSelected}
+            // The tab role maps to no VoiceOver trait.
+            aria-valuetext={Platform.OS === "ios" ? position : undefined}
             // Six labels leave no room to scale; iOS shows an enlarged label on a long press.
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={label}

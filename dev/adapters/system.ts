@@ -5,6 +5,7 @@ import type {
   LifecycleState,
   QuickActionsAdapter,
   ScreenAdapter,
+  ScreenReaderAdapter,
   Unsubscribe,
 } from "@/types/adapters/system";
 
@@ -33,4 +34,17 @@ export const quickActions: QuickActionsAdapter = {
 export const screen: ScreenAdapter = {
   setKeepAwake: async (isKeptAwake) => updateDeviceState({ isKeptAwake }),
   setContentProtection: async (isContentProtected) => updateDeviceState({ isContentProtected }),
+  setColorScheme(preference) {
+    document.body.style.colorScheme = preference === "system" ? "light dark" : preference;
+  },
+  async setBackgroundColor(color) {
+    document.body.style.backgroundColor = color;
+  },
+};
+
+/** A page cannot detect a screen reader, which follows the alert and dialog roles by itself. */
+export const screenReader: ScreenReaderAdapter = {
+  isEnabled: async () => false,
+  announceMessage: () => {},
+  moveFocus: () => {},
 };

@@ -1,20 +1,39 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import * as ScreenCapture from "expo-screen-capture";
-import { Platform } from "react-native";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { Appearance, Platform } from "react-native";
 
 import { screenAdapter } from "@/device/screen";
 
 jest.mock("expo-keep-awake");
 jest.mock("expo-screen-capture");
+jest.mock("expo-system-ui");
 
 beforeEach(() => jest.clearAllMocks());
 
 it("releases the keep-awake tag that it activated", async () => {
-  await screenAdapter.setKeepAwake(true);
-  await screenAdapter.setKeepAwake(false);
+  await screenAdapter.setKeepAwake(true, "backup");
+  await screenAdapter.setKeepAwake(false, "backup");
 
-  expect(activateKeepAwakeAsync).toHaveBeenCalledWith("ebbnote");
-  expect(deactivateKeepAwake).toHaveBeenCalledWith("ebbnote");
+  expect(activateKeepAwakeAsync).toHaveBeenCalledWith("backup");
+  expect(deactivateKeepAwake).toHaveBeenCalledWith("backup");
+});
+
+it.each([
+  ["dark", "dark"],
+  ["system", "unspecified"],
+] as const)("maps the %s theme to the %s colour scheme", (preference, expected) => {
+  const setColorScheme = jest.spyOn(Appearance, "setColorScheme");
+
+  screenAdapter.setColorScheme(preference);
+
+  expect(setColorScheme).toHaveBeenCalledWith(expected);
+});
+
+it("colours the native window", async () => {
+  await screenAdapter.setBackgroundColor("#081719");
+
+  expect(setBackgroundColorAsync).toHaveBeenCalledWith("#081719");
 });
 
 it.each([

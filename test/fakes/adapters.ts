@@ -83,6 +83,13 @@ export function createFakeAdapters() {
     screen: {
       setKeepAwake: jest.fn().mockResolvedValue(undefined),
       setContentProtection: jest.fn().mockResolvedValue(undefined),
+      setColorScheme: jest.fn(),
+      setBackgroundColor: jest.fn().mockResolvedValue(undefined),
+    },
+    screenReader: {
+      isEnabled: jest.fn().mockResolvedValue(false),
+      announceMessage: jest.fn(),
+      moveFocus: jest.fn(),
     },
     sharing: { shareFile: jest.fn().mockResolvedValue(undefined) },
   } satisfies Record<Exclude<keyof Adapters, "views">, object>;

@@ -1,8 +1,10 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { SHEET_ENTRY_DURATION_MS } from "@/hooks/useSheetMotion";
+
 import { createFakeDevice } from "../fakes/device";
 import { insertIndividual } from "../fixtures";
-import { launchApp } from "../support/app";
+import { advanceTime, launchApp } from "../support/app";
 import { openIndividual, pressButton } from "../support/interactions";
 
 async function openMenuSheet() {
@@ -18,6 +20,15 @@ it("hides the screen behind a sheet from screen readers", async () => {
   await openMenuSheet();
 
   expect(screen.queryByRole("button", { name: "Add incident" })).toBeNull();
+});
+
+it("moves the screen reader's focus to the title of a sheet", async () => {
+  const device = await openMenuSheet();
+
+  await advanceTime(SHEET_ENTRY_DURATION_MS);
+
+  const [element] = device.adapters.screenReader.moveFocus.mock.lastCall;
+  expect(element.props).toMatchObject({ role: "heading", children: "Maya" });
 });
 
 it("closes a sheet on Android Back", async () => {

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useKeepAwake } from "@/hooks/useKeepAwake";
 import { usePendingSelection } from "@/hooks/usePendingSelection";
 import { useVideoCompression } from "@/hooks/useVideoCompression";
 import { useMediaStore } from "@/stores/mediaStore";
@@ -16,8 +17,11 @@ import { Sheet } from "../Sheet";
 export function MediaJobHost(): ReactNode {
   const { t } = useTranslation();
   const importJob = useMediaStore((state) => state.importJob);
+  const isCompressing = useMediaStore((state) => state.compressionJob !== null);
   usePendingSelection();
   useVideoCompression();
+  // Auto-lock suspends the app, which fails the encoder and uses up one compression attempt.
+  useKeepAwake(importJob !== null || isCompressing);
 
   if (importJob === null) {
     return null;

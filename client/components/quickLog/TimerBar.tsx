@@ -2,10 +2,11 @@ import { type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
-import { RADII, SPACING } from "@/constants/theme";
+import { COMPACT_MAX_FONT_SCALE, RADII, SPACING } from "@/constants/theme";
 import { useFormatter } from "@/contexts/LocaleContext";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useElapsedSeconds } from "@/hooks/useElapsedSeconds";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { formatElapsedTime } from "@/lib/dates/formatElapsedTime";
 import { openQuickLog } from "@/stores/quickLogStore";
 import type { Timer } from "@/types/entities";
@@ -24,6 +25,7 @@ export function TimerBar({ timer, individualName, style }: TimerBarProps): React
   const { t } = useTranslation();
   const { colors } = useTheme();
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
   const elapsedSec = useElapsedSeconds(timer.startAt);
   const duration = formatter.formatDuration(Math.floor(elapsedSec / 60));
   return (
@@ -35,12 +37,18 @@ export function TimerBar({ timer, individualName, style }: TimerBarProps): React
         style={styles.elapsed}
       >
         <Icon name="clock" color="primary" />
-        <AppText variant="title" style={styles.digits}>
+        <AppText
+          variant="title"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          style={styles.digits}
+        >
           {formatElapsedTime(elapsedSec)}
         </AppText>
-        <AppText variant="bodySmall" color="onSurfaceVariant">
-          {t("quickLog.timer.elapsed")}
-        </AppText>
+        {!isLargeText && (
+          <AppText variant="bodySmall" color="onSurfaceVariant">
+            {t("quickLog.timer.elapsed")}
+          </AppText>
+        )}
       </View>
       <Button
         isCompact

@@ -58,10 +58,11 @@ export function TimerOverrunSheet({
     <Sheet
       title={t("quickLog.timer.overrunTitle")}
       description={t("quickLog.timer.overrunMessage", { start: formatter.formatStart(start) })}
-      footer={footer}
       onClose={closeQuickLog}
     >
       <DurationForm onSubmit={onSubmit} />
+      {/* Pinned above the keyboard, these actions would cover Continue. */}
+      {footer}
     </Sheet>
   );
 }

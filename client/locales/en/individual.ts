@@ -8,6 +8,7 @@ export const individual = {
     Media: "Media",
     Stats: "Stats",
   },
+  tabPosition: "Tab, {{position}} of {{totalCount}}",
   menu: {
     report: "PDF report",
     export: "Export CSV",

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
@@ -8,6 +8,7 @@ import { IconButton } from "@/components/IconButton";
 import { Touchable } from "@/components/Touchable";
 import { COMPACT_MAX_FONT_SCALE, SIZES, SPACING } from "@/constants/theme";
 import { useFormatter, useToday } from "@/contexts/LocaleContext";
+import { useAdapters } from "@/contexts/ServicesContext";
 import { getMonthRange } from "@/lib/dates/getMonthRange";
 import { pickDate } from "@/stores/dialogStore";
 import type { DateRange, LocalDate } from "@/types/dates";
@@ -27,13 +28,14 @@ export function MonthHeader({
 }: MonthHeaderProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { screenReader } = useAdapters();
   const today = useToday();
   const title = formatter.formatMonth(month.startDate);
 
   function shiftMonth(monthCount: number): void {
     onShiftMonth(monthCount);
     const { startDate } = getMonthRange(month.startDate, monthCount);
-    AccessibilityInfo.announceForAccessibility(formatter.formatMonth(startDate));
+    screenReader.announceMessage(formatter.formatMonth(startDate));
   }
 
   async function openDatePicker(): Promise<void> {

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
 
@@ -26,7 +26,7 @@ interface CategoryListProps {
 
 export function CategoryList({ kind, categories, onEdit }: CategoryListProps): ReactElement {
   const { t } = useTranslation();
-  const { haptics } = useAdapters();
+  const { haptics, screenReader } = useAdapters();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const { hideCategory, restoreCategory, removeCategory } = useCategoryActions();
   const { mutate: saveOrder } = useServiceMutation(({ repositories }, ordered: Category[]) =>
@@ -42,7 +42,7 @@ export function CategoryList({ kind, categories, onEdit }: CategoryListProps): R
     const ordered = activeCategories.filter(({ id }) => id !== category.id);
     ordered.splice(targetIndex, 0, category);
     saveOrder(ordered);
-    AccessibilityInfo.announceForAccessibility(
+    screenReader.announceMessage(
       t("categories.moved", {
         label: category.label,
         position: targetIndex + 1,

@@ -7,6 +7,7 @@ import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
 import { RADII, SPACING } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 
 interface MappingRowProps {
   /** A name, header or value in the file. */
@@ -28,6 +29,7 @@ export function MappingRow({
 }: MappingRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const targetLabel = target ?? t("csvImport.choose");
   const targetColor = target === undefined ? "onPrimary" : "primary";
   return (
@@ -36,9 +38,13 @@ export function MappingRow({
       accessibilityHint={detail}
       feedback="dim"
       onPress={onPress}
-      style={[styles.row, { backgroundColor: colors.background, borderColor: colors.divider }]}
+      style={[
+        styles.row,
+        isLargeText && styles.stackedRow,
+        { backgroundColor: colors.background, borderColor: colors.divider },
+      ]}
     >
-      <View style={styles.source}>
+      <View style={!isLargeText && styles.source}>
         <AppText variant="label" numberOfLines={3}>
           {source}
         </AppText>
@@ -49,6 +55,7 @@ export function MappingRow({
       <View
         style={[
           styles.target,
+          isLargeText && styles.stackedTarget,
           { backgroundColor: target === undefined ? colors.primary : colors.primaryContainer },
         ]}
       >
@@ -73,6 +80,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.row,
     borderWidth: 1,
   },
+  stackedRow: { flexDirection: "column", alignItems: "stretch" },
   source: { flex: 1 },
   target: {
     minHeight: 36,
@@ -84,4 +92,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.segment,
   },
+  stackedTarget: { maxWidth: "100%", alignSelf: "flex-start" },
 });

@@ -10,6 +10,7 @@ import { IconButton } from "@/components/IconButton";
 import { NoteInput } from "@/components/NoteInput";
 import { Notice } from "@/components/Notice";
 import { SPACING } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import type { NoteEditorData } from "@/lib/notes/readNoteEditorData";
 
 import { NoteHeader } from "./NoteHeader";
@@ -23,6 +24,7 @@ export function NoteForm({ editorData }: { editorData: NoteEditorData }): ReactE
   const showShareMenu = useNoteShareMenu(editorData);
   const hasText = useWatch({ control, name: "body", compute: (body) => /\S/.test(body) });
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isLargeText = useIsLargeText();
   const isSaved = editorData.savedNote !== null;
   const isRecovered = editorData.draftBody !== null;
 
@@ -34,7 +36,7 @@ export function NoteForm({ editorData }: { editorData: NoteEditorData }): ReactE
         style={styles.fill}
       >
         <View style={styles.content}>
-          <NoteHeader editorData={editorData} />
+          {!(isKeyboardVisible && isLargeText) && <NoteHeader editorData={editorData} />}
           {!isKeyboardVisible && isRecovered && (
             <Notice icon="edit-3" message={t("notes.editor.draftRestored")} />
           )}

@@ -8,6 +8,7 @@ import { Touchable } from "@/components/Touchable";
 import { RADII, SPACING } from "@/constants/theme";
 import { useFormatter } from "@/contexts/LocaleContext";
 import { useTheme } from "@/contexts/ThemeContext";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import {
   describeRecord,
   describeRecordType,
@@ -83,6 +84,7 @@ export function ConflictChoice({
   onSelect,
 }: ConflictChoiceProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const context = { t, formatter: useFormatter(), labels };
   const title = describeRecord(context, conflict.local);
   const differences = listDifferences(context, conflict);
@@ -94,7 +96,11 @@ export function ConflictChoice({
           {describeRecordType(context, conflict.local)}
         </AppText>
       </View>
-      <View role="radiogroup" aria-label={title} style={styles.tiles}>
+      <View
+        role="radiogroup"
+        aria-label={title}
+        style={[styles.tiles, isLargeText && styles.stackedTiles]}
+      >
         {SIDES.map((side) => (
           <VersionTile
             key={side}
@@ -112,6 +118,7 @@ export function ConflictChoice({
 const styles = StyleSheet.create({
   choice: { gap: SPACING.sm, marginTop: SPACING.xs },
   tiles: { flexDirection: "row", gap: SPACING.sm },
+  stackedTiles: { flexDirection: "column" },
   tile: { flex: 1, gap: SPACING.sm, padding: 10, borderRadius: RADII.tile, borderWidth: 2 },
   tileHeader: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
 });

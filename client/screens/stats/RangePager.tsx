@@ -7,6 +7,7 @@ import { IconButton } from "@/components/IconButton";
 import { RADII } from "@/constants/theme";
 import { useFormatter } from "@/contexts/LocaleContext";
 import { useInsetColor } from "@/contexts/ThemeContext";
+import { useChangeAnnouncement } from "@/hooks/useAnnouncement";
 
 import type { PagedRange } from "./usePagedRange";
 
@@ -19,6 +20,8 @@ export function RangePager({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const backgroundColor = useInsetColor();
+  const rangeLabel = formatter.formatDateRange(pageRange);
+  useChangeAnnouncement(rangeLabel);
   return (
     <View style={[styles.row, { backgroundColor }]}>
       <IconButton
@@ -27,8 +30,8 @@ export function RangePager({
         disabled={pageIndex >= pageCount - 1}
         onPress={() => setPageIndex(pageIndex + 1)}
       />
-      <AppText aria-live="polite" variant="caption" weight="semibold" align="center">
-        {formatter.formatDateRange(pageRange)}
+      <AppText variant="caption" weight="semibold" align="center">
+        {rangeLabel}
       </AppText>
       <IconButton
         icon="chevron-right"

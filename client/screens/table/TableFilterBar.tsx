@@ -8,6 +8,7 @@ import { Chip } from "@/components/Chip";
 import { DateRangeSheet } from "@/components/DateRangeSheet";
 import { SPACING } from "@/constants/theme";
 import { useFormatter } from "@/contexts/LocaleContext";
+import { useChangeAnnouncement } from "@/hooks/useAnnouncement";
 
 import { SeverityFilterSheet } from "./SeverityFilterSheet";
 import type { TableFilter } from "./tableFilter";
@@ -30,6 +31,9 @@ export function TableFilterBar({
   const rangeLabel = formatter.formatRangeSelection(rangeSelection);
   const categoryCount = countSelectedCategories(categoryFilter);
   const closeSheet = (): void => setOpenSheet(null);
+  const countLabel =
+    matchCount === undefined ? undefined : t("common.incidentCount", { count: matchCount });
+  useChangeAnnouncement(countLabel);
 
   return (
     <View style={styles.bar}>
@@ -61,8 +65,8 @@ export function TableFilterBar({
         />
       </ScrollView>
       <View style={[styles.row, styles.countRow]}>
-        <AppText aria-live="polite" variant="bodySmall" color="onSurfaceVariant">
-          {matchCount !== undefined && t("common.incidentCount", { count: matchCount })}
+        <AppText variant="bodySmall" color="onSurfaceVariant">
+          {countLabel}
         </AppText>
         <Chip
           role="checkbox"

@@ -18,6 +18,7 @@ import type {
   LocaleAdapter,
   QuickActionsAdapter,
   ScreenAdapter,
+  ScreenReaderAdapter,
 } from "./system";
 import type { NativeViews } from "./views";
 
@@ -41,6 +42,7 @@ export interface Adapters {
   print: PrintAdapter;
   quickActions: QuickActionsAdapter;
   screen: ScreenAdapter;
+  screenReader: ScreenReaderAdapter;
   sharing: SharingAdapter;
   views: NativeViews;
 }

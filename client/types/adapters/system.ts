@@ -1,3 +1,7 @@
+import type { HostInstance } from "react-native";
+
+import type { Settings } from "../settings";
+
 export type Unsubscribe = () => void;
 
 export interface KeyValueAdapter {
@@ -29,9 +33,20 @@ export interface BackButtonAdapter {
 }
 
 export interface ScreenAdapter {
-  setKeepAwake(isEnabled: boolean): Promise<void>;
+  /** The screen stays on while any `tag` is enabled. */
+  setKeepAwake(isEnabled: boolean, tag: string): Promise<void>;
+  /** Applies to system dialogs and pickers. */
+  setColorScheme(preference: Settings["theme"]): void;
+  /** Colours the native window, which is visible behind the keyboard and screen transitions. */
+  setBackgroundColor(color: string): Promise<void>;
   /** Hides the content in the app switcher. On Android this also blocks screenshots. */
   setContentProtection(isEnabled: boolean): Promise<void>;
+}
+
+export interface ScreenReaderAdapter {
+  isEnabled(): Promise<boolean>;
+  announceMessage(message: string): void;
+  moveFocus(element: HostInstance): void;
 }
 
 export interface AuthenticationAdapter {

@@ -116,10 +116,10 @@ it("keeps the screen awake only while recording", async () => {
   await openCamera();
 
   await recordVideo(5);
-  expect(setKeepAwake.mock.calls).toEqual([[true]]);
+  expect(setKeepAwake.mock.calls).toEqual([[true, expect.any(String)]]);
 
   await pressButton("Stop recording");
-  expect(setKeepAwake).toHaveBeenLastCalledWith(false);
+  expect(setKeepAwake).toHaveBeenLastCalledWith(false, expect.any(String));
 });
 
 it("flips to the front camera", async () => {
