@@ -124,7 +124,7 @@ export interface Intervention extends RevisionedRecord {
   label: string;
 }
 
-export type DraftKind = "incident" | "note";
+type DraftKind = "incident" | "note";
 
 /** Unsaved editor state. No count, chart or export includes it. */
 export interface Draft {

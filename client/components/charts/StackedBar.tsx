@@ -7,7 +7,7 @@ import { SPACING } from "@/constants/theme";
 import { useFormatter } from "@/contexts/LocaleContext";
 import { useTheme } from "@/contexts/ThemeContext";
 import { listSegmentWidths } from "@/lib/statistics/chartLayout";
-import { sumBy } from "@/lib/statistics/sumBy";
+import { sumBy } from "@/lib/sumBy";
 import type { Severity } from "@/types/entities";
 import type { SeverityCounts } from "@/types/statistics";
 

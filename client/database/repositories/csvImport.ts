@@ -1,10 +1,11 @@
-import { forEachBatch } from "@/lib/csv/batches";
+import { forEachBatch } from "@/lib/batches";
 import { scaleProgress } from "@/lib/scaleProgress";
 import type { CsvImportRepository } from "@/types/repositories/csvImport";
 
 import type { Connection, SqlExecutor } from "../connection";
-import { insertRows, JSON_LIST, selectRow } from "../statements";
+import { JSON_LIST, selectRow } from "../statements";
 import { executeDeletion } from "../tables/fileDeletions";
+import { insertImportFingerprints } from "../tables/importFingerprints";
 import { upsertRecordSet } from "../tables/recordSet";
 
 const IS_UNEDITED = "json_array_length(revision_ids) = 1";
@@ -54,12 +55,8 @@ export function createCsvImportRepository(connection: Connection): CsvImportRepo
     insertRecords: ({ fingerprints, ...recordSet }, options = {}) =>
       connection.runTransaction(async (transaction) => {
         await upsertRecordSet(transaction, recordSet, scaleProgress(options, 0, 0.9));
-        await forEachBatch([...fingerprints], scaleProgress(options, 0.9, 1), (batch) =>
-          insertRows(
-            transaction,
-            "import_fingerprints",
-            batch.map(([incidentId, fingerprint]) => ({ incident_id: incidentId, fingerprint })),
-          ),
+        await forEachBatch(fingerprints, scaleProgress(options, 0.9, 1), (batch) =>
+          insertImportFingerprints(transaction, batch),
         );
       }),
 

@@ -1,4 +1,6 @@
+import { forEachBatch } from "@/lib/batches";
 import { throwIfAborted } from "@/lib/errors";
+import { sumBy } from "@/lib/sumBy";
 import type { RecordSet } from "@/types/entities";
 import type { ProgressOptions } from "@/types/progress";
 
@@ -11,7 +13,6 @@ import { upsertInterventions } from "./interventions";
 import { upsertMedia } from "./media";
 import { upsertNotes } from "./notes";
 
-const BATCH_SIZE = 1000;
 // Bounds the JSON parameter when every note has the maximum length.
 const NOTE_BATCH_SIZE = 100;
 
@@ -31,21 +32,20 @@ export async function upsertRecordSet(
     interventions = [],
   } = recordSet;
   const recordLists = [individuals, categories, incidents, dailyLogs, notes, media, interventions];
-  const totalCount = recordLists.reduce((sum, records) => sum + records.length, 0);
+  const totalCount = sumBy(recordLists, (records) => records.length);
   let writtenCount = 0;
 
   async function upsertBatches<Entity>(
     records: Entity[],
     upsertBatch: (transaction: SqlExecutor, batch: Entity[]) => Promise<void>,
-    batchSize: number = BATCH_SIZE,
+    batchSize?: number,
   ): Promise<void> {
-    for (let offset = 0; offset < records.length; offset += batchSize) {
-      throwIfAborted(signal);
-      const batch = records.slice(offset, offset + batchSize);
+    const writeBatch = async (batch: Entity[]): Promise<void> => {
       await upsertBatch(transaction, batch);
       writtenCount += batch.length;
       onProgress?.(writtenCount / totalCount);
-    }
+    };
+    await forEachBatch(records, { signal }, writeBatch, batchSize);
   }
 
   await upsertBatches(individuals, upsertIndividuals);

@@ -1,5 +1,5 @@
 import { throwIfAborted } from "@/lib/errors";
-import { sumBy } from "@/lib/statistics/sumBy";
+import { sumBy } from "@/lib/sumBy";
 import { yieldToEventLoop } from "@/lib/yieldToEventLoop";
 import type { Snapshot } from "@/types/backup";
 import type { ProgressOptions } from "@/types/progress";

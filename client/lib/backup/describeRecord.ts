@@ -2,7 +2,7 @@ import type { TFunction } from "i18next";
 
 import { CATEGORY_KINDS } from "@/constants/categoryKinds";
 import { SEVERITIES } from "@/constants/severities";
-import { getCategoryIds } from "@/lib/categories/incidentCategoryIds";
+import { listCategoryLabels } from "@/lib/categories/listCategoryLabels";
 import type { Formatter } from "@/lib/i18n/createFormatter";
 import { describeMedia } from "@/lib/media/describeMedia";
 import { truncateText } from "@/lib/text";
@@ -11,7 +11,7 @@ import type { Conflict, ConflictSide, TableRecord } from "@/types/merge";
 
 const MAX_EXCERPT_LENGTH = 60;
 
-export interface DisplayContext {
+interface DisplayContext {
   t: TFunction;
   formatter: Formatter;
   /** Category labels and individual names by ID. */
@@ -69,7 +69,7 @@ function listIncidentFields({ t, formatter, labels }: DisplayContext, incident: 
     ],
     [t("severity.title"), `${severity} · ${t(`severity.names.level${severity}`)}`],
     ...CATEGORY_KINDS.map((kind): Field => {
-      const categoryLabels = getCategoryIds(incident, kind).map((id) => labels.get(id));
+      const categoryLabels = listCategoryLabels(incident, kind, labels);
       return [t(`categoryKinds.${kind}.singular`), categoryLabels.sort().join("; ")];
     }),
   ];

@@ -1,6 +1,7 @@
+import { forEachBatch } from "@/lib/batches";
 import { scaleProgress } from "@/lib/scaleProgress";
 import { readSettings } from "@/lib/settings/settingsStorage";
-import type { BackupManifest, BackupScope } from "@/types/backup";
+import type { BackupManifest, BackupScope, SnapshotRow, SnapshotTable } from "@/types/backup";
 import type { Individual } from "@/types/entities";
 import type { ProgressOptions } from "@/types/progress";
 import type { BatchConsumer } from "@/types/repositories/backup";
@@ -37,14 +38,13 @@ export async function writeBackupEntries(
   let fileCount = 0;
   let recordCount = 0;
 
-  const writeRows: BatchConsumer = async (table, rows) => {
-    for (let offset = 0; offset < rows.length; offset += MAX_ROWS_PER_FILE) {
-      const fileRows = rows.slice(offset, offset + MAX_ROWS_PER_FILE);
-      fileCount += 1;
-      recordCount += fileRows.length;
-      await writeJson(formatRecordFileName(table, fileCount, fileRows.length), fileRows);
-    }
-  };
+  function writeRecordFile(table: SnapshotTable, rows: SnapshotRow[]): Promise<void> {
+    fileCount += 1;
+    recordCount += rows.length;
+    return writeJson(formatRecordFileName(table, fileCount, rows.length), rows);
+  }
+  const writeRows: BatchConsumer = (table, rows) =>
+    forEachBatch(rows, {}, (batch) => writeRecordFile(table, batch), MAX_ROWS_PER_FILE);
 
   // Files are copied after the transaction, so that a slow copy does not block saving an incident.
   const fileOwners = createEmptySnapshot();

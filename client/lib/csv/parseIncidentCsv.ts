@@ -1,4 +1,5 @@
-import { runTaskSync } from "./batches";
+import { runTaskSync } from "@/lib/batches";
+
 import { CsvFileError } from "./import/CsvFileError";
 import { parseTable } from "./import/parseTable";
 import { readTable } from "./import/readTable";

@@ -1,12 +1,9 @@
-import type { DateRange, LocalDate } from "@/types/dates";
+import { getDailyLogKey } from "@/lib/dailyLogs/getDailyLogKey";
+import type { DateRange } from "@/types/dates";
 import type { DailyLog } from "@/types/entities";
 import type { Repositories } from "@/types/repositories";
 
-export function createDayKey(individualId: string, date: LocalDate): string {
-  return `${individualId} ${date}`;
-}
-
-/** Returns the logs by `createDayKey`. */
+/** Returns the logs by `getDailyLogKey`. */
 export async function readDailyLogs(
   { dailyLogs }: Repositories,
   individualIds: string[],
@@ -15,5 +12,5 @@ export async function readDailyLogs(
   const logLists = await Promise.all(
     individualIds.map((id) => dailyLogs.listDailyLogs(id, dateRange)),
   );
-  return new Map(logLists.flat().map((log) => [createDayKey(log.individualId, log.date), log]));
+  return new Map(logLists.flat().map((log) => [getDailyLogKey(log), log]));
 }

@@ -1,5 +1,6 @@
-import { minutesInDay, minutesInHour } from "date-fns/constants";
+import { minutesInDay } from "date-fns/constants";
 
+import { toMinuteOfDay } from "@/lib/dates/minuteOfDay";
 import { normalizeLabel } from "@/lib/text";
 import type { LocalTime } from "@/types/dates";
 import type { MedicationDose } from "@/types/entities";
@@ -11,6 +12,18 @@ const MAX_SUGGESTION_COUNT = 4;
 /** "Melatonin 2 mg" */
 export function formatMedication({ name, dose }: Medication): string {
   return `${name} ${dose}`.trim();
+}
+
+/** Comparison key that ignores case and spacing, except in a mixed number such as "1 1/2". */
+export function normalizeAmount(amount: string): string {
+  return normalizeLabel(amount)
+    .replace(/\s+/g, " ")
+    .replace(/(?<!\d) | (?!\d)/g, "");
+}
+
+/** Equal for two entries of the same medication, amount and time. */
+export function getDoseKey({ name, dose, time }: Omit<MedicationDose, "id">): string {
+  return JSON.stringify([normalizeLabel(name), normalizeAmount(dose), time]);
 }
 
 /** The first `medications` whose name contains `typedName` without being equal to it. */
@@ -25,15 +38,13 @@ export function listSuggestions(medications: Medication[], typedName: string): M
 }
 
 /** A null `time` maps to the end of the day. */
-function toMinuteOfDay(time: LocalTime | null): number {
-  return time === null
-    ? minutesInDay
-    : Number(time.slice(0, 2)) * minutesInHour + Number(time.slice(3));
+function getSortMinute(time: LocalTime | null): number {
+  return time === null ? minutesInDay : toMinuteOfDay(time);
 }
 
 /** Untimed doses sort last. */
 export function sortDosesByTime(doses: MedicationDose[]): MedicationDose[] {
-  return [...doses].sort((first, second) => toMinuteOfDay(first.time) - toMinuteOfDay(second.time));
+  return [...doses].sort((first, second) => getSortMinute(first.time) - getSortMinute(second.time));
 }
 
 /** Inserts or replaces by ID, and sorts by time. */
@@ -51,9 +62,9 @@ function findNearestDose(
   target: MedicationDose,
 ): MedicationDose | undefined {
   const getDistanceMin = ({ time }: MedicationDose): number =>
-    Math.abs(toMinuteOfDay(time) - toMinuteOfDay(target.time));
+    Math.abs(getSortMinute(time) - getSortMinute(target.time));
   const getAmountRank = ({ dose }: MedicationDose): number =>
-    normalizeLabel(dose) === normalizeLabel(target.dose) ? 0 : 1;
+    normalizeAmount(dose) === normalizeAmount(target.dose) ? 0 : 1;
   return candidates
     .filter(({ name }) => normalizeLabel(name) === normalizeLabel(target.name))
     .sort(

@@ -1,9 +1,8 @@
+import { millisecondsInDay } from "date-fns/constants";
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 
 import type { DateRange, LocalDate, LocalTime, Timestamp } from "@/types/dates";
-
-const MS_PER_DAY = 86_400_000;
 
 /** A Sunday without a DST transition in any time zone, for formatting a bare weekday or time. */
 export const REFERENCE_SUNDAY: LocalDate = "2023-01-01";
@@ -29,11 +28,11 @@ export function getToday(): LocalDate {
 
 /** Days since 1970-01-01. Date-only ISO strings parse as UTC, so no time zone affects it. */
 export function toEpochDay(date: LocalDate): number {
-  return Date.parse(date) / MS_PER_DAY;
+  return Date.parse(date) / millisecondsInDay;
 }
 
-export function fromEpochDay(epochDay: number): LocalDate {
-  return new Date(epochDay * MS_PER_DAY).toISOString().slice(0, 10);
+function fromEpochDay(epochDay: number): LocalDate {
+  return new Date(epochDay * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {

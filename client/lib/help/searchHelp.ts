@@ -12,7 +12,7 @@ const STOP_WORDS = new Set(
   "a an and are can do does for how i in is it mean my of the to what when where why".split(" "),
 );
 
-export interface HelpSearchResult {
+interface HelpSearchResult {
   pageId: HelpPageId;
   sectionIndex: number;
   pageTitle: string;

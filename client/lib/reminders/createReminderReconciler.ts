@@ -5,10 +5,7 @@ import { createReminderId } from "./reminderId";
 
 type ReminderText = Pick<ReminderRequest, "title" | "body" | "channelName">;
 
-export type ReconcileReminders = (
-  conditions: ReminderConditions,
-  text: ReminderText,
-) => Promise<void>;
+type ReconcileReminders = (conditions: ReminderConditions, text: ReminderText) => Promise<void>;
 
 /** Returns a function that makes the scheduled reminders match the plan. Calls run in order. */
 export function createReminderReconciler(notifications: NotificationsAdapter): ReconcileReminders {

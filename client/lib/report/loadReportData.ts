@@ -1,4 +1,4 @@
-import { forEachBatch } from "@/lib/csv/batches";
+import { forEachBatch } from "@/lib/batches";
 import { isDateInRange } from "@/lib/dates/localDate";
 import { throwIfAborted } from "@/lib/errors";
 import { scaleProgress } from "@/lib/scaleProgress";

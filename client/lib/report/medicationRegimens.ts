@@ -1,3 +1,4 @@
+import { normalizeAmount } from "@/lib/dailyLogs/medicationDoses";
 import { addDays } from "@/lib/dates/localDate";
 import { groupBy } from "@/lib/groupBy";
 import { normalizeLabel } from "@/lib/text";
@@ -18,10 +19,6 @@ export interface MedicationRegimen extends Omit<MedicationDay, "date"> {
   /** Consecutive days, oldest first. A day without the regimen is never interpolated. */
   runs: DateRange[];
   dayCount: number;
-}
-
-function normalizeAmount(amount: string): string {
-  return normalizeLabel(amount).replace(/(\d)\s+(?=\p{L})/gu, "$1");
 }
 
 function countDoses(doses: MedicationDose[]): MedicationDay["doses"] {

@@ -1,4 +1,4 @@
-import { runTask } from "@/lib/csv/batches";
+import { runTask } from "@/lib/batches";
 import type { ProgressOptions } from "@/types/progress";
 
 import { html } from "./html";

@@ -30,7 +30,7 @@ export interface ReportRequest extends ReportContents {
   today: LocalDate;
 }
 
-export interface ReportLocale {
+interface ReportLocale {
   t: TFunction;
   formatter: Formatter;
   firstWeekday: number;

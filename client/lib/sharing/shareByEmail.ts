@@ -3,7 +3,7 @@ import type { Adapters } from "@/types/adapters";
 /** iOS loads an attachment into memory on the main thread, and most mail servers refuse more. */
 export const MAX_ATTACHMENT_BYTES = 20_000_000;
 
-export interface EmailContent {
+interface EmailContent {
   subject: string;
   body: string;
   /** The attachment, and what the share sheet receives when the composer cannot be used. */

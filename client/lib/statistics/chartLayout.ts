@@ -1,11 +1,12 @@
-import { sumBy } from "./sumBy";
+import { sumBy } from "@/lib/sumBy";
+
 import type { PhaseLine } from "./trend";
 
 const MAX_TICK_INTERVAL_COUNT = 4;
 const TICK_STEP_MULTIPLIERS = [1, 2, 5];
 const MIN_SEGMENT_WIDTH = 2;
 
-export interface PhaseMarker {
+interface PhaseMarker {
   /** The one-based numbers of its phase lines: "2" or "2–4". */
   text: string;
   position: number;

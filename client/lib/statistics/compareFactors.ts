@@ -55,7 +55,7 @@ export function compareFactors(
     loggedDays.filter(({ date }) => date <= today),
     today,
   );
-  const analyses = FACTORS.map((factor) => analyseFactor(history, factor));
+  const analyses = FACTORS.map((factor) => analyzeFactor(history, factor));
   const familyPValues = analyses.map(({ estimate }) => estimate?.pValue ?? 1);
   return analyses.map((analysis) => ({
     ...analysis.summary,
@@ -89,7 +89,7 @@ function stratifyHistory(loggedDays: readonly LoggedDay[], today: LocalDate): St
   };
 }
 
-function analyseFactor(history: StratifiedHistory, factor: Factor): FactorAnalysis {
+function analyzeFactor(history: StratifiedHistory, factor: Factor): FactorAnalysis {
   const observations = groupRetainedStrata(toObservations(history.daysInRange, factor)).flat();
   const unmetRequirements = listRequirements(observations, history.elapsedDayCount).filter(
     isRequirementUnmet,

@@ -10,7 +10,7 @@ import type {
 import type { LocalDate } from "@/types/dates";
 import type { Intervention } from "@/types/entities";
 
-import { summarisePeriod } from "./dailyRate";
+import { summarizePeriod } from "./dailyRate";
 import { estimateRateRatio, getEffectDirection } from "./estimateRateRatio";
 import { getDayType } from "./observations";
 import { isRequirementUnmet, MIN_INCIDENT_COUNT } from "./requirements";
@@ -37,8 +37,8 @@ export function compareIntervention(
   const afterRange = { ...comparisonRange, startDate: intervention.date };
   const summary = {
     intervention,
-    before: summarisePeriod(loggedDays, beforeRange, today),
-    after: summarisePeriod(loggedDays, afterRange, today),
+    before: summarizePeriod(loggedDays, beforeRange, today),
+    after: summarizePeriod(loggedDays, afterRange, today),
     overlappingInterventions: allInterventions.filter(
       ({ id, date }) => id !== intervention.id && isDateInRange(date, comparisonRange),
     ),

@@ -1,8 +1,7 @@
 import { countDays, isDateInRange } from "@/lib/dates/localDate";
+import { sumBy } from "@/lib/sumBy";
 import type { DailyRate, LoggedDay, PeriodSummary } from "@/types/comparisons";
 import type { DateRange, LocalDate } from "@/types/dates";
-
-import { sumBy } from "./sumBy";
 
 // Below this coverage, logging only the days with incidents would inflate the rate.
 const MIN_COVERAGE = 0.75;
@@ -28,7 +27,7 @@ export function computeDailyRate(input: DailyRateInput): DailyRate {
 }
 
 /** Without `firstLoggedDate`, `loggedDays` must be the individual's whole history, oldest first. */
-export function summarisePeriod(
+export function summarizePeriod(
   loggedDays: readonly Pick<LoggedDay, "date" | "incidentCount">[],
   dateRange: DateRange,
   today: LocalDate,

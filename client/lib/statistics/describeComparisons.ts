@@ -13,7 +13,7 @@ import type {
 import { formatRate } from "./formatNumbers";
 
 /** `title` has no final full stop; `message` is made of whole sentences. */
-export interface OutcomeText {
+interface OutcomeText {
   title: string;
   message: string;
 }

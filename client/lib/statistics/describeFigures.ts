@@ -1,8 +1,11 @@
+import { minutesInDay, minutesInHour } from "date-fns/constants";
 import type { TFunction } from "i18next";
 
 import { SEVERITIES } from "@/constants/severities";
 import { countDays } from "@/lib/dates/localDate";
+import { fromMinuteOfDay } from "@/lib/dates/minuteOfDay";
 import type { Formatter } from "@/lib/i18n/createFormatter";
+import { sumBy } from "@/lib/sumBy";
 import type { LoggedDay, PeriodSummary } from "@/types/comparisons";
 import type {
   CategoryBreakdown,
@@ -16,9 +19,8 @@ import type {
 
 import { formatPercentage, formatRate } from "./formatNumbers";
 import { countIntake, INTAKE_FACTORS, type IntakeFactor } from "./intake";
-import { sumBy } from "./sumBy";
 
-export interface HeadlineFigure {
+interface HeadlineFigure {
   value: string;
   label: string;
 }
@@ -104,15 +106,21 @@ export function describeBreakdown(t: TFunction, breakdown: CategoryBreakdown): s
   });
 }
 
+/** An `hour` of 24 is midnight. */
+export function formatHour(formatter: Formatter, hour: number): string {
+  return formatter.formatTime(fromMinuteOfDay((hour * minutesInHour) % minutesInDay));
+}
+
 /** "between 15:00 and 18:00" */
 export function describeHourRange(
   t: TFunction,
   formatter: Formatter,
   { startHour, endHour }: HourRange,
 ): string {
-  const formatHour = (hour: number): string =>
-    formatter.formatTime(`${String(hour % 24).padStart(2, "0")}:00`);
-  return t("stats.heatMap.hourRange", { start: formatHour(startHour), end: formatHour(endHour) });
+  return t("stats.heatMap.hourRange", {
+    start: formatHour(formatter, startHour),
+    end: formatHour(formatter, endHour),
+  });
 }
 
 export function describeHeatMap(t: TFunction, formatter: Formatter, heatMap: HeatMap): string {

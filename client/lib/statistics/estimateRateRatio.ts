@@ -1,5 +1,6 @@
 import { jStat } from "jstat";
 
+import { sumBy } from "@/lib/sumBy";
 import type {
   EffectDirection,
   ExposureCounts,
@@ -8,7 +9,6 @@ import type {
 } from "@/types/comparisons";
 
 import { countByExposure, groupRetainedStrata } from "./observations";
-import { sumBy } from "./sumBy";
 
 const MAX_LAG_DAYS = 7;
 const CONFIDENCE_LEVEL = 0.95;
@@ -34,7 +34,7 @@ interface Residuals {
 export function estimateRateRatio(observations: readonly Observation[]): RateRatioEstimate | null {
   const retainedStrata = groupRetainedStrata(observations);
   const retainedObservations = retainedStrata.flat();
-  const strata = retainedStrata.map(summariseStratum);
+  const strata = retainedStrata.map(summarizeStratum);
   const degreesOfFreedom = retainedObservations.length - strata.length - 1;
   const numerator = sumBy(
     strata,
@@ -78,7 +78,7 @@ export function getEffectDirection({ rateRatio }: RateRatioEstimate): EffectDire
   return rateRatio > 1 ? "more" : "fewer";
 }
 
-function summariseStratum(observations: Observation[]): Stratum {
+function summarizeStratum(observations: Observation[]): Stratum {
   const { exposed, unexposed } = countByExposure(observations);
   return {
     observations,

@@ -1,6 +1,5 @@
+import { sumBy } from "@/lib/sumBy";
 import type { SeverityCounts } from "@/types/statistics";
-
-import { sumBy } from "./sumBy";
 
 /** The number of incidents that share one value. A null `value` is unknown. */
 export interface Frequency {

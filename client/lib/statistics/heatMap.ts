@@ -1,6 +1,5 @@
+import { sumBy } from "@/lib/sumBy";
 import type { HeatMap, HeatMapCell, HourRange, TimeCount } from "@/types/statistics";
-
-import { sumBy } from "./sumBy";
 
 export const HOUR_RANGES: readonly HourRange[] = [
   { startHour: 0, endHour: 6 },

@@ -9,7 +9,7 @@ export const INTAKE_FACTORS = ["gluten", "casein"] as const satisfies readonly F
 
 export type IntakeFactor = (typeof INTAKE_FACTORS)[number];
 
-export interface IntakeCounts extends ExposureCounts {
+interface IntakeCounts extends ExposureCounts {
   /** Logged days on which the factor is unknown. */
   unknownDayCount: number;
 }

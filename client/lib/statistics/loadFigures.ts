@@ -11,7 +11,7 @@ import type {
   StatisticsFilter,
 } from "@/types/statistics";
 
-import { summarisePeriod } from "./dailyRate";
+import { summarizePeriod } from "./dailyRate";
 
 const MAX_SEQUENCE_COUNT = 5;
 
@@ -33,7 +33,7 @@ export async function loadOverview(
     filter,
     loggedDays,
     medianDurationMin,
-    period: summarisePeriod(loggedDays, dateRange, lastDate, loggedRange?.startDate),
+    period: summarizePeriod(loggedDays, dateRange, lastDate, loggedRange?.startDate),
     interventions: interventions.filter(({ date }) => isDateInRange(date, dateRange)),
   };
 }

@@ -1,4 +1,5 @@
 import { getWeekday } from "@/lib/dates/localDate";
+import { groupBy } from "@/lib/groupBy";
 import type { ExposureCounts, Observation } from "@/types/comparisons";
 import type { LocalDate } from "@/types/dates";
 
@@ -25,12 +26,7 @@ export function countByExposure(
 
 /** Groups `observations` by stratum and drops each stratum that lacks exposed or unexposed days. */
 export function groupRetainedStrata(observations: readonly Observation[]): Observation[][] {
-  const strata = new Map<Observation["stratum"], Observation[]>();
-  for (const observation of observations) {
-    const stratum = strata.get(observation.stratum) ?? [];
-    stratum.push(observation);
-    strata.set(observation.stratum, stratum);
-  }
+  const strata = groupBy(observations, ({ stratum }) => stratum);
   return Array.from(strata.values()).filter(
     (stratum) =>
       stratum.some(({ isExposed }) => isExposed) && stratum.some(({ isExposed }) => !isExposed),

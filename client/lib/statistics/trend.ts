@@ -1,3 +1,4 @@
+import { getMonthRange } from "@/lib/dates/getMonthRange";
 import { addDays, countDays, getWeekStart, isDateInRange } from "@/lib/dates/localDate";
 import type { LoggedDay } from "@/types/comparisons";
 import type { DateRange, LocalDate } from "@/types/dates";
@@ -26,13 +27,10 @@ function getUnitRange(date: LocalDate, unit: TrendUnit, firstWeekday: number): D
     const startDate = getWeekStart(date, firstWeekday);
     return { startDate, endDate: addDays(startDate, 6) };
   }
-  const monthIndex = new Date(date).getUTCMonth();
-  const startIndex = monthIndex - (monthIndex % MONTH_COUNTS[unit]);
-  const getMonthStart = (index: number): LocalDate =>
-    new Date(new Date(date).setUTCMonth(index, 1)).toISOString().slice(0, 10);
+  const startOffset = -(new Date(date).getUTCMonth() % MONTH_COUNTS[unit]);
   return {
-    startDate: getMonthStart(startIndex),
-    endDate: addDays(getMonthStart(startIndex + MONTH_COUNTS[unit]), -1),
+    startDate: getMonthRange(date, startOffset).startDate,
+    endDate: getMonthRange(date, startOffset + MONTH_COUNTS[unit] - 1).endDate,
   };
 }
 

@@ -7,7 +7,7 @@ import type { Category } from "@/types/entities";
 import { createMessage, createTextSchema, idSchema } from "./common";
 
 // A semicolon separates the labels within a CSV cell.
-export const categoryLabelSchema = createTextSchema({
+const categoryLabelSchema = createTextSchema({
   maxLength: MAX_CATEGORY_LABEL_LENGTH,
   tooLongKey: "validation.categoryLabelTooLong",
   requiredKey: "validation.categoryLabelRequired",

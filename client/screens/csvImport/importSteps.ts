@@ -1,4 +1,4 @@
-import { runTask } from "@/lib/csv/batches";
+import { runTask } from "@/lib/batches";
 import type { ColumnValue } from "@/lib/csv/import/columnValues";
 import { listFileNames, type NameTargets, suggestNameTargets } from "@/lib/csv/import/nameTargets";
 import { type ImportPlan, planImport } from "@/lib/csv/import/planImport";

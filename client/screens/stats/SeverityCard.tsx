@@ -14,7 +14,7 @@ import { useOpenIncidentList } from "@/hooks/useOpenIncidentList";
 import { useRepositoryQuery } from "@/hooks/useRepositoryQuery";
 import { describeSeverityCounts } from "@/lib/statistics/describeFigures";
 import { formatPercentage } from "@/lib/statistics/formatNumbers";
-import { sumBy } from "@/lib/statistics/sumBy";
+import { sumBy } from "@/lib/sumBy";
 import type { SeverityCounts, StatisticsFilter } from "@/types/statistics";
 
 import { QueryCard } from "./QueryCard";

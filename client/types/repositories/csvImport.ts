@@ -1,10 +1,10 @@
+import type { ImportFingerprint } from "../backup";
 import type { RecordSet } from "../entities";
 import type { ProgressOptions } from "../progress";
 
 /** The records that one import creates. None of them exists beforehand. */
 export interface ImportRecords extends Omit<RecordSet, "media" | "interventions"> {
-  /** Fingerprint of each incident's source row, by incident ID. */
-  fingerprints: Map<string, string>;
+  fingerprints: ImportFingerprint[];
 }
 
 export interface CsvImportRepository {

@@ -2,7 +2,7 @@ import type { Media, MediaOwner } from "../entities";
 import type { IncidentListItem } from "../incidentQuery";
 import type { PageRequest } from "../pagination";
 
-export type MediaInput = Omit<Media, "revisionIds">;
+type MediaInput = Omit<Media, "revisionIds">;
 
 /** Matches the media of either ID, since an incident under edit has both. */
 export type AttachmentFilter = Partial<Pick<MediaOwner, "incidentId" | "draftId">>;

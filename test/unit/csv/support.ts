@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 
-import { runTaskSync } from "@/lib/csv/batches";
+import { runTaskSync } from "@/lib/batches";
 import { buildIncidentCsv } from "@/lib/csv/export/buildIncidentCsv";
 import { commitImport } from "@/lib/csv/import/commitImport";
 import { listFileNames, suggestNameTargets } from "@/lib/csv/import/nameTargets";

@@ -1,4 +1,4 @@
-import { computeDailyRate, summarisePeriod } from "@/lib/statistics/dailyRate";
+import { computeDailyRate, summarizePeriod } from "@/lib/statistics/dailyRate";
 
 import { createLoggedDays, getDate } from "./loggedDayFixtures";
 
@@ -36,11 +36,11 @@ describe("computeDailyRate", () => {
   });
 });
 
-describe("summarisePeriod", () => {
+describe("summarizePeriod", () => {
   it("counts a logged day without incidents as zero", () => {
     const loggedDays = createLoggedDays(2, (index) => ({ incidentCount: [3, 0][index] }));
 
-    expect(summarisePeriod(loggedDays, dateRange, getDate(1))).toMatchObject({
+    expect(summarizePeriod(loggedDays, dateRange, getDate(1))).toMatchObject({
       loggedDayCount: 2,
       incidentDayCount: 1,
       incidentsPerLoggedDay: 1.5,
@@ -48,6 +48,6 @@ describe("summarisePeriod", () => {
   });
 
   it("ignores logged days after today", () => {
-    expect(summarisePeriod(createLoggedDays(28), dateRange, getDate(9)).loggedDayCount).toBe(10);
+    expect(summarizePeriod(createLoggedDays(28), dateRange, getDate(9)).loggedDayCount).toBe(10);
   });
 });

@@ -1,12 +1,13 @@
 import { CATEGORY_KINDS } from "@/constants/categoryKinds";
 import { getCategoryIds } from "@/lib/categories/incidentCategoryIds";
+import { getDailyLogKey } from "@/lib/dailyLogs/getDailyLogKey";
 import { AppError } from "@/lib/errors";
 import type { Snapshot, SnapshotRow } from "@/types/backup";
 import type { Incident, Media, Note } from "@/types/entities";
 import type { ProgressOptions } from "@/types/progress";
 
 import { createRowIterator } from "../createRowIterator";
-import { getCategoryKey, getDailyLogKey } from "../recordKeys";
+import { getCategoryKey } from "../getCategoryKey";
 import { indexById } from "../snapshot";
 
 function addUniqueKey(keys: Set<string>, key: string, row: SnapshotRow): void {

@@ -1,5 +1,5 @@
 import { AppError } from "@/lib/errors";
-import { sumBy } from "@/lib/statistics/sumBy";
+import { sumBy } from "@/lib/sumBy";
 import type { ArchiveEntry } from "@/types/adapters/files";
 
 import { MANIFEST_NAME, parseRecordFileName, type RecordFile } from "./entryNames";

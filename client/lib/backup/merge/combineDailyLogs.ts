@@ -1,10 +1,6 @@
+import { getDoseKey } from "@/lib/dailyLogs/medicationDoses";
 import { normalizeLabel } from "@/lib/text";
 import type { DailyLog, MedicationDose } from "@/types/entities";
-
-/** Ignores case and the spaces in an amount, so "2 mg" equals "2MG". */
-export function getDoseKey({ name, dose, time }: MedicationDose): string {
-  return JSON.stringify([normalizeLabel(name), normalizeLabel(dose).replace(/\s/g, ""), time]);
-}
 
 type DoseMatcher = (first: MedicationDose, second: MedicationDose) => boolean;
 

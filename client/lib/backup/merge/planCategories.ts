@@ -1,7 +1,7 @@
 import { getCategoryIds } from "@/lib/categories/incidentCategoryIds";
 import type { Category, Incident } from "@/types/entities";
 
-import { getCategoryKey } from "../recordKeys";
+import { getCategoryKey } from "../getCategoryKey";
 import { indexById } from "../snapshot";
 import { createLinkLookup } from "./aliases";
 import { countOutcome, type MergeContext } from "./context";

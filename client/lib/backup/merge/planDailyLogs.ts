@@ -1,8 +1,9 @@
 import { createId } from "@/lib/createId";
+import { getDailyLogKey } from "@/lib/dailyLogs/getDailyLogKey";
+import { getDoseKey } from "@/lib/dailyLogs/medicationDoses";
 import type { DailyLog } from "@/types/entities";
 
-import { getDailyLogKey } from "../recordKeys";
-import { combineDailyLogs, getDoseKey } from "./combineDailyLogs";
+import { combineDailyLogs } from "./combineDailyLogs";
 import { countOutcome, getLocalId, type MergeContext } from "./context";
 import { type MergeRules, mergeVersions, offerRestore } from "./mergeRecord";
 

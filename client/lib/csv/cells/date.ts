@@ -4,7 +4,7 @@ import { isExists } from "date-fns/isExists";
 import { toLocalDate, toLocalTime } from "@/lib/dates/localDate";
 import type { LocalDate } from "@/types/dates";
 
-import { foldText } from "./foldText";
+import { normalizeCell } from "./normalizeCell";
 import { parseTimeCell } from "./time";
 
 export const DATE_ORDERS = ["dayFirst", "monthFirst", "yearFirst"] as const;
@@ -86,7 +86,7 @@ function formatSerialNumber(dayCount: number): string {
 }
 
 function normalizeDateText(cell: string): string {
-  const text = foldText(cell).replace(/^'/, "");
+  const text = normalizeCell(cell).replace(/^'/, "");
   if (SERIAL_NUMBER.test(text)) {
     return formatSerialNumber(Number(text.replace(",", ".")));
   }

@@ -1,4 +1,4 @@
-import { foldText } from "./foldText";
+import { normalizeCell } from "./normalizeCell";
 
 export type DurationFormat = "hoursMinutes" | "minutesSeconds";
 
@@ -44,7 +44,7 @@ export function detectDurationUnit(header: string): number {
 
 function normalizeDurationText(cell: string): string {
   return (
-    foldText(cell)
+    normalizeCell(cell)
       .replace(/^(['~]|about|approx(imately)?|around|roughly)\.?/, "")
       .replace(/(\d),(\d\d?)(?!\d)/, "$1.$2")
       .replace(/([a-z])[.,]/g, "$1")

@@ -2,7 +2,7 @@ import { MAX_CATEGORY_LABEL_LENGTH } from "@/constants/limits";
 import { isSingleSelectKind } from "@/lib/categories/incidentCategoryIds";
 import type { CategoryKind } from "@/types/entities";
 
-import { foldText } from "./foldText";
+import { normalizeCell } from "./normalizeCell";
 import { removePlaceholder } from "./placeholder";
 
 const MAX_LIST_LENGTH = 500;
@@ -19,7 +19,7 @@ export interface LabelCell {
 
 /** Identifies a category by kind and label. */
 export function createLabelKey(kind: CategoryKind, label: string): string {
-  return `${kind} ${foldText(label).replace(/ ?, ?/g, ",")}`;
+  return `${kind} ${normalizeCell(label).replace(/ ?, ?/g, ",")}`;
 }
 
 function splitText(text: string, separator: RegExp): string[] {

@@ -1,12 +1,13 @@
 import { minutesInDay } from "date-fns/constants";
 
+import { fromMinuteOfDay } from "@/lib/dates/minuteOfDay";
 import type { LocalTime } from "@/types/dates";
 
-import { foldText } from "./foldText";
+import { normalizeCell } from "./normalizeCell";
 
 export type DayPeriod = "am" | "pm";
 
-export interface ClockTime {
+interface ClockTime {
   minuteOfDay: number;
   /** `unmarked` is an hour from 1 to 12 without am, pm or a leading zero. */
   notation: "12hour" | "24hour" | "unmarked";
@@ -70,7 +71,7 @@ export function parseTimeCell(cell: string): TimeCell | null {
   if (cell.length > MAX_CELL_LENGTH) {
     return null;
   }
-  const text = foldText(cell)
+  const text = normalizeCell(cell)
     .replace(APPROXIMATION, "")
     .replace(TIME_ZONE, "")
     .replace(NEGATIVE_OFFSET, "$1");
@@ -91,9 +92,6 @@ export function isPeriodAmbiguous({ minuteOfDay, notation }: ClockTime): boolean
 }
 
 export function formatClockTime(time: ClockTime, dayPeriod: DayPeriod = "am"): LocalTime {
-  const minuteOfDay =
-    time.minuteOfDay + (dayPeriod === "pm" && isPeriodAmbiguous(time) ? HALF_DAY_MIN : 0);
-  return [Math.floor(minuteOfDay / 60), minuteOfDay % 60]
-    .map((part) => String(part).padStart(2, "0"))
-    .join(":");
+  const offsetMin = dayPeriod === "pm" && isPeriodAmbiguous(time) ? HALF_DAY_MIN : 0;
+  return fromMinuteOfDay(time.minuteOfDay + offsetMin);
 }

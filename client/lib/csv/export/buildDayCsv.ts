@@ -1,3 +1,4 @@
+import { getDailyLogKey } from "@/lib/dailyLogs/getDailyLogKey";
 import { listDates } from "@/lib/dates/localDate";
 import { throwIfAborted } from "@/lib/errors";
 import type { ProgressOptions } from "@/types/progress";
@@ -13,7 +14,7 @@ import {
   joinValues,
   serializeRows,
 } from "../exportFormat";
-import { createDayKey, readDailyLogs } from "../readDailyLogs";
+import { readDailyLogs } from "../readDailyLogs";
 
 /** One row per individual and date. The incident count of a day that was not logged is empty. */
 export async function buildDayCsv(
@@ -33,7 +34,7 @@ export async function buildDayCsv(
 
     return listDates(dateRange).map((date) => {
       const summary = summariesByDate.get(date);
-      const dailyLog = dailyLogs.get(createDayKey(individualId, date));
+      const dailyLog = dailyLogs.get(getDailyLogKey({ individualId, date }));
       const medications = formatMedications(dailyLog?.medicationDoses ?? []);
       const interventionLabels = joinValues(
         interventions

@@ -1,4 +1,6 @@
-import { getCategoryIds } from "@/lib/categories/incidentCategoryIds";
+import { forEachBatch } from "@/lib/batches";
+import { listCategoryLabels } from "@/lib/categories/listCategoryLabels";
+import { getDailyLogKey } from "@/lib/dailyLogs/getDailyLogKey";
 import { getStartTime } from "@/lib/dates/incidentStart";
 import type { CategoryKind } from "@/types/entities";
 import type { ProgressOptions } from "@/types/progress";
@@ -7,7 +9,6 @@ import type { IncidentWithNoteText } from "@/types/repositories/csvExport";
 
 import { formatLevel, readIndividualNames } from "./exportValues";
 import type { CsvExport, ExportScope } from "./types";
-import { forEachBatch } from "../batches";
 import { formatMedications } from "../cells/medications";
 import {
   assembleFile,
@@ -17,7 +18,7 @@ import {
   joinValues,
   serializeRows,
 } from "../exportFormat";
-import { createDayKey, readDailyLogs } from "../readDailyLogs";
+import { readDailyLogs } from "../readDailyLogs";
 
 /** In the order of `INCIDENT_HEADERS`. */
 const COLUMN_KINDS: CategoryKind[] = [
@@ -42,16 +43,17 @@ export async function buildIncidentCsv(
   const userTexts = new Set<string>();
 
   function buildRow(incident: IncidentWithNoteText): ExportCell[] {
-    const dailyLog = dailyLogs.get(createDayKey(incident.individualId, incident.localDate));
+    const { individualId, localDate: date } = incident;
+    const dailyLog = dailyLogs.get(getDailyLogKey({ individualId, date }));
     const categoryCells = COLUMN_KINDS.map((kind) =>
-      joinValues(getCategoryIds(incident, kind).map((id) => labels.get(id) ?? "")),
+      joinValues(listCategoryLabels(incident, kind, labels)),
     );
     const medications = formatMedications(dailyLog?.medicationDoses ?? []);
     const excerpt = createExcerpt(incident.noteText);
     [...categoryCells, medications, excerpt].forEach((text) => userTexts.add(text));
     return [
-      names.get(incident.individualId) ?? null,
-      incident.localDate,
+      names.get(individualId) ?? null,
+      date,
       getStartTime(incident),
       incident.durationMin,
       incident.severity,

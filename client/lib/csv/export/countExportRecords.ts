@@ -1,9 +1,10 @@
+import { sumBy } from "@/lib/sumBy";
 import type { Repositories } from "@/types/repositories";
 
 import { readIndividualNames } from "./exportValues";
 import type { ExportScope } from "./types";
 
-export interface ExportCounts {
+interface ExportCounts {
   incidentCount: number;
   /** Summed over the individuals. */
   loggedDayCount: number;
@@ -19,7 +20,7 @@ export async function countExportRecords(
   );
   const summaries = summaryLists.flat();
   return {
-    incidentCount: summaries.reduce((sum, { incidentCount }) => sum + incidentCount, 0),
+    incidentCount: sumBy(summaries, ({ incidentCount }) => incidentCount),
     loggedDayCount: summaries.length,
   };
 }

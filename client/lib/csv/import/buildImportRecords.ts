@@ -1,5 +1,6 @@
 import { FALLBACK_CATEGORY_ICON } from "@/constants/categoryKinds";
 import { MAX_NOTE_LENGTH } from "@/constants/limits";
+import { type BatchedTask, visitItems } from "@/lib/batches";
 import { buildCategoryIds } from "@/lib/categories/incidentCategoryIds";
 import { createId } from "@/lib/createId";
 import { createStartFromWallClock } from "@/lib/dates/incidentStart";
@@ -9,7 +10,6 @@ import type { ImportRecords } from "@/types/repositories/csvImport";
 
 import type { ImportPlan, NewLabel } from "./planImport";
 import { createFingerprint } from "./removeDuplicates";
-import { type BatchedTask, visitItems } from "../batches";
 import { createLabelKey } from "../cells/labels";
 
 function createRevisionedRecord(): RevisionedRecord {
@@ -77,7 +77,7 @@ export function* buildImportRecords(
     })),
     incidents: [],
     notes: [],
-    fingerprints: new Map(),
+    fingerprints: [],
   };
   const findCategoryId = createCategoryLookup([...storedCategories, ...records.categories]);
 
@@ -106,7 +106,7 @@ export function* buildImportRecords(
       updatedAt: now,
     };
     records.incidents.push(incident);
-    records.fingerprints.set(incident.id, createFingerprint(assignedRow));
+    records.fingerprints.push({ id: incident.id, fingerprint: createFingerprint(assignedRow) });
     for (const body of splitNoteText(noteLines.filter(Boolean).join("\n"))) {
       // The Notes tab sorts by createdAt, so imported history keeps its order there.
       records.notes.push({

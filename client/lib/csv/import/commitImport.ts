@@ -1,3 +1,4 @@
+import { runTask } from "@/lib/batches";
 import { deleteQueuedFiles } from "@/lib/files/deleteQueuedFiles";
 import { scaleProgress } from "@/lib/scaleProgress";
 import type { ProgressOptions } from "@/types/progress";
@@ -6,7 +7,6 @@ import type { Services } from "@/types/services";
 
 import { buildImportRecords } from "./buildImportRecords";
 import type { ImportPlan } from "./planImport";
-import { runTask } from "../batches";
 
 /** Returns the created records, which `undoImport` takes. */
 export async function commitImport(

@@ -43,7 +43,7 @@ const REPEATABLE_FIELDS: ColumnField[] = [
 ];
 
 /** True when several columns can map to `field`. */
-export function isRepeatableField(field: ColumnField): boolean {
+function isRepeatableField(field: ColumnField): boolean {
   return REPEATABLE_FIELDS.includes(field);
 }
 

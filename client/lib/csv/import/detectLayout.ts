@@ -7,7 +7,7 @@ const DELIMITERS = [",", ";", "\t", "|"];
 const SAMPLE_LENGTH = 20_000;
 const SAMPLE_RECORD_COUNT = 50;
 
-export interface TableLayout {
+interface TableLayout {
   delimiter: string;
   /** Undefined when the file has no header row. */
   header: CsvRecord | undefined;

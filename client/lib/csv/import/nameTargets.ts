@@ -2,17 +2,17 @@ import type { Individual } from "@/types/entities";
 
 import { type ColumnValue, listColumnValues } from "./columnValues";
 import type { CsvTable } from "./types";
-import { foldText } from "../cells/foldText";
+import { normalizeCell } from "../cells/normalizeCell";
 
 /** Where the rows of one name in the file go. */
 export type NameTarget =
   { type: "existing"; individualId: string } | { type: "new" } | { type: "skipped" };
 
-/** Targets by `foldText`. Rows without a name have the empty key. */
+/** Targets by `normalizeCell`. Rows without a name have the empty key. */
 export type NameTargets = ReadonlyMap<string, NameTarget>;
 
 export function listFileNames(table: CsvTable): ColumnValue[] {
-  return listColumnValues(table, table.fields.indexOf("individual"), foldText);
+  return listColumnValues(table, table.fields.indexOf("individual"), normalizeCell);
 }
 
 /**
@@ -25,7 +25,7 @@ export function suggestNameTargets(
   isOwnExport: boolean,
 ): NameTargets {
   const targets = new Map<string, NameTarget>();
-  const candidates = individuals.map(({ id, name }) => ({ id, key: foldText(name) }));
+  const candidates = individuals.map(({ id, name }) => ({ id, key: normalizeCell(name) }));
   for (const { key } of names) {
     const isOnlyCandidate = key === "" && names.length === 1 && individuals.length === 1;
     const [match, ...otherMatches] = candidates.filter(

@@ -1,9 +1,10 @@
+import { type BatchedTask, visitItems } from "@/lib/batches";
+
 import { CsvFileError } from "./CsvFileError";
 import { parseRecord } from "./parseRecord";
 import { createRowContext } from "./rowContext";
 import type { TableSurvey } from "./surveyTable";
 import type { CsvTable, IncidentCsvRow, ParseOptions, TableParseResult } from "./types";
-import { type BatchedTask, visitItems } from "../batches";
 
 export function* parseTable(
   table: CsvTable,

@@ -6,7 +6,7 @@ import { isDateWithoutYear } from "../cells/date";
 import { removePlaceholder } from "../cells/placeholder";
 import { countMinutesBetween, formatClockTime, parseTimeCell } from "../cells/time";
 
-export interface Timing extends Pick<IncidentCsvRow, "localDate" | "localTime" | "durationMin"> {
+interface Timing extends Pick<IncidentCsvRow, "localDate" | "localTime" | "durationMin"> {
   /** Fields whose text is kept in the note, such as a time of "After lunch". */
   overflowFields: ColumnField[];
 }

@@ -1,14 +1,14 @@
+import { getDailyLogKey } from "@/lib/dailyLogs/getDailyLogKey";
+import { getDoseKey } from "@/lib/dailyLogs/medicationDoses";
 import type { LocalDate } from "@/types/dates";
 import type { DailyLog, IntakeLevel } from "@/types/entities";
 
 import type { AssignedRow } from "./removeDuplicates";
 import type { DailyValues } from "./types";
-import type { DoseValues } from "../cells/medications";
-import { createDayKey } from "../readDailyLogs";
 
 const ASCENDING_LEVELS: IntakeLevel[] = ["unknown", "none", "some", "high"];
 
-export interface PlannedDailyLog extends DailyValues {
+interface PlannedDailyLog extends DailyValues {
   individualId: string;
   date: LocalDate;
 }
@@ -23,10 +23,6 @@ function getHigherLevel(first: IntakeLevel, second: IntakeLevel): IntakeLevel {
   return ASCENDING_LEVELS.indexOf(first) > ASCENDING_LEVELS.indexOf(second) ? first : second;
 }
 
-function isSameDose(first: DoseValues, second: DoseValues): boolean {
-  return first.name === second.name && first.dose === second.dose && first.time === second.time;
-}
-
 /** The rows of one day combine into one log with the highest intake and every distinct dose. */
 export function planDailyLogs(
   rows: AssignedRow[],
@@ -35,11 +31,10 @@ export function planDailyLogs(
   const logs = new Map<string, PlannedDailyLog>();
   for (const { individualId, row } of rows) {
     if (row.gluten !== "unknown" || row.casein !== "unknown" || row.medicationDoses.length > 0) {
-      const key = createDayKey(individualId, row.localDate);
+      const key = getDailyLogKey({ individualId, date: row.localDate });
       const { gluten, casein, medicationDoses } = logs.get(key) ?? row;
-      const addedDoses = row.medicationDoses.filter(
-        (dose) => !medicationDoses.some((other) => isSameDose(dose, other)),
-      );
+      const doseKeys = medicationDoses.map(getDoseKey);
+      const addedDoses = row.medicationDoses.filter((dose) => !doseKeys.includes(getDoseKey(dose)));
       logs.set(key, {
         individualId,
         date: row.localDate,

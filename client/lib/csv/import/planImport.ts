@@ -1,5 +1,6 @@
 import { CATEGORY_KINDS } from "@/constants/categoryKinds";
 import { MAX_NAME_LENGTH } from "@/constants/limits";
+import { type BatchedTask, runTask, visitItems } from "@/lib/batches";
 import { createId } from "@/lib/createId";
 import { getToday } from "@/lib/dates/localDate";
 import { scaleProgress } from "@/lib/scaleProgress";
@@ -16,9 +17,8 @@ import { type DailyLogPlan, planDailyLogs } from "./planDailyLogs";
 import { type AssignedRow, removeDuplicates } from "./removeDuplicates";
 import type { TableSurvey } from "./surveyTable";
 import type { CsvTable, IncidentCsvRow, ParseOptions, RowError } from "./types";
-import { type BatchedTask, runTask, visitItems } from "../batches";
-import { foldText } from "../cells/foldText";
 import { createLabelKey } from "../cells/labels";
+import { normalizeCell } from "../cells/normalizeCell";
 import { readDailyLogs } from "../readDailyLogs";
 
 /** A free-text column would otherwise fill the incident editor with labels that are used once. */
@@ -31,7 +31,7 @@ export interface NewLabel {
   rowCount: number;
 }
 
-export interface ImportRequest {
+interface ImportRequest {
   table: CsvTable;
   survey: TableSurvey;
   parseOptions: ParseOptions;
@@ -69,7 +69,7 @@ function* assignRows(
   const rows: AssignedRow[] = [];
   const individuals = new Map<string, Pick<Individual, "id" | "name">>();
   const labels: Assignment["labels"] = new Map();
-  const getNameKey = memoizeParser(foldText);
+  const getNameKey = memoizeParser(normalizeCell);
   const keyParsers = CATEGORY_KINDS.map((kind) => ({
     kind,
     getLabelKey: memoizeParser((label) => createLabelKey(kind, label)),

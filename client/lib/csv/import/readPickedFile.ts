@@ -1,3 +1,4 @@
+import { runTask } from "@/lib/batches";
 import type { FileSystemAdapter, PickedFile } from "@/types/adapters/files";
 import type { ProgressOptions } from "@/types/progress";
 
@@ -5,7 +6,6 @@ import { CsvFileError } from "./CsvFileError";
 import { checkFileSize } from "./decodeFile";
 import { readTable } from "./readTable";
 import type { CsvTable, FileErrorReason } from "./types";
-import { runTask } from "../batches";
 
 /** Returns the table or the reason for refusing the file, and deletes the picker's copy. */
 export async function readPickedFile(

@@ -9,7 +9,7 @@ const MAX_QUOTE_ERROR_COUNT = 200;
 const NON_BREAKING_SPACES = /[\u00A0\u2007\u2009\u202F]/g;
 const INVISIBLE_CHARACTERS = /[\x1A\u200B\u200E\u200F\u2060]/g;
 
-export interface SourceRecord extends CsvRecord {
+interface SourceRecord extends CsvRecord {
   /** When true, `cells` holds only the unparsed line. */
   hasQuoteError: boolean;
   /** Fraction of the text that precedes the record. */

@@ -1,3 +1,5 @@
+import type { BatchedTask } from "@/lib/batches";
+
 import { CsvFileError } from "./CsvFileError";
 import { decodeFile } from "./decodeFile";
 import { detectFields, normalizeHeader } from "./detectFields";
@@ -5,7 +7,6 @@ import { detectLayout } from "./detectLayout";
 import { MAX_ROW_COUNT } from "./limits";
 import { readRecords } from "./readRecords";
 import type { ColumnField, CsvRecord, CsvTable, RowError } from "./types";
-import type { BatchedTask } from "../batches";
 import { isDateCell } from "../cells/date";
 import { DAY_HEADERS, removeFormulaGuard } from "../exportFormat";
 

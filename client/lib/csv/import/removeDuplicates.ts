@@ -1,4 +1,5 @@
 import { CATEGORY_KINDS } from "@/constants/categoryKinds";
+import { type BatchedTask, forEachBatch, runTask, scaleTask, visitItems } from "@/lib/batches";
 import { getCategoryIds } from "@/lib/categories/incidentCategoryIds";
 import { getStartTime } from "@/lib/dates/incidentStart";
 import { scaleProgress } from "@/lib/scaleProgress";
@@ -7,9 +8,8 @@ import type { ProgressOptions } from "@/types/progress";
 import type { Repositories } from "@/types/repositories";
 
 import type { IncidentCsvRow } from "./types";
-import { type BatchedTask, forEachBatch, runTask, scaleTask, visitItems } from "../batches";
-import { foldText } from "../cells/foldText";
 import { createLabelKey } from "../cells/labels";
+import { normalizeCell } from "../cells/normalizeCell";
 import { createExcerpt } from "../exportFormat";
 
 /** A row with the individual that it is imported for. */
@@ -106,7 +106,7 @@ export async function removeDuplicates(
   const individuals = await repositories.individuals.listIndividuals();
   // An export cannot distinguish two individuals who have the same name.
   const nameKeys = new Map(
-    isOwnExport ? individuals.map(({ id, name }) => [id, foldText(name)]) : [],
+    isOwnExport ? individuals.map(({ id, name }) => [id, normalizeCell(name)]) : [],
   );
   const getOwnerKey = (individualId: string): string => nameKeys.get(individualId) ?? individualId;
 

@@ -4,7 +4,7 @@ import type { Severity } from "@/types/entities";
 
 import { type ColumnValue, listColumnValues } from "./columnValues";
 import type { CsvTable, ImportQuestion, SeverityValue } from "./types";
-import { foldText } from "../cells/foldText";
+import { normalizeCell } from "../cells/normalizeCell";
 import { removePlaceholder } from "../cells/placeholder";
 
 const MAX_VALUE_COUNT = 30;
@@ -40,7 +40,7 @@ interface ScaleValue extends ColumnValue {
 
 /** "3.0" and "3" share a key. Empty for a missing severity. */
 export function createSeverityKey(cell: string): string {
-  const text = foldText(removePlaceholder(cell));
+  const text = normalizeCell(removePlaceholder(cell));
   const numeral = Number(text.replace(/^'/, "").replace(/,0+$/, ""));
   return text === "" || Number.isNaN(numeral) ? text : String(numeral);
 }

@@ -1,10 +1,10 @@
 import { REGION_CONVENTIONS } from "@/constants/regions";
+import { type BatchedTask, scaleTask, visitItems } from "@/lib/batches";
 import type { Region } from "@/types/settings";
 
 import { listColumnValues } from "./columnValues";
 import { listSeverityQuestions } from "./severityQuestions";
 import type { ColumnField, CsvTable, ImportQuestion } from "./types";
-import { type BatchedTask, scaleTask, visitItems } from "../batches";
 import { DATE_ORDERS, type DateCell, type DateOrder, parseDateCell } from "../cells/date";
 import { detectDurationFormat, isDurationAmbiguous } from "../cells/duration";
 import { isPeriodAmbiguous, parseTimeCell, type TimeCell } from "../cells/time";

@@ -31,7 +31,7 @@ export type FileErrorReason =
   | "dayExport"
   | "malformed";
 
-export type RowErrorReason =
+type RowErrorReason =
   | "unbalancedQuote"
   | "extraCells"
   | "missingDate"

@@ -1,5 +1,5 @@
 import { countDays, toEpochDay } from "@/lib/dates/localDate";
-import { sumBy } from "@/lib/statistics/sumBy";
+import { sumBy } from "@/lib/sumBy";
 import type { DateRange } from "@/types/dates";
 
 import { renderBlock, renderSection, toPercentLength } from "./layout";

@@ -1,5 +1,10 @@
 import { SEVERITIES } from "@/constants/severities";
-import { describeBreakdown, describeHeatMap, formatShare } from "@/lib/statistics/describeFigures";
+import {
+  describeBreakdown,
+  describeHeatMap,
+  formatHour,
+  formatShare,
+} from "@/lib/statistics/describeFigures";
 import { buildHeatMap, HOUR_RANGES } from "@/lib/statistics/heatMap";
 import type { CategoryBreakdown, CategorySeverityCount, HeatMapCell } from "@/types/statistics";
 
@@ -21,7 +26,7 @@ function renderHeatMap({ t, formatter, timeCounts, firstWeekday }: ReportContext
   }
 
   const headers = HOUR_RANGES.map(({ startHour }) => {
-    const time = formatter.formatTime(`${String(startHour).padStart(2, "0")}:00`);
+    const time = formatHour(formatter, startHour);
     return html`<th>${t("report.patterns.fromTime", { time })}</th>`;
   });
   const rows = heatMap.rows.map(({ weekday, cells }) => [

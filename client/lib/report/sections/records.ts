@@ -1,5 +1,5 @@
+import { type BatchedTask, scaleTask, visitItems } from "@/lib/batches";
 import { listCategoryLabels } from "@/lib/categories/listCategoryLabels";
-import { type BatchedTask, scaleTask, visitItems } from "@/lib/csv/batches";
 import { createStartFromInstant, getStartDate } from "@/lib/dates/incidentStart";
 import { getWeekday } from "@/lib/dates/localDate";
 import { groupBy } from "@/lib/groupBy";

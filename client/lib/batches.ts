@@ -1,6 +1,7 @@
-import { throwIfAborted } from "@/lib/errors";
-import { yieldToEventLoop } from "@/lib/yieldToEventLoop";
 import type { ProgressOptions } from "@/types/progress";
+
+import { throwIfAborted } from "./errors";
+import { yieldToEventLoop } from "./yieldToEventLoop";
 
 const BATCH_SIZE = 1000;
 const MAX_BLOCKING_MS = 40;
@@ -64,9 +65,10 @@ export async function forEachBatch<Item>(
   items: readonly Item[],
   { onProgress, signal }: ProgressOptions,
   processBatch: (batch: Item[]) => Promise<void>,
+  batchSize: number = BATCH_SIZE,
 ): Promise<void> {
-  for (let offset = 0; offset < items.length; offset += BATCH_SIZE) {
-    const batch = items.slice(offset, offset + BATCH_SIZE);
+  for (let offset = 0; offset < items.length; offset += batchSize) {
+    const batch = items.slice(offset, offset + batchSize);
     await processBatch(batch);
     onProgress?.((offset + batch.length) / items.length);
     throwIfAborted(signal);

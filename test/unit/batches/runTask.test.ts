@@ -1,4 +1,4 @@
-import { runTask } from "@/lib/csv/batches";
+import { runTask } from "@/lib/batches";
 
 /** Each batch blocks for 50 ms. */
 function* createSlowTask() {

@@ -1,7 +1,7 @@
 import { normalizeLabel } from "@/lib/text";
 
 /** Comparison form that ignores case, character width, spacing, apostrophe style and a final stop. */
-export function foldText(text: string): string {
+export function normalizeCell(text: string): string {
   return normalizeLabel(text)
     .normalize("NFKC")
     .replace(/\s+/g, " ")
