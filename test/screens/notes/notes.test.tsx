@@ -1,6 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { LONG_TOAST_TIMEOUT_MS } from "@/components/ToastHost";
 import { LIGHT_THEME } from "@/constants/theme";
 import { AUTOSAVE_INTERVAL_MS } from "@/hooks/useDraftAutosave";
 import { useSettingsStore } from "@/stores/settingsStore";
