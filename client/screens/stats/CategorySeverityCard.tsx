@@ -9,9 +9,8 @@ import { StackedBar } from "@/components/charts/StackedBar";
 import { SeverityBadge } from "@/components/SeverityBadge";
 import { SEVERITIES } from "@/constants/severities";
 import { useOpenIncidentList } from "@/hooks/useOpenIncidentList";
-import { describeBreakdown, formatShare } from "@/lib/statistics/describeFigures";
+import { formatShare } from "@/lib/statistics/describeFigures";
 import type { CategoryKind, Severity } from "@/types/entities";
-import type { IconName } from "@/types/icons";
 import type {
   CategoryBreakdown,
   CategoryReference,
@@ -19,8 +18,8 @@ import type {
   StatisticsFilter,
 } from "@/types/statistics";
 
+import { BreakdownCard } from "./BreakdownCard";
 import { CategoryMark } from "./CategoryMark";
-import { QueryCard } from "./QueryCard";
 import { useSeverityBreakdown } from "./useBreakdowns";
 
 interface SeverityRowsProps {
@@ -74,27 +73,14 @@ function SeverityRows({ filter, breakdown }: SeverityRowsProps): ReactElement {
 interface CategorySeverityCardProps {
   filter: StatisticsFilter;
   kind: CategoryKind;
-  icon: IconName;
 }
 
-export function CategorySeverityCard({
-  filter,
-  kind,
-  icon,
-}: CategorySeverityCardProps): ReactElement {
-  const { t } = useTranslation();
+export function CategorySeverityCard({ filter, kind }: CategorySeverityCardProps): ReactElement {
   const breakdownQuery = useSeverityBreakdown(filter, kind);
   return (
-    <QueryCard
-      icon={icon}
-      title={t(`stats.categories.${kind}.title`)}
-      query={breakdownQuery}
-      describeData={(breakdown) => describeBreakdown(t, breakdown)}
-    >
-      {(breakdown) =>
-        breakdown.rows.length > 0 && <SeverityRows filter={filter} breakdown={breakdown} />
-      }
-    </QueryCard>
+    <BreakdownCard kind={kind} query={breakdownQuery}>
+      {(breakdown) => <SeverityRows filter={filter} breakdown={breakdown} />}
+    </BreakdownCard>
   );
 }
 

@@ -20,7 +20,7 @@ export function HeadlineFigures({ overview }: { overview: Overview }): ReactElem
   return (
     <View style={styles.row}>
       {listHeadlineFigures(t, formatter, overview).map(({ value, label }) => (
-        <View key={label} accessible testID="headline-figure" style={[styles.tile, tileStyle]}>
+        <View key={label} accessible style={[styles.tile, tileStyle]}>
           <AppText variant="title" align="center">
             {value}
           </AppText>

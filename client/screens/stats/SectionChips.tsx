@@ -5,11 +5,11 @@ import { ScrollView, StyleSheet } from "react-native";
 import { Chip } from "@/components/Chip";
 import { SPACING } from "@/constants/theme";
 
-import { type Section, SECTIONS } from "./listCards";
+import { SECTIONS, type StatsSection } from "./listCards";
 
 interface SectionChipsProps {
-  selectedSection: Section;
-  onSelect: (section: Section) => void;
+  selectedSection: StatsSection;
+  onSelect: (section: StatsSection) => void;
 }
 
 export function SectionChips({ selectedSection, onSelect }: SectionChipsProps): ReactElement {

@@ -12,7 +12,7 @@ import type { DateRangeSelection } from "@/types/dates";
 import { EmptyPeriodView } from "./EmptyPeriodView";
 import { FilterBar } from "./FilterBar";
 import { HeadlineFigures } from "./HeadlineFigures";
-import { listCards, type Section } from "./listCards";
+import { listCards, type StatsSection } from "./listCards";
 import { RangeControl } from "./RangeControl";
 import { SectionChips } from "./SectionChips";
 import { useIncrementalMount } from "./useIncrementalMount";
@@ -22,7 +22,7 @@ export function StatsScreen(): ReactElement {
   const { t } = useTranslation();
   const [rangeSelection, setRangeSelection] = useState<DateRangeSelection>("8weeks");
   const [categoryFilter, setCategoryFilter] = useState<CategoryFilter>({});
-  const [firstSection, setFirstSection] = useState<Section>("overview");
+  const [firstSection, setFirstSection] = useState<StatsSection>("overview");
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
   const overviewQuery = useOverview(rangeSelection, categoryFilter);

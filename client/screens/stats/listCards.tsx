@@ -17,24 +17,28 @@ import { TrendCard } from "./TrendCard";
 
 export const SECTIONS = ["overview", "responses", "factors", "patterns", "interventions"] as const;
 
-export type Section = (typeof SECTIONS)[number];
+export type StatsSection = (typeof SECTIONS)[number];
 
 /** The cards of `firstSection` and of every later section. A card runs its query when it mounts. */
-export function listCards(t: TFunction, overview: Overview, firstSection: Section): ReactElement[] {
+export function listCards(
+  t: TFunction,
+  overview: Overview,
+  firstSection: StatsSection,
+): ReactElement[] {
   const { filter } = overview;
   const cardsBySection = {
     overview: [
       <TrendCard key="trend" overview={overview} />,
-      <CategorySeverityCard key="precipitators" filter={filter} kind="precipitator" icon="zap" />,
-      <CategorySeverityCard key="locations" filter={filter} kind="location" icon="map-pin" />,
+      <CategorySeverityCard key="precipitators" filter={filter} kind="precipitator" />,
+      <CategorySeverityCard key="locations" filter={filter} kind="location" />,
       <SeverityCard key="severity" filter={filter} />,
     ],
     responses: [
       <SectionStart key="responses" title={t("stats.sections.responses")}>
-        <CategoryCountCard filter={filter} kind="response" icon="message-circle" />
+        <CategoryCountCard filter={filter} kind="response" />
       </SectionStart>,
-      <CategoryCountCard key="mitigators" filter={filter} kind="mitigator" icon="heart" />,
-      <CategoryCountCard key="resolutions" filter={filter} kind="resolution" icon="check-circle" />,
+      <CategoryCountCard key="mitigators" filter={filter} kind="mitigator" />,
+      <CategoryCountCard key="resolutions" filter={filter} kind="resolution" />,
     ],
     factors: [
       <SectionStart key="intake" title={t("stats.sections.factors")}>
@@ -46,7 +50,7 @@ export function listCards(t: TFunction, overview: Overview, firstSection: Sectio
       <SectionStart key="heatMap" title={t("stats.sections.patterns")}>
         <HeatMapCard filter={filter} />
       </SectionStart>,
-      <CategorySeverityCard key="behaviours" filter={filter} kind="behaviour" icon="eye" />,
+      <CategorySeverityCard key="behaviours" filter={filter} kind="behaviour" />,
       <SequencesCard key="sequences" overview={overview} />,
       <FollowUpCard key="followUp" filter={filter} />,
     ],
