@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -60,8 +60,6 @@ interface CategoryFilterSheetProps {
   onClose: () => void;
   /** Number of incidents that `filter` matches, shown on the closing button. */
   matchCount?: number;
-  /** Further controls above the categories. */
-  children?: ReactNode;
 }
 
 /** Lists archived categories too, because past incidents still reference them. */
@@ -70,7 +68,6 @@ export function CategoryFilterSheet({
   onChange,
   onClose,
   matchCount,
-  children,
 }: CategoryFilterSheetProps): ReactElement {
   const { t } = useTranslation();
   const categoriesQuery = useCategories();
@@ -81,7 +78,6 @@ export function CategoryFilterSheet({
       onClear={() => onChange({})}
       onClose={onClose}
     >
-      {children}
       <QueryView query={categoriesQuery} isInline>
         {(categories) =>
           FILTER_KINDS.map((kind) => (

@@ -9,7 +9,7 @@ import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
-export interface Segment<Value> {
+interface Segment<Value> {
   value: Value;
   label: string;
   /** Replaces the visible text; `label` remains the accessible name. */

@@ -31,12 +31,12 @@ export function useAddMedia(
   const showSourceMenu = useMediaSourceMenu();
   const libraryGate = usePermissionGate("photos");
   const startImport = useMediaImport();
-  const cameraLaunch = useServiceMutation(async () => prepareOwner(), {
+  const openCameraMutation = useServiceMutation(async () => prepareOwner(), {
     onSuccess: (owner) => navigation.navigate("Capture", { owner }),
   });
 
   function openCamera(): void {
-    cameraLaunch.mutateIfIdle();
+    openCameraMutation.mutateIfIdle();
   }
 
   function openLibrary(): void {

@@ -3,7 +3,7 @@ import { create } from "zustand";
 import type { LocalDate, LocalTime } from "@/types/dates";
 import type { IconName } from "@/types/icons";
 
-export interface ConfirmationOptions {
+interface ConfirmationOptions {
   title: string;
   message: string;
   confirmLabel: string;
@@ -20,20 +20,20 @@ export interface MenuAction {
   onPress: () => void;
 }
 
-export interface ActionMenuOptions {
+interface ActionMenuOptions {
   title: string;
   message?: string;
   actions: MenuAction[];
 }
 
-export interface DatePickerOptions {
+interface DatePickerOptions {
   title: string;
   value: LocalDate;
   minimumDate?: LocalDate;
   maximumDate?: LocalDate;
 }
 
-export interface TimePickerOptions {
+interface TimePickerOptions {
   title: string;
   value: LocalTime;
 }

@@ -1,11 +1,11 @@
 import { create } from "zustand";
 
-export interface ImportJob {
+interface ImportJob {
   fraction: number;
   cancelJob: () => void;
 }
 
-export interface CompressionJob {
+interface CompressionJob {
   mediaId: string;
   fraction: number;
   /** Includes the running job. */

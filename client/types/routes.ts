@@ -52,7 +52,7 @@ export type AppStackParams = {
 
   FactorDetail: { individualId: string; factor: "gluten" | "casein" | "sleep" };
   Interventions: { individualId: string };
-  InterventionEditor: { individualId: string; interventionId?: string; date?: LocalDate };
+  InterventionEditor: { individualId: string; interventionId?: string };
   Report: { individualId: string; rangeSelection?: DateRangeSelection };
 
   Export: { individualId?: string } | undefined;

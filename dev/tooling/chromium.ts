@@ -5,7 +5,7 @@ import path from "node:path";
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome", "chrome.exe"];
 
 /** Returns `CHROMIUM_PATH`, or else the first Chromium executable on `PATH`. */
-export function findChromiumPath(): string {
+function findChromiumPath(): string {
   const directories: string[] = (process.env.PATH ?? "").split(path.delimiter);
   const executablePath =
     process.env.CHROMIUM_PATH ||

@@ -4,7 +4,7 @@ import type { ArchiveAdapter } from "@/types/adapters/files";
 import type { FakeFileSystem } from "./fileSystem";
 
 /** The fake's file format. `entries` maps paths to base64 contents. */
-export interface FakeArchive {
+interface FakeArchive {
   password?: string;
   entries: Record<string, string>;
 }

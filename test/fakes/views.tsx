@@ -7,7 +7,7 @@ import type { CameraProps, NativeViews } from "@/types/adapters/views";
 import type { FakeFileSystem } from "./fileSystem";
 
 /** An MP4 file that consists of an `ftyp` box and an empty `moov` box. */
-export const EMPTY_VIDEO = Buffer.from("\0\0\0\x10ftypisom\0\0\0\0\0\0\0\x08moov", "latin1");
+const EMPTY_VIDEO = Buffer.from("\0\0\0\x10ftypisom\0\0\0\0\0\0\0\x08moov", "latin1");
 
 /** Each view exposes its props on a host element, so tests can read them and fire its callbacks. */
 export function createFakeViews(fileSystem: FakeFileSystem): NativeViews {

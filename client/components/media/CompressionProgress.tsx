@@ -17,7 +17,7 @@ export function CompressionProgress(): ReactNode {
   const { t } = useTranslation();
   const backgroundColor = useInsetColor();
   const job = useMediaStore((state) => state.compressionJob);
-  const cancellation = useServiceMutation(
+  const cancelMutation = useServiceMutation(
     ({ repositories }, mediaId: string) => repositories.media.skipCompression(mediaId),
     { onSuccess: () => showToast({ message: t("media.compression.cancelled") }) },
   );
@@ -40,7 +40,7 @@ export function CompressionProgress(): ReactNode {
           isCompact
           label={t("common.cancel")}
           aria-label={t("media.compression.cancel")}
-          onPress={() => cancellation.mutateIfIdle(job.mediaId)}
+          onPress={() => cancelMutation.mutateIfIdle(job.mediaId)}
         />
       </View>
     </View>

@@ -5,7 +5,6 @@ export const csvImport = {
   choose: "Choose",
   rowCount_one: "{{count, number}} row",
   rowCount_other: "{{count, number}} rows",
-  showMore: "Show more ({{count, number}} left)",
   progress: {
     reading: "Reading the file",
     checking: "Checking the rows",

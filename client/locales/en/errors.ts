@@ -4,6 +4,7 @@ export const errors = {
   actionFailed: "That didn’t work, and nothing was changed. Please try again.",
   readFailedTitle: "This didn’t load",
   readFailedMessage: "Your records are still on this phone. Please try again.",
+  recordDeleted: "It is no longer on this phone.",
   crashTitle: "Something went wrong",
   crashMessage: "Everything you saved is still on this phone.",
 } as const;

@@ -19,7 +19,7 @@ export const home = {
   missingDetails_one: "{{count}} incident needs details",
   missingDetails_other: "{{count}} incidents need details",
   missingDetailsTitle: "Needs details",
-  addPerson: "Add a person",
+  addIndividual: "Add a person",
   importContact: "Import from contacts",
   restore: "Restore from a file",
   emptyTitle: "Add the first person you track",

@@ -3,7 +3,6 @@ export const incidentEditor = {
   editTitle: "Incident",
   titleWithName: "{{title}} · {{name}}",
   missingTitle: "This incident was deleted",
-  missingMessage: "It is no longer on this phone.",
   receivedFrom: "Sent by {{name}}",
   templateNotice: "Your choices were copied. Choose a severity for this one.",
   start: {

@@ -48,9 +48,9 @@ export const restore = {
   match: {
     title: "Do you already track {{name}}?",
     message: "Choose carefully: their records will be joined. You are only asked once.",
-    samePerson: "Yes, this is {{name}}",
+    sameIndividual: "Yes, this is {{name}}",
     born: "Born {{date}}",
-    newPerson: "No, add a new person",
+    newIndividual: "No, add a new person",
     submit: "Continue",
   },
   preview: {
@@ -71,7 +71,6 @@ export const restore = {
     submit: "Add to this phone",
     undecided_one: "1 choice left",
     undecided_other: "{{count, number}} choices left",
-    showMore: "Show more",
   },
   counts: {
     individuals_one: "1 person",

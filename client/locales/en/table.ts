@@ -45,6 +45,5 @@ export const table = {
   emptyList: {
     noMatches: { title: "No incidents here", message: "None of the saved incidents match." },
     complete: { title: "All filled in", message: "No incidents are waiting for details." },
-    back: "Go back",
   },
 } as const;

@@ -26,7 +26,7 @@ export function DayRecordList({ records, categoryLabels }: DayRecordListProps): 
   const { id: individualId } = useCurrentIndividual();
   const { date, incidents, hasMoreIncidents, dailyLog, interventions } = records;
   const isLoggable = date <= today || dailyLog !== null;
-  const emptyLogCreation = useServiceMutation(({ repositories }) =>
+  const createLogMutation = useServiceMutation(({ repositories }) =>
     repositories.dailyLogs.saveDailyLog(individualId, date, {}),
   );
 
@@ -42,7 +42,7 @@ export function DayRecordList({ records, categoryLabels }: DayRecordListProps): 
       {incidents.length === 0 && isLoggable && (
         <DayStatusRow
           summary={dailyLog ? NO_INCIDENTS : undefined}
-          onLogNoIncidents={() => emptyLogCreation.mutateIfIdle()}
+          onLogNoIncidents={() => createLogMutation.mutateIfIdle()}
         />
       )}
       {incidents.map((incident) => (

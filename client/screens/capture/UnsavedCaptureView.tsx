@@ -28,7 +28,7 @@ export function UnsavedCaptureView({
   const message = t(
     hasErrorCode(error, "storageFull") ? "media.unsaved.storageFull" : "media.unsaved.failed",
   );
-  const videoSharing = useServiceMutation(({ adapters }) =>
+  const shareMutation = useServiceMutation(({ adapters }) =>
     adapters.sharing.shareFile(source.uri, getVideoFormat(source.uri).mimeType),
   );
   useAnnouncement(isRetrying ? undefined : `${title}. ${message}`);
@@ -46,7 +46,7 @@ export function UnsavedCaptureView({
           icon="share"
           label={t("media.unsaved.share")}
           disabled={isRetrying}
-          onPress={() => videoSharing.mutateIfIdle()}
+          onPress={() => shareMutation.mutateIfIdle()}
         />
       )}
       <Button

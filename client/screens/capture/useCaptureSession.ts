@@ -45,7 +45,7 @@ export function useCaptureSession<Result>(
   const navigation = useNavigation();
   const [unsavedCapture, setUnsavedCapture] = useState<UnsavedCapture | null>(null);
   const isStoredRef = useRef(false);
-  const storage = useServiceMutation(storeSource, {
+  const storeMutation = useServiceMutation(storeSource, {
     onSuccess: (result) => {
       isStoredRef.current = true;
       onStore(result);
@@ -54,7 +54,7 @@ export function useCaptureSession<Result>(
   });
   const shutter = useShutter(cameraRef, (source) => {
     setUnsavedCapture({ source, error: null });
-    storage.mutate(source);
+    storeMutation.mutate(source);
   });
   useKeepAwake(shutter.activeCapture?.type === "video");
 
@@ -79,7 +79,7 @@ export function useCaptureSession<Result>(
       navigation.dispatch(data.action);
     } else if (unsavedCapture === null) {
       shutter.stopRecording();
-    } else if (!storage.isPending && (await discardSource(unsavedCapture.source))) {
+    } else if (!storeMutation.isPending && (await discardSource(unsavedCapture.source))) {
       navigation.dispatch(data.action);
     }
   });
@@ -87,8 +87,8 @@ export function useCaptureSession<Result>(
   return {
     shutter,
     unsavedCapture,
-    isStoring: storage.isPending,
-    retryStore: storage.mutateIfIdle,
+    isStoring: storeMutation.isPending,
+    retryStore: storeMutation.mutateIfIdle,
     discardSource,
   };
 }

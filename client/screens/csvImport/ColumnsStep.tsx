@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Chip, ChipGroup } from "@/components/Chip";
+import { ExpandableList } from "@/components/ExpandableList";
 import { FormContent } from "@/components/FormContent";
 import { Sheet } from "@/components/Sheet";
 import { CATEGORY_KINDS } from "@/constants/categoryKinds";
@@ -9,7 +10,6 @@ import { assignField } from "@/lib/csv/import/detectFields";
 import type { ColumnField } from "@/lib/csv/import/types";
 
 import { ContinueButton } from "./ContinueButton";
-import { ExpandableList } from "./ExpandableList";
 import { MappingRow } from "./MappingRow";
 import { StepHeader } from "./StepHeader";
 import type { StepProps } from "./useImportFlow";
@@ -58,7 +58,7 @@ export function ColumnsStep({ step, flow }: StepProps<"columns">): ReactElement 
           error={
             fields.includes("date") ? undefined : t("csvImport.fileErrors.noDateColumn.message")
           }
-          onContinue={() => flow.advancing.mutateIfIdle(step)}
+          onContinue={() => flow.advanceMutation.mutateIfIdle(step)}
         />
       }
     >

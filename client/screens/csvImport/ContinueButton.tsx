@@ -17,9 +17,12 @@ interface ContinueButtonProps {
 export function ContinueButton({ flow, error, onContinue }: ContinueButtonProps): ReactElement {
   const { t } = useTranslation();
   const [hasAttempted, setHasAttempted] = useState(false);
-  if (flow.advancing.isPending) {
+  if (flow.advanceMutation.isPending) {
     return (
-      <CancellableProgress label={t("csvImport.progress.checking")} mutation={flow.advancing} />
+      <CancellableProgress
+        label={t("csvImport.progress.checking")}
+        mutation={flow.advanceMutation}
+      />
     );
   }
   return (

@@ -38,7 +38,7 @@ export function CsvImportScreen({ navigation }: StackScreenProps<"CsvImport">): 
   const { t } = useTranslation();
   const flow = useImportFlow();
   const previousStep = getPreviousStep(flow.step);
-  const pendingMutation = [flow.advancing, flow.importing, flow.undoing].find(
+  const pendingMutation = [flow.advanceMutation, flow.importMutation, flow.undoMutation].find(
     ({ isPending }) => isPending,
   );
 

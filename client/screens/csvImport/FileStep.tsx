@@ -19,8 +19,8 @@ export function FileStep({ step: { errorReason }, flow }: StepProps<"file">): Re
   const errorTitle = errorReason && t(`csvImport.fileErrors.${errorReason}.title`);
   useAnnouncement(errorTitle);
 
-  const footer = flow.reading.isPending ? (
-    <CancellableProgress label={t("csvImport.progress.reading")} mutation={flow.reading} />
+  const footer = flow.readMutation.isPending ? (
+    <CancellableProgress label={t("csvImport.progress.reading")} mutation={flow.readMutation} />
   ) : (
     <Button
       icon="folder"

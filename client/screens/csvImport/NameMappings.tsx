@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/Button";
 import { ChipGroup } from "@/components/Chip";
+import { ExpandableList } from "@/components/ExpandableList";
 import { IndividualAvatar } from "@/components/IndividualAvatar";
 import { IndividualPickerSheet } from "@/components/IndividualPickerSheet";
 import { ListRow } from "@/components/ListRow";
@@ -10,7 +11,6 @@ import type { ColumnValue } from "@/lib/csv/import/columnValues";
 import type { NameTarget, NameTargets } from "@/lib/csv/import/nameTargets";
 import type { Individual } from "@/types/entities";
 
-import { ExpandableList } from "./ExpandableList";
 import { MappingRow } from "./MappingRow";
 
 interface NameMappingsProps {

@@ -4,9 +4,8 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { Chip, ChipGroup } from "@/components/Chip";
+import { ExpandableList } from "@/components/ExpandableList";
 import type { NewLabel } from "@/lib/csv/import/planImport";
-
-import { ExpandableList } from "./ExpandableList";
 
 interface NewLabelsCardProps {
   labels: NewLabel[];

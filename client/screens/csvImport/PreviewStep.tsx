@@ -23,7 +23,7 @@ export function PreviewStep({
 
   function startImport(): void {
     const newLabels = plan.newLabels.filter(({ key }) => !excludedKeys.includes(key));
-    flow.importing.mutateIfIdle({ ...plan, newLabels });
+    flow.importMutation.mutateIfIdle({ ...plan, newLabels });
   }
 
   const button =
@@ -40,10 +40,10 @@ export function PreviewStep({
   return (
     <FormContent
       footer={
-        flow.importing.isPending ? (
+        flow.importMutation.isPending ? (
           <CancellableProgress
             label={t("csvImport.progress.importing")}
-            mutation={flow.importing}
+            mutation={flow.importMutation}
           />
         ) : (
           button
@@ -61,7 +61,7 @@ export function PreviewStep({
         <NewLabelsCard
           labels={plan.newLabels}
           excludedKeys={excludedKeys}
-          isDisabled={flow.importing.isPending}
+          isDisabled={flow.importMutation.isPending}
           onChange={setExcludedKeys}
         />
       )}

@@ -36,7 +36,7 @@ export function QuestionsStep({ step, flow }: StepProps<"questions">): ReactElem
         <ContinueButton
           flow={flow}
           error={isComplete ? undefined : t("csvImport.questions.required")}
-          onContinue={() => flow.advancing.mutateIfIdle(step)}
+          onContinue={() => flow.advanceMutation.mutateIfIdle(step)}
         />
       }
     >

@@ -40,12 +40,12 @@ export function ResultStep({ step: { records }, flow }: StepProps<"result">): Re
       isDestructive: true,
     });
     if (isConfirmed) {
-      flow.undoing.mutateIfIdle(records);
+      flow.undoMutation.mutateIfIdle(records);
     }
   }
 
-  const footer = flow.undoing.isPending ? (
-    <CancellableProgress label={t("csvImport.progress.undoing")} mutation={flow.undoing} />
+  const footer = flow.undoMutation.isPending ? (
+    <CancellableProgress label={t("csvImport.progress.undoing")} mutation={flow.undoMutation} />
   ) : (
     <>
       <Button label={t("common.done")} onPress={() => navigation.goBack()} />

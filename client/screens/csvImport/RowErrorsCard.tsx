@@ -2,11 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Card } from "@/components/Card";
+import { ExpandableList } from "@/components/ExpandableList";
 import { Notice } from "@/components/Notice";
 import type { RowError } from "@/lib/csv/import/types";
 import { truncateText } from "@/lib/text";
-
-import { ExpandableList } from "./ExpandableList";
 
 const INITIAL_ERROR_COUNT = 3;
 const MAX_VALUE_LENGTH = 60;

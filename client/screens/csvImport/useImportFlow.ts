@@ -16,10 +16,10 @@ export interface ImportFlow {
   step: ImportStep;
   setStep: (step: ImportStep) => void;
   pickFile: () => void;
-  reading: ProgressMutation<PickedFile>;
-  advancing: ProgressMutation<StepOf<"columns" | "questions">>;
-  importing: ProgressMutation<ImportPlan>;
-  undoing: ProgressMutation<ImportRecords>;
+  readMutation: ProgressMutation<PickedFile>;
+  advanceMutation: ProgressMutation<StepOf<"columns" | "questions">>;
+  importMutation: ProgressMutation<ImportPlan>;
+  undoMutation: ProgressMutation<ImportRecords>;
 }
 
 export interface StepProps<Name extends ImportStep["name"]> {
@@ -32,18 +32,18 @@ export function useImportFlow(): ImportFlow {
   const region = useSettingsStore((settings) => settings.region);
   const [step, setStep] = useState<ImportStep>(FILE_STEP);
 
-  const reading = useProgressMutation(
+  const readMutation = useProgressMutation(
     (services, file: PickedFile, options) => openFile(services, file, region, options),
     setStep,
   );
-  const picking = useServiceMutation(({ adapters }) => adapters.filePicker.pickFile(), {
-    onSuccess: (file) => file && reading.mutateIfIdle(file),
+  const pickMutation = useServiceMutation(({ adapters }) => adapters.filePicker.pickFile(), {
+    onSuccess: (file) => file && readMutation.mutateIfIdle(file),
   });
-  const advancing = useProgressMutation(advanceStep, setStep);
-  const importing = useProgressMutation(commitImport, (records) =>
+  const advanceMutation = useProgressMutation(advanceStep, setStep);
+  const importMutation = useProgressMutation(commitImport, (records) =>
     setStep({ name: "result", records }),
   );
-  const undoing = useProgressMutation(undoImport, () => {
+  const undoMutation = useProgressMutation(undoImport, () => {
     setStep(FILE_STEP);
     showToast({ message: t("csvImport.result.undone") });
   });
@@ -51,10 +51,10 @@ export function useImportFlow(): ImportFlow {
   return {
     step,
     setStep,
-    pickFile: () => picking.mutateIfIdle(),
-    reading,
-    advancing,
-    importing,
-    undoing,
+    pickFile: () => pickMutation.mutateIfIdle(),
+    readMutation,
+    advanceMutation,
+    importMutation,
+    undoMutation,
   };
 }

@@ -11,7 +11,7 @@ import type { DailyLog } from "@/types/entities";
 export function DeleteDailyLogButton({ dailyLog }: { dailyLog: DailyLog }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const deletion = useServiceMutation(
+  const deleteMutation = useServiceMutation(
     ({ repositories }, id: string) => repositories.dailyLogs.deleteDailyLog(id),
     { onSuccess: () => showToast({ message: t("dailyLog.deletion.done") }) },
   );
@@ -24,7 +24,7 @@ export function DeleteDailyLogButton({ dailyLog }: { dailyLog: DailyLog }): Reac
       isDestructive: true,
     });
     if (isConfirmed) {
-      deletion.mutateIfIdle(dailyLog.id);
+      deleteMutation.mutateIfIdle(dailyLog.id);
     }
   }
 

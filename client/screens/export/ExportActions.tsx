@@ -35,7 +35,7 @@ export function ExportActions({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const today = useToday();
-  const sharing = useShareCsv(layout, subjectName);
+  const shareMutation = useShareCsv(layout, subjectName);
   const { data, isError, refetch } = useRepositoryQuery(
     ["exportCounts", individualId, rangeSelection, today],
     async (repositories) => {
@@ -48,8 +48,8 @@ export function ExportActions({
     },
   );
 
-  if (sharing.isPending) {
-    return <CancellableProgress label={t("csvExport.preparing")} mutation={sharing} />;
+  if (shareMutation.isPending) {
+    return <CancellableProgress label={t("csvExport.preparing")} mutation={shareMutation} />;
   }
   if (isError) {
     return (
@@ -89,7 +89,7 @@ export function ExportActions({
         icon="share"
         label={t("csvExport.submit")}
         disabled={!count}
-        onPress={() => data && sharing.mutateIfIdle(data.scope)}
+        onPress={() => data && shareMutation.mutateIfIdle(data.scope)}
       />
     </>
   );

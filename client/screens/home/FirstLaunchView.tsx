@@ -15,7 +15,7 @@ export function FirstLaunchView(): ReactElement {
     <MessageView title={t("home.emptyTitle")} message={t("home.emptyMessage")}>
       <Button
         icon="user-plus"
-        label={t("home.addPerson")}
+        label={t("home.addIndividual")}
         onPress={() => navigation.navigate("IndividualEditor")}
       />
       <Button

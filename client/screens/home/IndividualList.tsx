@@ -37,7 +37,7 @@ export function IndividualList({
       <BackupPrompt />
       <ListRow
         icon="user-plus"
-        title={t("home.addPerson")}
+        title={t("home.addIndividual")}
         hasChevron
         onPress={() => navigation.navigate("IndividualEditor")}
       />

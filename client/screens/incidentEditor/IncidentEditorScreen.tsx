@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/components/Button";
-import { MessageView } from "@/components/MessageView";
+import { DeletedRecordView } from "@/components/DeletedRecordView";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { useCategories } from "@/hooks/useCategories";
@@ -13,7 +12,6 @@ import type { StackScreenProps } from "@/types/routes";
 import { IncidentForm } from "./IncidentForm";
 
 export function IncidentEditorScreen({
-  navigation,
   route: { params },
 }: StackScreenProps<"IncidentEditor">): ReactElement {
   const { t } = useTranslation();
@@ -32,15 +30,7 @@ export function IncidentEditorScreen({
       title={t(params.incidentId ? "incidentEditor.editTitle" : "incidentEditor.newTitle")}
     >
       <QueryView query={snapshotQuery}>
-        {() => (
-          <MessageView
-            icon="trash-2"
-            title={t("incidentEditor.missingTitle")}
-            message={t("incidentEditor.missingMessage")}
-          >
-            <Button label={t("common.back")} onPress={() => navigation.goBack()} />
-          </MessageView>
-        )}
+        {() => <DeletedRecordView title={t("incidentEditor.missingTitle")} />}
       </QueryView>
     </Screen>
   );

@@ -46,7 +46,7 @@ export function IncidentListScreen({
               title={t(`table.emptyList.${emptyState}.title`)}
               message={t(`table.emptyList.${emptyState}.message`)}
             >
-              <Button label={t("table.emptyList.back")} onPress={() => navigation.goBack()} />
+              <Button label={t("common.goBack")} onPress={() => navigation.goBack()} />
             </MessageView>
           ) : (
             <FlashList

@@ -48,7 +48,7 @@ export function useProfilePhoto(onStore: (photoUri: string) => void): ProfilePho
     }
   }
 
-  const photoImport = useServiceMutation(importProfilePhoto, { onSuccess: acceptPhoto });
+  const importMutation = useServiceMutation(importProfilePhoto, { onSuccess: acceptPhoto });
   const acceptCapturedPhoto = useEffectEvent(acceptPhoto);
 
   useEffect(() => acceptCapturedPhoto(capturedPhotoUri), [capturedPhotoUri]);
@@ -60,6 +60,6 @@ export function useProfilePhoto(onStore: (photoUri: string) => void): ProfilePho
 
   return {
     takePhoto: () => navigation.navigate("ProfilePhotoCapture"),
-    pickPhoto: () => libraryGate.runIfGranted(() => photoImport.mutateIfIdle()),
+    pickPhoto: () => libraryGate.runIfGranted(() => importMutation.mutateIfIdle()),
   };
 }

@@ -15,11 +15,11 @@ export function InterventionEditorScreen({
 }: StackScreenProps<"InterventionEditor">): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const { individualId, interventionId, date = today } = route.params;
+  const { individualId, interventionId } = route.params;
   const isSaved = interventionId !== undefined;
   const valuesQuery = useSnapshotQuery(async ({ interventions }) => {
     const intervention = isSaved ? await interventions.getIntervention(interventionId) : null;
-    return intervention ?? { id: createId(), individualId, date, label: "" };
+    return intervention ?? { id: createId(), individualId, date: today, label: "" };
   });
   return (
     <Screen isEditor title={t(`interventions.editor.${isSaved ? "editTitle" : "addTitle"}`)}>

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { MessageView } from "@/components/MessageView";
+import { DeletedRecordView } from "@/components/DeletedRecordView";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { useIndividual } from "@/hooks/useIndividuals";
@@ -25,11 +25,7 @@ export function NoteEditorScreen({
       <QueryView query={editorQuery}>
         {(editorData) =>
           editorData === null ? (
-            <MessageView
-              icon="file-text"
-              title={t("notes.editor.missingTitle")}
-              message={t("notes.editor.missingMessage")}
-            />
+            <DeletedRecordView title={t("notes.editor.missingTitle")} />
           ) : (
             <NoteForm editorData={editorData} />
           )

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/Button";
+import { CancellableProgress } from "@/components/CancellableProgress";
 import { Notice } from "@/components/Notice";
-import { ProgressBar } from "@/components/ProgressBar";
 import { hasRecordPages, MAX_LISTED_INCIDENT_COUNT } from "@/lib/report/loadReportData";
 import type { ReportContents } from "@/lib/report/types";
 import type { PeriodSummary } from "@/types/comparisons";
@@ -20,15 +20,10 @@ interface ReportActionsProps {
 
 export function ReportActions({ individual, contents, period }: ReportActionsProps): ReactElement {
   const { t } = useTranslation();
-  const sharing = useShareReport(individual, contents);
+  const shareMutation = useShareReport(individual, contents);
 
-  if (sharing.isPending) {
-    return (
-      <>
-        <ProgressBar label={t("report.screen.preparing")} fraction={sharing.fraction} />
-        <Button variant="tonal" label={t("common.cancel")} onPress={sharing.abortMutation} />
-      </>
-    );
+  if (shareMutation.isPending) {
+    return <CancellableProgress label={t("report.screen.preparing")} mutation={shareMutation} />;
   }
 
   const isTooLong =
@@ -45,7 +40,7 @@ export function ReportActions({ individual, contents, period }: ReportActionsPro
         icon="share"
         label={t("report.screen.submit")}
         disabled={!period || isTooLong}
-        onPress={() => period && sharing.mutateIfIdle(period.dateRange)}
+        onPress={() => period && shareMutation.mutateIfIdle(period.dateRange)}
       />
     </>
   );

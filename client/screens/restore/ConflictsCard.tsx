@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import { Card } from "@/components/Card";
 import { Chip, ChipGroup } from "@/components/Chip";
+import { ExpandableList } from "@/components/ExpandableList";
 import type { ConflictSide, MergeDecisions, MergeSummary } from "@/types/merge";
 
 import { ConflictChoice } from "./ConflictChoice";
-import { ExpandableList } from "./ExpandableList";
 
 interface ConflictsCardProps {
   summary: MergeSummary;
@@ -39,6 +39,7 @@ export function ConflictsCard({
       )}
       <ExpandableList
         items={conflicts}
+        pageSize={10}
         renderItem={(conflict) => (
           <ConflictChoice
             key={conflict.key}

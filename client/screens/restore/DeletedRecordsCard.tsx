@@ -2,13 +2,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Card } from "@/components/Card";
+import { ExpandableList } from "@/components/ExpandableList";
 import { SwitchRow } from "@/components/SwitchRow";
 import { useFormatter } from "@/contexts/LocaleContext";
 import { describeRecord, describeRecordType } from "@/lib/backup/describeRecord";
 import { toggleValue } from "@/lib/toggleValue";
 import type { MergeSummary } from "@/types/merge";
-
-import { ExpandableList } from "./ExpandableList";
 
 interface DeletedRecordsCardProps {
   summary: MergeSummary;
@@ -40,6 +39,7 @@ export function DeletedRecordsCard({
       )}
       <ExpandableList
         items={deletedRecords}
+        pageSize={10}
         renderItem={(item) => (
           <SwitchRow
             key={item.record.id}

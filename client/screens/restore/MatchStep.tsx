@@ -45,7 +45,7 @@ function MatchCard({
       {candidates.map((candidate) => (
         <ListRow
           key={candidate.id}
-          title={t("restore.match.samePerson", { name: candidate.name })}
+          title={t("restore.match.sameIndividual", { name: candidate.name })}
           subtitle={describeBirthDate(candidate)}
           leading={<IndividualAvatar individual={candidate} size={40} />}
           isSelected={selectedId === candidate.id}
@@ -57,7 +57,7 @@ function MatchCard({
       ))}
       <ListRow
         icon="user-plus"
-        title={t("restore.match.newPerson")}
+        title={t("restore.match.newIndividual")}
         isSelected={selectedId === null}
         onPress={() => selectIndividual(null)}
       />

@@ -2,12 +2,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Card } from "@/components/Card";
+import { ExpandableList } from "@/components/ExpandableList";
 import { Notice } from "@/components/Notice";
 import { useFormatter } from "@/contexts/LocaleContext";
 import { describeMedia } from "@/lib/media/describeMedia";
 import type { Media } from "@/types/entities";
-
-import { ExpandableList } from "./ExpandableList";
 
 export function MissingMediaCard({ missingMedia }: { missingMedia: Media[] }): ReactElement {
   const { t } = useTranslation();
@@ -20,6 +19,7 @@ export function MissingMediaCard({ missingMedia }: { missingMedia: Media[] }): R
     >
       <ExpandableList
         items={missingMedia}
+        pageSize={10}
         renderItem={(media) => (
           <Notice
             key={media.id}

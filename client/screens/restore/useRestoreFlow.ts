@@ -26,7 +26,7 @@ export interface RestoreTarget {
   onClose?: () => void;
 }
 
-export type RestoreStep =
+type RestoreStep =
   | { name: "file" }
   | { name: "password"; file: InspectedBackup }
   | { name: "match" | "preview"; request: MergeRequest }

@@ -113,7 +113,7 @@ const states: Omit<ScreenState, "scenario">[] = [
     },
   },
   {
-    name: "same-person",
+    name: "same-individual",
     async navigateToState(page) {
       await receiveFile(page, { individuals: [buildIndividual({ name: "Maya R." })] });
       await page.getByRole("radio", { name: "Yes, this is Maya" }).click();

@@ -1,23 +1,26 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/components/Button";
-
-const PAGE_SIZE = 10;
+import { Button } from "./Button";
 
 interface ExpandableListProps<Item> {
   items: Item[];
+  pageSize?: number;
+  /** Defaults to `pageSize`. */
+  initialCount?: number;
   /** The element must have a key. */
-  renderItem: (item: Item) => ReactElement;
+  renderItem: (item: Item, index: number) => ReactElement;
 }
 
-/** Mounts one page of `items` at a time, because a preview can list thousands. */
+/** Mounts one page of `items` at a time, for a long list inside a card or another scroll view. */
 export function ExpandableList<Item>({
   items,
+  pageSize = 50,
+  initialCount,
   renderItem,
 }: ExpandableListProps<Item>): ReactElement {
   const { t } = useTranslation();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const [visibleCount, setVisibleCount] = useState(initialCount ?? pageSize);
   return (
     <>
       {items.slice(0, visibleCount).map(renderItem)}
@@ -25,8 +28,8 @@ export function ExpandableList<Item>({
         <Button
           isCompact
           variant="text"
-          label={t("restore.preview.showMore")}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+          label={t("common.showMore", { count: items.length - visibleCount })}
+          onPress={() => setVisibleCount(visibleCount + pageSize)}
         />
       )}
     </>
