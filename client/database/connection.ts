@@ -1,4 +1,4 @@
-import { AppError } from "@/lib/errors";
+import { AppError, hasErrorCode } from "@/lib/errors";
 import type { SqlDriver, SqlValue } from "@/types/sql";
 
 /** A connection or an open transaction. */
@@ -47,12 +47,34 @@ async function executeTransaction<Result>(
   }
 }
 
-export function createConnection(driver: SqlDriver): Connection {
-  const executor: SqlExecutor = {
-    executeScript: (sql) => driver.executeScript(sql).catch(throwMappedError),
-    executeStatement: <Row>(sql: string, parameters: readonly SqlValue[] = []) =>
-      driver.executeStatement<Row>(sql, parameters).catch(throwMappedError),
+/** Closes `driver` at the first sign of corruption, so that nothing more is written to the file. */
+function createExecutor(driver: SqlDriver): SqlExecutor {
+  let corruptionError: unknown = null;
+
+  async function callDriver<Result>(executeSql: () => Promise<Result>): Promise<Result> {
+    if (corruptionError !== null) {
+      throw corruptionError;
+    }
+    try {
+      return await executeSql().catch(throwMappedError);
+    } catch (error) {
+      if (hasErrorCode(error, "databaseCorrupt")) {
+        corruptionError = error;
+        await driver.closeConnection().catch(() => undefined);
+      }
+      throw error;
+    }
+  }
+
+  return {
+    executeScript: (sql) => callDriver(() => driver.executeScript(sql)),
+    executeStatement: (sql, parameters = []) =>
+      callDriver(() => driver.executeStatement(sql, parameters)),
   };
+}
+
+export function createConnection(driver: SqlDriver): Connection {
+  const executor = createExecutor(driver);
   let queueTail: Promise<unknown> = Promise.resolve();
 
   function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {

@@ -1,7 +1,10 @@
-import { MutationCache, QueryClient } from "@tanstack/react-query";
+import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
+
+import { hasErrorCode } from "@/lib/errors";
 
 /** Prefix of every query key whose data is refreshed after a write. */
 export const LIVE_QUERY_KEY = "live";
+export const SERVICES_QUERY_KEY = "services";
 
 /** Refetches the queries of the focused screen; other screens refetch when they regain focus. */
 export async function refreshQueries(queryClient: QueryClient): Promise<void> {
@@ -11,8 +14,17 @@ export async function refreshQueries(queryClient: QueryClient): Promise<void> {
   await queryClient.invalidateQueries(filters);
 }
 
+/** The launch check reads few pages, so a later query can be the first to detect corruption. */
+function failStartupIfCorrupt(queryClient: QueryClient, error: Error): void {
+  if (hasErrorCode(error, "databaseCorrupt")) {
+    const servicesQuery = queryClient.getQueryCache().find({ queryKey: [SERVICES_QUERY_KEY] });
+    servicesQuery?.setState({ status: "error", error, data: undefined });
+  }
+}
+
 export function createQueryClient(): QueryClient {
   const queryClient: QueryClient = new QueryClient({
+    queryCache: new QueryCache({ onError: (error) => failStartupIfCorrupt(queryClient, error) }),
     mutationCache: new MutationCache({ onSettled: () => void refreshQueries(queryClient) }),
     defaultOptions: {
       queries: { networkMode: "always", retry: false, staleTime: Infinity },

@@ -11,7 +11,10 @@ import { useEffect } from "react";
 import { openServices } from "@/lib/openServices";
 import { readSettings } from "@/lib/settings/settingsStorage";
 import { useSettingsStore } from "@/stores/settingsStore";
+import { expireToast } from "@/stores/toastStore";
 import type { RootServices, Services } from "@/types/services";
+
+import { LIVE_QUERY_KEY, SERVICES_QUERY_KEY } from "./createQueryClient";
 
 const FONTS = {
   Montserrat_400Regular,
@@ -31,8 +34,11 @@ interface Startup {
 export function useStartup(rootServices: RootServices): Startup {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const servicesQuery = useQuery({
-    queryKey: ["services"],
-    queryFn: async () => {
+    queryKey: [SERVICES_QUERY_KEY],
+    queryFn: async ({ client }) => {
+      // After a recovery, cached results and a pending Undo belong to the previous database.
+      client.removeQueries({ queryKey: [LIVE_QUERY_KEY] });
+      expireToast();
       useSettingsStore.setState(await readSettings(rootServices.adapters));
       return openServices(rootServices);
     },
