@@ -29,7 +29,11 @@ const createPhoneProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/test/{device,screens}/**/*.test.{ts,tsx}"],
   testEnvironmentOptions: { customExportConditions: ["require", "react-native"] },
-  setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/support/moduleMocks.ts"],
+  setupFiles: [
+    "<rootDir>/test/support/hermesIntl.ts",
+    "react-native-gesture-handler/jestSetup",
+    "<rootDir>/test/support/moduleMocks.ts",
+  ],
 });
 
 module.exports = {
