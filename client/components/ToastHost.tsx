@@ -40,6 +40,9 @@ export function ToastHost(): ReactNode {
     }
     haptics.playEffect(toast.tone ?? "success");
     AccessibilityInfo.announceForAccessibility(toast.message);
+    if (toast.isPersistent) {
+      return undefined;
+    }
     const timeoutId = setTimeout(expireToast, getTimeoutMs(toast));
     return () => clearTimeout(timeoutId);
   }, [toast, isLocked, haptics]);

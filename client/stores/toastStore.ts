@@ -9,6 +9,8 @@ export interface Toast {
   message: string;
   tone?: "success" | "error";
   actions?: ToastAction[];
+  /** Disables the timeout. */
+  isPersistent?: boolean;
   /** Called when the toast times out, is dismissed or is replaced, but not after an action. */
   onExpire?: () => void;
 }

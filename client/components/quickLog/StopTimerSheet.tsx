@@ -24,7 +24,7 @@ export function StopTimerSheet({
 }: StopTimerSheetProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const saveMutation = useQuickSave(individual);
+  const saveMutation = useQuickSave(individual, timer);
   const [durationMin, setDurationMin] = useState(getTimerDurationMin(timer, stoppedAt));
   const [isDurationPromptOpen, setIsDurationPromptOpen] = useState(durationMin === null);
   const start: IncidentStart = {

@@ -7,23 +7,24 @@ import { buildCategoryIds } from "@/lib/categories/incidentCategoryIds";
 import { createId } from "@/lib/createId";
 import { closeQuickLog } from "@/stores/quickLogStore";
 import { showToast } from "@/stores/toastStore";
-import type { Incident, Individual } from "@/types/entities";
+import type { Incident, Individual, Timer } from "@/types/entities";
 import type { AppStackParams } from "@/types/routes";
 
 type QuickIncident = Pick<Incident, "startAt" | "utcOffsetMin" | "durationMin" | "severity">;
 
-/** Saves an incident without categories, ends the running timer, and offers details and Undo. */
-export function useQuickSave({
-  id: individualId,
-  name,
-}: Individual): ServiceMutation<QuickIncident> {
+/** Saves an incident without categories, ends `timer`, and offers details and an Undo of both. */
+export function useQuickSave(
+  { id: individualId, name }: Individual,
+  timer?: Timer,
+): ServiceMutation<QuickIncident> {
   const { t } = useTranslation();
   const navigation = useNavigation();
   // One ID per mount makes a repeated tap update the same incident.
   const [incidentId] = useState(createId);
 
   const undoMutation = useServiceMutation(
-    ({ repositories }) => repositories.incidents.deleteIncident(incidentId),
+    ({ repositories }) =>
+      repositories.incidents.deleteIncident(incidentId, { restoredTimer: timer }),
     { onSuccess: () => showToast({ message: t("quickLog.undone") }) },
   );
 
@@ -43,7 +44,7 @@ export function useQuickSave({
           individualId,
           isTimeKnown: true,
         },
-        { shouldDeleteTimer: true },
+        { shouldDeleteTimer: timer !== undefined },
       ),
     {
       onSuccess: () => {

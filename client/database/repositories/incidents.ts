@@ -2,16 +2,11 @@ import type { DaySummary } from "@/types/incidentQuery";
 import type { IncidentRepository } from "@/types/repositories/incidents";
 
 import type { Connection } from "../connection";
-import { resolveCategoryIds, saveIncident } from "./saveIncident";
+import { deleteIncident, restoreIncident } from "./deleteIncident";
+import { saveIncident } from "./saveIncident";
 import { buildIncidentCondition } from "../queries/incidentFilter";
 import { selectIncidentListItems, selectIncidentPage } from "../queries/incidentList";
-import { requireRecord } from "../requireRecord";
 import { selectRow } from "../statements";
-import { executeDeletion } from "../tables/fileDeletions";
-import { selectIncidentById } from "../tables/incidents";
-import { selectMedia } from "../tables/media";
-import { selectNotes } from "../tables/notes";
-import { upsertRecordSet } from "../tables/recordSet";
 
 export function createIncidentRepository(connection: Connection): IncidentRepository {
   return {
@@ -60,25 +55,10 @@ export function createIncidentRepository(connection: Connection): IncidentReposi
     saveIncident: (input, options) =>
       connection.runTransaction((transaction) => saveIncident(transaction, input, options)),
 
-    deleteIncident: (id) =>
-      connection.runTransaction(async (transaction) => {
-        const incident = requireRecord(await selectIncidentById(transaction, id), "incidents", id);
-        const notes = await selectNotes(transaction, "WHERE incident_id = ?", [id]);
-        const media = await selectMedia(transaction, "WHERE incident_id = ?", [id]);
-        const filePaths = await executeDeletion(transaction, "DELETE FROM incidents WHERE id = ?", [
-          id,
-        ]);
-        return { incident, notes, media, filePaths };
-      }),
+    deleteIncident: (id, options) =>
+      connection.runTransaction((transaction) => deleteIncident(transaction, id, options)),
 
-    restoreIncident: ({ incident, notes, media }) =>
-      connection.runTransaction(async (transaction) => {
-        const categoryIds = await resolveCategoryIds(transaction, incident);
-        await upsertRecordSet(transaction, {
-          incidents: [{ ...incident, ...categoryIds }],
-          notes,
-          media,
-        });
-      }),
+    restoreIncident: (deletedIncident) =>
+      connection.runTransaction((transaction) => restoreIncident(transaction, deletedIncident)),
   };
 }

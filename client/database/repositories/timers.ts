@@ -3,6 +3,18 @@ import type { TimerRepository } from "@/types/repositories/timers";
 
 import type { Connection, SqlExecutor } from "../connection";
 
+/** Keeps the individual's running timer, if there is one. */
+export async function insertTimer(
+  executor: SqlExecutor,
+  { individualId, startAt, utcOffsetMin }: Timer,
+): Promise<void> {
+  await executor.executeStatement(
+    `INSERT INTO timers (individual_id, start_at, utc_offset_min) VALUES (?, ?, ?)
+     ON CONFLICT DO NOTHING`,
+    [individualId, startAt, utcOffsetMin],
+  );
+}
+
 export async function deleteTimer(executor: SqlExecutor, individualId: string): Promise<void> {
   await executor.executeStatement("DELETE FROM timers WHERE individual_id = ?", [individualId]);
 }
@@ -18,13 +30,7 @@ export function createTimerRepository(connection: Connection): TimerRepository {
       return timer ?? null;
     },
 
-    async startTimer({ individualId, startAt, utcOffsetMin }) {
-      await connection.executeStatement(
-        `INSERT INTO timers (individual_id, start_at, utc_offset_min) VALUES (?, ?, ?)
-         ON CONFLICT DO NOTHING`,
-        [individualId, startAt, utcOffsetMin],
-      );
-    },
+    startTimer: (timer) => insertTimer(connection, timer),
 
     deleteTimer: (individualId) => deleteTimer(connection, individualId),
   };

@@ -21,7 +21,7 @@ type EditorParams = AppStackParams["IncidentEditor"];
 
 /** What the incident editor reads once, when it opens. */
 export interface EditorSnapshot {
-  /** Fixed before the first save, so that a repeated save updates the same row. */
+  /** Equals `draftId` for a new incident, so that every save of one draft updates the same row. */
   incidentId: string;
   draftId: string;
   /** Null for a new incident. */
@@ -68,7 +68,7 @@ export async function readEditorSnapshot(
   repositories: Repositories,
   params: EditorParams,
 ): Promise<EditorSnapshot | null> {
-  const { incidentId = null, draftId } = params;
+  const { incidentId = null } = params;
   const savedIncident = incidentId ? await repositories.incidents.getIncident(incidentId) : null;
   if (incidentId && !savedIncident) {
     return null;
@@ -81,7 +81,7 @@ export async function readEditorSnapshot(
   const matchingDrafts = drafts.filter(
     ({ kind, recordId }) => kind === "incident" && recordId === incidentId,
   );
-  const resumedDraft = matchingDrafts.find(({ id }) => id === draftId);
+  const resumedDraft = matchingDrafts.find(({ id }) => id === params.draftId);
   const baselineValues = savedIncident
     ? toFormValues(savedIncident, savedNotes)
     : await createNewValues(repositories, params, categories);
@@ -90,9 +90,10 @@ export async function readEditorSnapshot(
     : baselineValues;
   const hasNotes = Object.keys(values.noteBodies).length > 0;
 
+  const draftId = resumedDraft?.id ?? createId();
   return {
-    incidentId: incidentId ?? createId(),
-    draftId: resumedDraft?.id ?? createId(),
+    incidentId: incidentId ?? draftId,
+    draftId,
     savedIncident,
     categories,
     isFromTemplate: params.templateIncidentId !== undefined,

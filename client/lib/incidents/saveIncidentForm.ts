@@ -3,29 +3,45 @@ import type { Repositories } from "@/types/repositories";
 
 import type { EditorSnapshot } from "./editorSnapshot";
 import { hasChangedValues, pickChangedValues } from "./formChanges";
-import type { ValidIncidentFormValues } from "./incidentForm";
+import { toFormValues, type ValidIncidentFormValues } from "./incidentForm";
 
 async function hasDraftMedia({ media }: Repositories, draftId: string): Promise<boolean> {
   return (await media.listMediaIds({ draftId })).length > 0;
 }
 
+/** Applies the form's changes to the stored incident, which a merge can change during the edit. */
+async function rebaseValues(
+  { incidents }: Repositories,
+  { savedIncident, baselineValues }: EditorSnapshot,
+  values: ValidIncidentFormValues,
+): Promise<ValidIncidentFormValues> {
+  const storedIncident = savedIncident && (await incidents.getIncident(savedIncident.id));
+  if (storedIncident === null) {
+    return values;
+  }
+  const changes = pickChangedValues(values, baselineValues);
+  const severity = changes.severity ?? storedIncident.severity;
+  return { ...toFormValues(storedIncident, []), ...changes, severity };
+}
+
 /** Saves the incident, its changed notes and its draft's media in one transaction. */
 export async function saveIncidentForm(
   repositories: Repositories,
-  { incidentId, draftId, savedIncident, baselineValues }: EditorSnapshot,
-  values: ValidIncidentFormValues,
+  snapshot: EditorSnapshot,
+  formValues: ValidIncidentFormValues,
 ): Promise<void> {
+  const { incidentId, draftId, savedIncident, baselineValues } = snapshot;
   const isUnchanged =
     savedIncident !== null &&
-    !hasChangedValues(values, baselineValues) &&
+    !hasChangedValues(formValues, baselineValues) &&
     !(await hasDraftMedia(repositories, draftId));
   if (isUnchanged) {
     // A revision without a change would conflict with another caregiver's edit in a merge.
     await repositories.drafts.deleteDraft(draftId);
     return;
   }
-  const { individualId, start, durationMin, severity } = values;
-  const { noteBodies = {} } = pickChangedValues(values, baselineValues);
+  const values = await rebaseValues(repositories, snapshot, formValues);
+  const { individualId, start, durationMin, severity, noteBodies } = values;
   await repositories.incidents.saveIncident(
     {
       id: incidentId,

@@ -33,11 +33,14 @@ export async function readNoteEditorData(
       ? savedNote !== null && recordId === savedNote.id && updatedAt >= savedNote.updatedAt
       : id === draftId,
   );
+  // Saving an outdated draft over the note would revert its later edit, so it becomes a new note.
+  const isDraftOutdated = draft && savedNote && draft.updatedAt < savedNote.updatedAt;
+  const editedNote = isDraftOutdated ? null : savedNote;
   return {
     individualId,
-    noteId: noteId ?? createId(),
+    noteId: editedNote?.id ?? createId(),
     draftId: draft?.id ?? createId(),
-    savedNote,
+    savedNote: editedNote,
     incident: savedNote?.incidentId ? await incidents.getIncident(savedNote.incidentId) : null,
     draftBody: draftValuesSchema.safeParse(draft?.values).data?.body ?? null,
   };

@@ -5,12 +5,11 @@ import { useServices } from "@/contexts/ServicesContext";
 import { useAttachedMedia } from "@/hooks/useAttachedMedia";
 import type { DraftAutosave } from "@/hooks/useDraftAutosave";
 import { useServiceMutation } from "@/hooks/useServiceMutation";
+import { useUndoAction } from "@/hooks/useUndoAction";
 import { deleteQueuedFiles } from "@/lib/files/deleteQueuedFiles";
-import { deleteEditedIncident } from "@/lib/incidents/deleteEditedIncident";
 import type { EditorSnapshot } from "@/lib/incidents/editorSnapshot";
 import { requestConfirmation } from "@/stores/dialogStore";
 import { showToast } from "@/stores/toastStore";
-import type { DeletedIncident } from "@/types/repositories/incidents";
 
 /** Returns a function that asks for confirmation, deletes the incident and offers Undo. */
 export function useDeleteIncident(
@@ -21,25 +20,19 @@ export function useDeleteIncident(
   const formatter = useFormatter();
   const services = useServices();
   const mediaItems = useAttachedMedia({ incidentId, draftId }).data ?? [];
-
-  const restoreMutation = useServiceMutation(
-    ({ repositories }, deletedIncident: DeletedIncident) =>
-      repositories.incidents.restoreIncident(deletedIncident),
-    { onSuccess: () => showToast({ message: t("incidentEditor.restored") }) },
-  );
+  const createUndoAction = useUndoAction(t("incidentEditor.restored"));
 
   const deleteMutation = useServiceMutation(
-    ({ repositories }) => {
-      const draftMedia = mediaItems.filter((media) => media.draftId === draftId);
-      return commitDraft(() => deleteEditedIncident(repositories, incidentId, draftMedia));
-    },
+    ({ repositories }) => commitDraft(() => repositories.incidents.deleteIncident(incidentId)),
     {
       onSuccess: (deletedIncident) => {
         closeScreen();
         showToast({
           message: t("incidentEditor.deleted"),
           actions: [
-            { label: t("common.undo"), onPress: () => restoreMutation.mutate(deletedIncident) },
+            createUndoAction(({ repositories }) =>
+              repositories.incidents.restoreIncident(deletedIncident),
+            ),
           ],
           onExpire: () => deleteQueuedFiles(services, deletedIncident.filePaths),
         });

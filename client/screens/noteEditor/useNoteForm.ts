@@ -5,11 +5,11 @@ import { z } from "zod";
 
 import { useDraftAutosave } from "@/hooks/useDraftAutosave";
 import { useServiceMutation } from "@/hooks/useServiceMutation";
+import { useUndoAction } from "@/hooks/useUndoAction";
 import type { NoteEditorData } from "@/lib/notes/readNoteEditorData";
 import { noteBodySchema } from "@/lib/validation/note";
 import { requestConfirmation } from "@/stores/dialogStore";
 import { showToast } from "@/stores/toastStore";
-import type { Note } from "@/types/entities";
 
 const formSchema = z.object({ body: noteBodySchema });
 
@@ -29,6 +29,7 @@ export function useNoteForm({
   noteId,
   draftId,
   savedNote,
+  incident,
   draftBody,
 }: NoteEditorData): NoteFormState {
   const { t } = useTranslation();
@@ -53,7 +54,7 @@ export function useNoteForm({
 
   const saveMutation = useServiceMutation(
     ({ repositories }, { body }: NoteFormValues) => {
-      const input = { id: noteId, individualId, incidentId: savedNote?.incidentId ?? null, body };
+      const input = { id: noteId, individualId, incidentId: incident?.id ?? null, body };
       return commitDraft(() => repositories.notes.saveNote(input, { draftId }));
     },
     {
@@ -63,17 +64,14 @@ export function useNoteForm({
       },
     },
   );
-  const restoreMutation = useServiceMutation(
-    ({ repositories }, note: Note) => repositories.notes.restoreNote(note),
-    { onSuccess: () => showToast({ message: t("notes.restored") }) },
-  );
+  const createUndoAction = useUndoAction(t("notes.restored"));
   const deleteMutation = useServiceMutation(
     ({ repositories }) => commitDraft(() => repositories.notes.deleteNote(noteId)),
     {
       onSuccess: (note) => {
         showToast({
           message: t("notes.deleted"),
-          actions: [{ label: t("common.undo"), onPress: () => restoreMutation.mutate(note) }],
+          actions: [createUndoAction(({ repositories }) => repositories.notes.restoreNote(note))],
         });
         closeScreen();
       },

@@ -1,5 +1,6 @@
+import type { ImportFingerprint } from "../backup";
 import type { DateRange, LocalDate } from "../dates";
-import type { Incident, Media, Note } from "../entities";
+import type { Incident, Media, Note, Timer } from "../entities";
 import type { DaySummary, IncidentFilter, IncidentListItem, IncidentSort } from "../incidentQuery";
 import type { PageRequest } from "../pagination";
 
@@ -18,11 +19,18 @@ export interface SaveIncidentOptions {
   shouldDeleteTimer?: boolean;
 }
 
+export interface DeleteIncidentOptions {
+  /** Inserted in the same transaction, to undo the save of a timed incident. */
+  restoredTimer?: Timer;
+}
+
 /** The rows that `restoreIncident` needs to undo a deletion. */
 export interface DeletedIncident {
   incident: Incident;
   notes: Note[];
+  /** Includes the media of its drafts, which `restoreIncident` attaches to the incident. */
   media: Media[];
+  importFingerprints: ImportFingerprint[];
   /** Paths enqueued for deletion. */
   filePaths: string[];
 }
@@ -45,6 +53,6 @@ export interface IncidentRepository {
    */
   saveIncident(input: IncidentInput, options?: SaveIncidentOptions): Promise<Incident>;
   /** Cascades to its notes, media and drafts. Rejects when no incident has `id`. */
-  deleteIncident(id: string): Promise<DeletedIncident>;
+  deleteIncident(id: string, options?: DeleteIncidentOptions): Promise<DeletedIncident>;
   restoreIncident(deletedIncident: DeletedIncident): Promise<void>;
 }

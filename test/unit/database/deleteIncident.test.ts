@@ -1,9 +1,11 @@
 import {
+  buildIncident,
   createTestRepositories,
   findCategory,
   insertCategory,
   insertDraft,
   insertIncident,
+  insertIndividual,
   insertMedia,
   insertNote,
 } from "../../fixtures";
@@ -49,6 +51,17 @@ describe("restoreIncident", () => {
       photoCount: 0,
       videoCount: 1,
     });
+  });
+
+  it("restores the fingerprint that stops a second import from duplicating it", async () => {
+    const incident = buildIncident({ individualId: (await insertIndividual(repositories)).id });
+    const fingerprints = new Map([[incident.id, "fingerprint"]]);
+    await repositories.csvImport.insertRecords({ incidents: [incident], fingerprints });
+    const deletedIncident = await repositories.incidents.deleteIncident(incident.id);
+
+    await repositories.incidents.restoreIncident(deletedIncident);
+
+    expect(await repositories.csvImport.getFingerprints()).toEqual(fingerprints);
   });
 
   it("dequeues the files", async () => {

@@ -1,5 +1,4 @@
 import { getStartDate } from "@/lib/dates/incidentStart";
-import { deleteEditedIncident } from "@/lib/incidents/deleteEditedIncident";
 import { buildIncidentDraft, readEditorSnapshot } from "@/lib/incidents/editorSnapshot";
 import { hasChangedValues } from "@/lib/incidents/formChanges";
 import { saveIncidentForm } from "@/lib/incidents/saveIncidentForm";
@@ -96,6 +95,19 @@ describe("a saved incident", () => {
     expect((await repositories.notes.getNote(note.id)).body).toBe("Edited elsewhere");
   });
 
+  it("does not revert a field that was changed only outside the form", async () => {
+    const incident = await insertIncident(repositories);
+    const snapshot = await readSnapshot({ incidentId: incident.id });
+    await repositories.incidents.saveIncident({ ...incident, durationMin: 30 });
+
+    await saveIncidentForm(repositories, snapshot, { ...snapshot.initialValues, severity: 5 });
+
+    expect(await repositories.incidents.getIncident(incident.id)).toMatchObject({
+      severity: 5,
+      durationMin: 30,
+    });
+  });
+
   it("gains the media of its draft when no field changed", async () => {
     const { id: incidentId } = await insertIncident(repositories, { individualId });
     const params = await saveEditorDraft({ incidentId }, {});
@@ -112,7 +124,7 @@ describe("a saved incident", () => {
     const draft = await insertDraft(repositories, { individualId, recordId: incident.id });
     const media = await insertMedia(repositories, { draftId: draft.id });
 
-    const deletedIncident = await deleteEditedIncident(repositories, incident.id, [media]);
+    const deletedIncident = await repositories.incidents.deleteIncident(incident.id);
     await repositories.incidents.restoreIncident(deletedIncident);
 
     expect(await repositories.media.getMedia(media.id)).toMatchObject({ incidentId: incident.id });
@@ -121,6 +133,17 @@ describe("a saved incident", () => {
 });
 
 describe("a resumed draft", () => {
+  it("becomes one incident when two editors save it", async () => {
+    const params = await saveEditorDraft({}, { severity: 2 });
+    const snapshots = [await readSnapshot(params), await readSnapshot(params)];
+
+    for (const snapshot of snapshots) {
+      await saveIncidentForm(repositories, snapshot, snapshot.initialValues);
+    }
+
+    expect(await repositories.incidents.countIncidents({})).toBe(1);
+  });
+
   it("omits a category that has since been deleted", async () => {
     const keptCategory = await insertCategory(repositories);
     const deletedCategory = await insertCategory(repositories);
