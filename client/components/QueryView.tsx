@@ -1,12 +1,15 @@
 import { useQueryClient } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
+import { SPACING } from "@/constants/theme";
 import { refreshQueries } from "@/hooks/createQueryClient";
 
 import { Button } from "./Button";
 import { LoadingView } from "./LoadingView";
 import { MessageView } from "./MessageView";
+import { Notice } from "./Notice";
 
 interface QueryViewProps<Data> {
   query: { data: Data | undefined; isError: boolean; refetch: () => unknown };
@@ -26,17 +29,32 @@ export function QueryView<Data>({ query, isInline, children }: QueryViewProps<Da
     await refreshQueries(queryClient);
   }
 
-  if (query.isError) {
+  const errorText = { title: t("errors.readFailedTitle"), message: t("errors.readFailedMessage") };
+
+  if (query.data !== undefined) {
+    // A failed refetch must not unmount `children`, which can hold typed input.
     return (
-      <MessageView
-        icon="alert-triangle"
-        title={t("errors.readFailedTitle")}
-        message={t("errors.readFailedMessage")}
-        isInline={isInline}
-      >
-        <Button icon="refresh-cw" label={t("common.retry")} onPress={retryQueries} />
-      </MessageView>
+      <>
+        {query.isError && (
+          <View style={!isInline && styles.notice}>
+            <Notice tone="error" {...errorText}>
+              <Button isCompact variant="tonal" label={t("common.retry")} onPress={retryQueries} />
+            </Notice>
+          </View>
+        )}
+        {children(query.data)}
+      </>
     );
   }
-  return query.data === undefined ? <LoadingView /> : children(query.data);
+  return query.isError ? (
+    <MessageView icon="alert-triangle" {...errorText} isInline={isInline}>
+      <Button icon="refresh-cw" label={t("common.retry")} onPress={retryQueries} />
+    </MessageView>
+  ) : (
+    <LoadingView />
+  );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
+});

@@ -5,6 +5,8 @@ import { useTranslation } from "react-i18next";
 
 import { requestConfirmation } from "@/stores/dialogStore";
 
+import { useRemoveRoute } from "./useRemoveRoute";
+
 interface DiscardGuard {
   /** Leaves the screen without a confirmation. Calls after the first do nothing. */
   closeScreen: () => void;
@@ -24,6 +26,7 @@ export function confirmDiscard(t: TFunction): Promise<boolean> {
 export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => void): DiscardGuard {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const removeRoute = useRemoveRoute();
   const isClosingRef = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data: { action } }) => {
@@ -40,7 +43,7 @@ export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => void): Di
   function closeScreen(): void {
     if (!isClosingRef.current) {
       isClosingRef.current = true;
-      navigation.goBack();
+      removeRoute();
     }
   }
 

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef } from "react";
 
 import { useServices } from "@/contexts/ServicesContext";
 import { discardDraft } from "@/lib/drafts/discardDraft";
+import { AppError, hasErrorCode } from "@/lib/errors";
 import type { DraftInput } from "@/types/repositories/drafts";
 
 import { useDiscardGuard } from "./useDiscardGuard";
@@ -21,7 +22,7 @@ interface DraftAutosaveOptions {
 export interface DraftAutosave {
   /** Writes the draft within `AUTOSAVE_INTERVAL_MS`. Call it after each change. */
   scheduleSave: () => void;
-  /** Writes the draft at once, and rejects when that fails. */
+  /** Writes the draft at once. Rejects on failure, and once the draft is committed or discarded. */
   saveDraft: () => Promise<void>;
   /** Runs a write that deletes the draft row. Autosave resumes only if that write rejects. */
   commitDraft: <Result>(writeRecord: () => Promise<Result>) => Promise<Result>;
@@ -45,9 +46,10 @@ export function useDraftAutosave({ getDraft, hasChanges }: DraftAutosaveOptions)
   async function saveDraft(): Promise<void> {
     clearTimeout(timeoutIdRef.current);
     timeoutIdRef.current = undefined;
-    if (!isStoppedRef.current) {
-      await repositories.drafts.saveDraft(getDraft());
+    if (isStoppedRef.current) {
+      throw new AppError("cancelled", `Draft ${getDraft().id} is committed or discarded`);
     }
+    await repositories.drafts.saveDraft(getDraft());
   }
 
   function flushScheduledSave(): void {
@@ -55,7 +57,7 @@ export function useDraftAutosave({ getDraft, hasChanges }: DraftAutosaveOptions)
       return;
     }
     saveDraft().catch((error: unknown) => {
-      if (!hasReportedErrorRef.current) {
+      if (!hasReportedErrorRef.current && !hasErrorCode(error, "cancelled")) {
         hasReportedErrorRef.current = true;
         showErrorToast(error);
       }

@@ -123,7 +123,7 @@ export function AppStack(): ReactElement {
         <Stack.Screen
           name="IncidentEditor"
           // Without an ID, navigating from an open editor would only replace its parameters.
-          getId={({ params }) => params.draftId ?? params.incidentId}
+          getId={({ params }) => params.incidentId ?? params.draftId}
           getComponent={() =>
             require("@/screens/incidentEditor/IncidentEditorScreen").IncidentEditorScreen
           }

@@ -1,10 +1,10 @@
-import { StackActions } from "@react-navigation/native";
 import { useQueryClient } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MAX_VIDEO_DURATION_SEC } from "@/constants/limits";
 import { refetchAttachedMedia } from "@/hooks/useAttachedMedia";
+import { useRemoveRoute } from "@/hooks/useRemoveRoute";
 import { storeMedia } from "@/lib/media/storeMedia";
 import { showToast } from "@/stores/toastStore";
 import type { MediaSource } from "@/types/adapters/media";
@@ -14,9 +14,10 @@ import type { Services } from "@/types/services";
 
 import { CaptureFlow } from "./CaptureFlow";
 
-export function CaptureScreen({ navigation, route }: StackScreenProps<"Capture">): ReactElement {
+export function CaptureScreen({ route }: StackScreenProps<"Capture">): ReactElement {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
+  const removeRoute = useRemoveRoute();
 
   async function storeSource(services: Services, source: MediaSource): Promise<Media> {
     const media = await storeMedia(services, source, route.params.owner);
@@ -30,12 +31,7 @@ export function CaptureScreen({ navigation, route }: StackScreenProps<"Capture">
     showToast({
       message: t(isAtLimit ? "media.capture.limitReached" : `media.capture.added.${type}`),
     });
-    // With a target, pop removes this route even when a reminder has opened another above it.
-    navigation.dispatch((state) => ({
-      ...StackActions.pop(),
-      source: route.key,
-      target: state.key,
-    }));
+    removeRoute();
   }
 
   return <CaptureFlow hasVideoMode storeSource={storeSource} onStore={finishCapture} />;
