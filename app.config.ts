@@ -94,6 +94,8 @@ const config: ExpoConfig = {
     "./plugins/withoutAndroidBackup",
     // Omits ML Kit, provided that package.json lists expo-camera under buildFromSource.
     ["expo-camera", { barcodeScannerEnabled: false }],
+    // Otherwise Android mirrors the English screens when the system language is right-to-left.
+    ["expo-localization", { supportsRTL: false }],
     ["expo-media-library", { granularPermissions: [], preventAutomaticLimitedAccessAlert: true }],
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: COLORS.primary }],
     [

@@ -95,6 +95,10 @@ describe("a release build", () => {
     expect(config.infoPlist).not.toContain(key);
   });
 
+  it("disables right-to-left layout", () => {
+    expect(config.infoPlist).toMatch(/<key>ExpoLocalization_supportsRTL<\/key>\s*<false\/>/);
+  });
+
   it("keeps App Transport Security enabled", () => {
     expect(config.infoPlist).toMatch(/<key>NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
   });
