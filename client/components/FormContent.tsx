@@ -6,6 +6,7 @@ import {
 } from "react-native-keyboard-controller";
 
 import { SIZES } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 
 import { BOTTOM_BAR_HEIGHT, BottomBar } from "./BottomBar";
 import { contentStyles } from "./ScrollContent";
@@ -22,10 +23,12 @@ export function FormContent({
   contentContainerStyle,
   ...scrollViewProps
 }: FormContentProps): ReactElement {
+  // A large button label can wrap to a second line.
+  const maxBarHeight = BOTTOM_BAR_HEIGHT * (useIsLargeText() ? 2 : 1);
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={BOTTOM_BAR_HEIGHT + SIZES.touchTarget}
+        bottomOffset={maxBarHeight + SIZES.touchTarget}
         keyboardShouldPersistTaps="handled"
         {...scrollViewProps}
         contentContainerStyle={[contentStyles.column, contentContainerStyle]}

@@ -1,6 +1,6 @@
 import { type ReactNode, useContext, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -28,7 +28,7 @@ function getTimeoutMs({ tone, actions }: Toast): number {
 export function ToastHost(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { haptics } = useAdapters();
+  const { haptics, screenReader } = useAdapters();
   const insets = useSafeAreaInsets();
   const { toast, bottomOffset } = useToastStore();
   const isLocked = useContext(IsLockedContext);
@@ -39,13 +39,17 @@ export function ToastHost(): ReactNode {
       return undefined;
     }
     haptics.playEffect(toast.tone ?? "success");
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    screenReader.announceMessage(toast.message);
     if (toast.isPersistent) {
       return undefined;
     }
     const timeoutId = setTimeout(expireToast, getTimeoutMs(toast));
+    if (toast.actions) {
+      // Reaching an action with a screen reader can take longer than the timeout.
+      void screenReader.isEnabled().then((isEnabled) => isEnabled && clearTimeout(timeoutId));
+    }
     return () => clearTimeout(timeoutId);
-  }, [toast, isLocked, haptics]);
+  }, [toast, isLocked, haptics, screenReader]);
 
   if (toast === null) {
     return null;
@@ -54,7 +58,11 @@ export function ToastHost(): ReactNode {
     ? { top: insets.top + SPACING.sm }
     : { bottom: insets.bottom + bottomOffset + SPACING.md };
   return (
-    <KeyboardStickyView enabled={!isSheetOpen} style={[styles.container, position]}>
+    <KeyboardStickyView
+      enabled={!isSheetOpen}
+      offset={{ opened: insets.bottom }}
+      style={[styles.container, position]}
+    >
       <View role="alert" style={[styles.toast, { backgroundColor: colors.inverseSurface }]}>
         <Icon
           name={toast.tone === "error" ? "alert-circle" : "check-circle"}

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { LONG_TOAST_TIMEOUT_MS } from "@/components/ToastHost";
 import { LIGHT_THEME } from "@/constants/theme";
 import { AUTOSAVE_INTERVAL_MS } from "@/hooks/useDraftAutosave";
 import { useSettingsStore } from "@/stores/settingsStore";
@@ -168,6 +169,17 @@ describe("editor", () => {
     await pressButton("Undo");
 
     expect(screen.getByText("School rang.")).toBeOnTheScreen();
+  });
+
+  it("keeps Undo past its timeout while a screen reader is on", async () => {
+    device.adapters.screenReader.isEnabled.mockResolvedValue(true);
+    await insertGeneralNote("School rang.");
+    await openOnlyNote();
+    await pressButton("Delete note");
+
+    await advanceTime(LONG_TOAST_TIMEOUT_MS);
+
+    expect(screen.getByRole("button", { name: "Undo" })).toBeOnTheScreen();
   });
 
   it("passes the typed text to the native input when the theme changes", async () => {
