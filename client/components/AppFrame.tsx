@@ -13,13 +13,13 @@ import { useSettingsStore } from "@/stores/settingsStore";
 /** The root view: active theme, status bar, and the gesture, safe area and keyboard providers. */
 export function AppFrame({ children }: PropsWithChildren): ReactElement {
   const { screen } = useAdapters();
-  const preference = useSettingsStore((settings) => settings.theme);
+  const themeSetting = useSettingsStore((settings) => settings.theme);
   const systemScheme = useColorScheme();
-  const scheme = preference === "system" ? systemScheme : preference;
+  const scheme = themeSetting === "system" ? systemScheme : themeSetting;
   const theme = scheme === "dark" ? DARK_THEME : LIGHT_THEME;
   const backgroundColor = theme.colors.background;
 
-  useEffect(() => screen.setColorScheme(preference), [screen, preference]);
+  useEffect(() => screen.setColorScheme(themeSetting), [screen, themeSetting]);
   useEffect(() => {
     screen
       .setBackgroundColor(backgroundColor)

@@ -15,8 +15,8 @@ import { ListRow } from "./ListRow";
 import { SeverityBadge } from "./SeverityBadge";
 
 const ATTACHMENT_TYPES = [
-  { countField: "videoCount", icon: "video", labelKey: "table.row.videoCount" },
-  { countField: "photoCount", icon: "image", labelKey: "table.row.photoCount" },
+  { countField: "videoCount", icon: "video", labelKey: "common.videoCount" },
+  { countField: "photoCount", icon: "image", labelKey: "common.photoCount" },
   { countField: "noteCount", icon: "file-text", labelKey: "common.noteCount" },
 ] as const;
 

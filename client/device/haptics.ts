@@ -6,7 +6,7 @@ import {
   selectionAsync,
 } from "expo-haptics";
 
-import type { HapticEffect, HapticsAdapter } from "@/types/adapters/system";
+import type { HapticEffect, HapticFeedbackAdapter } from "@/types/adapters/system";
 
 const EFFECT_PLAYERS: Record<HapticEffect, () => Promise<void>> = {
   selection: () => selectionAsync(),
@@ -15,7 +15,7 @@ const EFFECT_PLAYERS: Record<HapticEffect, () => Promise<void>> = {
   error: () => notificationAsync(NotificationFeedbackType.Error),
 };
 
-export const hapticsAdapter: HapticsAdapter = {
+export const hapticsAdapter: HapticFeedbackAdapter = {
   playEffect(effect) {
     EFFECT_PLAYERS[effect]().catch(() => undefined);
   },

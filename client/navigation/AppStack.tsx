@@ -53,7 +53,7 @@ export function AppStack(): ReactElement {
       />
       <Stack.Screen
         name="Export"
-        getComponent={() => require("@/screens/export/ExportScreen").ExportScreen}
+        getComponent={() => require("@/screens/csvExport/ExportScreen").ExportScreen}
       />
       <Stack.Screen
         name="CsvImport"

@@ -6,11 +6,11 @@ export type Spelling = "en-GB" | "en-US" | "en-CA";
 
 export type PaperSize = "A4" | "Letter";
 
-export type ThemePreference = "system" | "light" | "dark";
+export type ThemeSetting = "system" | "light" | "dark";
 
 export interface Settings {
   region: Region;
-  theme: ThemePreference;
+  theme: ThemeSetting;
   reminderOn: boolean;
   reminderTime: LocalTime;
   appLockOn: boolean;

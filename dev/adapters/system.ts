@@ -1,6 +1,6 @@
 import { lifecycleAdapter } from "@/device/lifecycle";
 import type {
-  HapticsAdapter,
+  HapticFeedbackAdapter,
   LifecycleAdapter,
   LifecycleState,
   QuickActionsAdapter,
@@ -10,10 +10,9 @@ import type {
 } from "@/types/adapters/system";
 
 import { lifecycleEvents, logActionEvents } from "../simulator/deviceEvents";
-import { updateDeviceState } from "../simulator/deviceState";
 
 /** A desktop browser has no vibration motor. */
-export const haptics: HapticsAdapter = { playEffect: () => {} };
+export const haptics: HapticFeedbackAdapter = { playEffect: () => {} };
 
 /** Reports both the tab's visibility and the simulated state. */
 export const lifecycle: LifecycleAdapter = {
@@ -27,13 +26,15 @@ export const lifecycle: LifecycleAdapter = {
 };
 
 export const quickActions: QuickActionsAdapter = {
-  registerLogAction: async (logActionTitle) => updateDeviceState({ logActionTitle }),
+  // The panel always offers the shortcut.
+  registerLogAction: async () => {},
   subscribeToLogAction: logActionEvents.addListener,
 };
 
 export const screen: ScreenAdapter = {
-  setKeepAwake: async (isKeptAwake) => updateDeviceState({ isKeptAwake }),
-  setContentProtection: async (isContentProtected) => updateDeviceState({ isContentProtected }),
+  // The preview has no screen lock or app switcher.
+  setKeepAwake: async () => {},
+  setContentProtection: async () => {},
   setColorScheme(preference) {
     document.body.style.colorScheme = preference === "system" ? "light dark" : preference;
   },

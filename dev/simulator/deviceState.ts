@@ -12,9 +12,6 @@ export interface DeviceState extends DeviceSwitches {
   grantedPermissions: PermissionKind[];
   scheduledReminders: ReminderRequest[];
   composedMail: MailMessage[];
-  isKeptAwake: boolean;
-  isContentProtected: boolean;
-  logActionTitle: string | null;
 }
 
 export const INITIAL_DEVICE_STATE: DeviceState = {
@@ -28,9 +25,6 @@ export const INITIAL_DEVICE_STATE: DeviceState = {
   grantedPermissions: [],
   scheduledReminders: [],
   composedMail: [],
-  isKeptAwake: false,
-  isContentProtected: false,
-  logActionTitle: null,
 };
 
 function readStoredState(): DeviceState {

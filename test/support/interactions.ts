@@ -48,7 +48,24 @@ export async function openIndividual(name: string, tabName?: string) {
   }
 }
 
+export function selectSeverity(severity: number) {
+  return pressByRole("radio", new RegExp(`^Severity ${severity}`));
+}
+
+/** Selects an action in the header menu of the current screen. */
+export async function selectMenuAction(name: AccessibleName) {
+  await pressButton("More options");
+  await pressButton(name);
+}
+
 export async function setLifecycleState(device: FakeDevice, state: LifecycleState) {
   act(() => device.adapters.lifecycle.emitState(state));
   await flushUpdates();
+}
+
+/** Keeps the app in the background until the ISO 8601 `instant`. */
+export async function suspendAppUntil(device: FakeDevice, instant: string) {
+  await setLifecycleState(device, "background");
+  jest.setSystemTime(Date.parse(instant));
+  await setLifecycleState(device, "active");
 }

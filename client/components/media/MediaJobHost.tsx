@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useKeepAwake } from "@/hooks/useKeepAwake";
-import { usePendingSelection } from "@/hooks/usePendingSelection";
-import { useVideoCompression } from "@/hooks/useVideoCompression";
 import { useMediaStore } from "@/stores/mediaStore";
 
+import { usePendingSelection } from "./usePendingSelection";
+import { useVideoCompression } from "./useVideoCompression";
 import { Button } from "../Button";
 import { ProgressBar } from "../ProgressBar";
 import { Sheet } from "../Sheet";

@@ -39,7 +39,7 @@ function DurationForm({ onSubmit }: DurationFormProps): ReactElement {
         inputMode="numeric"
       />
       <Button
-        label={t("quickLog.timer.continue")}
+        label={t("common.continue")}
         onPress={handleSubmit(({ durationMin }) => onSubmit(durationMin))}
       />
     </>

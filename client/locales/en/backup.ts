@@ -24,7 +24,7 @@ export const backup = {
     confirmationLabel: "Type it again",
     show: "Show what I typed",
     hide: "Hide what I typed",
-    unrecoverable: "The password cannot be recovered. Without it, nobody can open the file.",
+    unrecoverable: "The password can’t be recovered. Without it, nobody can open the file.",
     unprotected: "Anyone who gets the file can read it and see its photos and videos.",
   },
   progress: { label: "Progress", message: "Keep Ebbnote open until this finishes." },

@@ -9,8 +9,8 @@ export const calendar = {
   intervention: "Change",
   interventionKind: "Change · {{kind}}",
   day: {
-    incidents_one: "{{count}} incident, highest severity {{severity}}",
-    incidents_other: "{{count}} incidents, highest severity {{severity}}",
+    incidents_one: "{{count, number}} incident, highest severity {{severity}}",
+    incidents_other: "{{count, number}} incidents, highest severity {{severity}}",
     noIncidents: "no incidents",
     notLogged: "not logged",
     intervention: "a change started",

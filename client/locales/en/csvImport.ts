@@ -1,7 +1,6 @@
 export const csvImport = {
   title: "Import a spreadsheet",
   step: "Step {{stepNumber}} of {{stepCount}}",
-  continue: "Continue",
   choose: "Choose",
   rowCount_one: "{{count, number}} row",
   rowCount_other: "{{count, number}} rows",

@@ -10,8 +10,6 @@ export const individualEditor = {
     question: "Delete {{name}}?",
     message: "This also deletes {{records}} from this phone. It can’t be undone.",
     emptyMessage: "Nothing has been logged for them. This can’t be undone.",
-    interventionCount_one: "{{count}} change",
-    interventionCount_other: "{{count}} changes",
     backUpFirst: "Back up first",
     inProgress: "Deleting…",
     deleted: "{{name}} was deleted",

@@ -55,7 +55,6 @@ export const media = {
     storageFull:
       "Your phone is out of space. Leave Ebbnote open, free up some space, then come back and try again.",
     failed: "Something went wrong while saving it. It’s still here, so you can try again.",
-    retry: "Try again",
     share: "Send it elsewhere",
     discard: "Discard",
     discardTitle: { photo: "Discard this photo?", video: "Discard this video?" },
@@ -79,10 +78,6 @@ export const media = {
     general: "General",
     generalDescription: "Not part of an incident",
     incident: "One incident",
-    photoCount_one: "{{count, number}} photo",
-    photoCount_other: "{{count, number}} photos",
-    videoCount_one: "{{count, number}} video",
-    videoCount_other: "{{count, number}} videos",
     showOlder: "Show older incidents",
   },
   viewer: {
@@ -90,7 +85,6 @@ export const media = {
     previous: "Previous",
     next: "Next",
     play: "Play video",
-    openIncident: "Open incident",
     email: "E-mail",
     share: "Share",
     save: "Save",

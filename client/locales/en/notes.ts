@@ -25,7 +25,6 @@ export const notes = {
     editTitle: "Note · {{name}}",
     label: "Note",
     placeholder: "What would you like to remember?",
-    openIncident: "Open the incident",
     draftRestored: "Your unsaved text is back. Save it to keep it.",
     missingTitle: "This note was deleted",
   },

@@ -22,6 +22,5 @@ export const quickLog = {
     overrunMessage:
       "The timer was left running ({{start}}). Leave the minutes blank if you don’t know.",
     durationLabel: "Duration in minutes",
-    continue: "Continue",
   },
 } as const;

@@ -51,7 +51,6 @@ export const restore = {
     sameIndividual: "Yes, this is {{name}}",
     born: "Born {{date}}",
     newIndividual: "No, add a new person",
-    submit: "Continue",
   },
   preview: {
     backupTitle: "Backup",
@@ -127,7 +126,7 @@ export const restore = {
     date: "Date",
     kind: "Kind",
     icon: "Icon",
-    visibility: "In the pickers",
+    visibility: "In the list of choices",
     gluten: "Gluten",
     casein: "Casein",
     sleep: "Sleep",

@@ -27,10 +27,6 @@ export const table = {
     dateWithYear: "{{date}} ’{{year}}",
     moreLabels: "{{label}} +{{count}}",
     underMinute: "<1",
-    photoCount_one: "{{count}} photo",
-    photoCount_other: "{{count}} photos",
-    videoCount_one: "{{count}} video",
-    videoCount_other: "{{count}} videos",
   },
   empty: {
     title: "No incidents yet",

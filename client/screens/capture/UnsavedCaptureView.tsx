@@ -34,12 +34,7 @@ export function UnsavedCaptureView({
   useAnnouncement(isRetrying ? undefined : `${title}. ${message}`);
   return (
     <MessageView icon="hard-drive" title={title} message={message}>
-      <Button
-        icon="refresh-cw"
-        label={t("media.unsaved.retry")}
-        isBusy={isRetrying}
-        onPress={onRetry}
-      />
+      <Button icon="refresh-cw" label={t("common.retry")} isBusy={isRetrying} onPress={onRetry} />
       {source.type === "video" && (
         <Button
           variant="tonal"

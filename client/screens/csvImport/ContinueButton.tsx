@@ -29,7 +29,7 @@ export function ContinueButton({ flow, error, onContinue }: ContinueButtonProps)
     <>
       <FieldError message={hasAttempted ? error : undefined} />
       <Button
-        label={t("csvImport.continue")}
+        label={t("common.continue")}
         onPress={error === undefined ? onContinue : () => setHasAttempted(true)}
       />
     </>

@@ -32,7 +32,11 @@ export function AddIncidentButton({
       onPress={onPress}
       style={[
         styles.button,
-        { backgroundColor: colors.primary, bottom: insets.bottom + BOTTOM_OFFSET },
+        {
+          backgroundColor: colors.primary,
+          boxShadow: `0 3px 10px ${colors.shadow}`,
+          bottom: insets.bottom + BOTTOM_OFFSET,
+        },
       ]}
     >
       <Icon name="plus" size={24} color="onPrimary" />
@@ -59,7 +63,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     paddingHorizontal: 14,
     borderRadius: RADII.pill,
-    boxShadow: "0 3px 10px rgba(0, 0, 0, 0.25)",
   },
   label: { paddingHorizontal: 6 },
 });

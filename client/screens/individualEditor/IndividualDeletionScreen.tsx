@@ -19,7 +19,7 @@ const COUNT_LABELS = [
   ["incidentCount", "common.incidentCount"],
   ["dailyLogCount", "common.dailyLogCount"],
   ["noteCount", "common.noteCount"],
-  ["interventionCount", "individualEditor.deletion.interventionCount"],
+  ["interventionCount", "common.interventionCount"],
   ["mediaCount", "common.mediaCount"],
 ] as const;
 

@@ -44,8 +44,8 @@ export function MediaFilterSheet({
 
   function describeIncident({ photoCount, videoCount, behaviourIds }: IncidentListItem): string {
     return [
-      photoCount > 0 && t("media.filter.photoCount", { count: photoCount }),
-      videoCount > 0 && t("media.filter.videoCount", { count: videoCount }),
+      photoCount > 0 && t("common.photoCount", { count: photoCount }),
+      videoCount > 0 && t("common.videoCount", { count: videoCount }),
       behaviourIds.map((id) => categoryLabels.get(id)).join(", "),
     ]
       .filter(Boolean)

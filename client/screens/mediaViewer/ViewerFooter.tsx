@@ -27,7 +27,7 @@ function IncidentLink({ incident }: { incident: Incident }): ReactElement {
   const { id: incidentId, individualId, severity } = incident;
   return (
     <ListRow
-      title={t("media.viewer.openIncident")}
+      title={t("common.openIncident")}
       subtitle={formatter.formatStart(incident)}
       accessibilityHint={formatter.formatSeverity(severity)}
       leading={<SeverityBadge severity={severity} />}

@@ -20,7 +20,7 @@ export function NoteHeader({ editorData }: { editorData: NoteEditorData }): Reac
   const { individualId, savedNote, incident } = editorData;
 
   if (incident) {
-    const title = t("notes.editor.openIncident");
+    const title = t("common.openIncident");
     const subtitle = formatStart(incident);
     // The incident editor can change or delete this note, so this screen must not stay beneath it.
     const action = StackActions.replace("IncidentEditor", {

@@ -84,7 +84,7 @@ export function MatchStep({ request, error, onChange, onSubmit }: MatchStepProps
     <FormContent
       footer={
         <Button
-          label={t("restore.match.submit")}
+          label={t("common.continue")}
           disabled={hasUndecidedIndividuals(preview, decisions)}
           onPress={onSubmit}
         />

@@ -5,23 +5,23 @@ import { Card } from "@/components/Card";
 import { SegmentedPicker } from "@/components/SegmentedPicker";
 import { useUpdateSettings } from "@/hooks/useUpdateSettings";
 import { useSettingsStore } from "@/stores/settingsStore";
-import type { ThemePreference } from "@/types/settings";
+import type { ThemeSetting } from "@/types/settings";
 
-const THEME_PREFERENCES: ThemePreference[] = ["system", "light", "dark"];
+const THEME_SETTINGS: ThemeSetting[] = ["system", "light", "dark"];
 
 export function AppearanceCard(): ReactElement {
   const { t } = useTranslation();
   const updateSettings = useUpdateSettings();
-  const preference = useSettingsStore((settings) => settings.theme);
+  const themeSetting = useSettingsStore((settings) => settings.theme);
   return (
     <Card icon="moon" title={t("settings.appearance")}>
       <SegmentedPicker
         label={t("settings.appearance")}
-        segments={THEME_PREFERENCES.map((value) => ({
+        segments={THEME_SETTINGS.map((value) => ({
           value,
           label: t(`settings.themes.${value}`),
         }))}
-        value={preference}
+        value={themeSetting}
         onSelect={(theme) => updateSettings({ theme })}
       />
     </Card>

@@ -12,7 +12,7 @@ import type { MailAdapter, PrintAdapter, SharingAdapter } from "./sharing";
 import type {
   AuthenticationAdapter,
   BackButtonAdapter,
-  HapticsAdapter,
+  HapticFeedbackAdapter,
   KeyValueAdapter,
   LifecycleAdapter,
   LocaleAdapter,
@@ -30,7 +30,7 @@ export interface Adapters {
   databaseFile: DatabaseFileAdapter;
   filePicker: FilePickerAdapter;
   fileSystem: FileSystemAdapter;
-  haptics: HapticsAdapter;
+  haptics: HapticFeedbackAdapter;
   keyValue: KeyValueAdapter;
   lifecycle: LifecycleAdapter;
   locale: LocaleAdapter;

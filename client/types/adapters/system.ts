@@ -16,7 +16,7 @@ export interface LocaleAdapter {
 
 export type HapticEffect = "selection" | "impact" | "success" | "error";
 
-export interface HapticsAdapter {
+export interface HapticFeedbackAdapter {
   /** Never throws. */
   playEffect(effect: HapticEffect): void;
 }

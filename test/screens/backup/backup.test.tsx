@@ -7,7 +7,13 @@ import { getSharedFile } from "../../fakes/device";
 import { buildIncident, insertIndividual, insertNote } from "../../fixtures";
 import { createCaregiverDevice, listTemporaryUris, readEntries } from "../../fixtures/backup";
 import { launchApp, restartApp } from "../../support/app";
-import { enterText, openIndividual, pressButton, pressByRole } from "../../support/interactions";
+import {
+  enterText,
+  openIndividual,
+  pressButton,
+  pressByRole,
+  selectMenuAction,
+} from "../../support/interactions";
 
 const DIRECTORY_URI = "file:///external";
 const PROMPT_TITLE = "Keep a copy of your records";
@@ -118,8 +124,7 @@ describe("Send to another caregiver", () => {
   async function openExchangeForm() {
     await launchApp(device);
     await openIndividual("Maya");
-    await pressButton("More options");
-    await pressButton("Send to another caregiver");
+    await selectMenuAction("Send to another caregiver");
     await pressByRole("switch", "Protect with a password");
     await enterText("Your name", "Ms Lee");
   }

@@ -2,13 +2,11 @@ import { screen, within } from "@testing-library/react-native";
 
 import { LIGHT_THEME } from "@/constants/theme";
 
-import { createFakeDevice, type FakeDevice } from "../../fakes/device";
 import {
   buildMedicationDose,
   findCategory,
   insertDailyLog,
   insertIncident,
-  insertIndividual,
   insertIntervention,
   insertNote,
 } from "../../fixtures";
@@ -18,16 +16,17 @@ import {
   openIndividual,
   pressButton,
   pressElement,
-  setLifecycleState,
+  suspendAppUntil,
 } from "../../support/interactions";
+import { createDeviceWithIndividual } from "../../support/records";
 import { setTimeZone } from "../../support/timeZone";
 
-let device: FakeDevice;
-let individualId: string;
+let device;
+let individualId;
 
 beforeEach(async () => {
-  device = await createFakeDevice();
-  individualId = (await insertIndividual(device.repositories, { name: "Maya" })).id;
+  device = await createDeviceWithIndividual();
+  individualId = device.individualId;
 });
 
 const addIncident = (overrides) =>
@@ -37,12 +36,6 @@ const getDayCell = (date: string) => screen.getByTestId(`calendar-day-${date}`);
 async function openCalendar(settings?) {
   await launchApp(device, settings);
   await openIndividual("Maya");
-}
-
-async function resumeAt(instant: string) {
-  await setLifecycleState(device, "background");
-  jest.setSystemTime(Date.parse(instant));
-  await setLifecycleState(device, "active");
 }
 
 describe("month grid", () => {
@@ -148,7 +141,7 @@ describe("time zones", () => {
     jest.setSystemTime(Date.parse("2026-06-30T23:55+01:00"));
     await openCalendar();
 
-    await resumeAt("2026-07-01T07:00+01:00");
+    await suspendAppUntil(device, "2026-07-01T07:00+01:00");
 
     expect(getDayCell("2026-07-01")).toBeChecked();
   });
@@ -157,7 +150,7 @@ describe("time zones", () => {
     await openCalendar();
     await pressElement(getDayCell("2026-06-03"));
 
-    await resumeAt("2026-06-11T07:00+01:00");
+    await suspendAppUntil(device, "2026-06-11T07:00+01:00");
 
     expect(getDayCell("2026-06-03")).toBeChecked();
   });

@@ -7,7 +7,7 @@ import { SUGGESTED_ICONS } from "@/constants/suggestedIcons";
 import { findCategory, insertIncident } from "../../fixtures";
 import { flushUpdates, launchApp, restartApp } from "../../support/app";
 import { enterText, openIndividual, pressButton, pressByRole } from "../../support/interactions";
-import { createDeviceWithIndividual } from "../incidentEditor/support";
+import { createDeviceWithIndividual } from "../../support/records";
 
 // Reanimated warns that the scroll view has no native tag, which the test renderer never assigns.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });

@@ -10,7 +10,12 @@ import {
   insertNote,
 } from "../../fixtures";
 import { launchApp } from "../../support/app";
-import { openIndividual, pressButton, pressByRole } from "../../support/interactions";
+import {
+  openIndividual,
+  pressButton,
+  pressByRole,
+  selectMenuAction,
+} from "../../support/interactions";
 
 let device;
 let repositories;
@@ -27,8 +32,7 @@ beforeEach(async () => {
 async function openFromIndividual() {
   await launchApp(device);
   await openIndividual("Maya");
-  await pressButton("More options");
-  await pressButton("Export CSV");
+  await selectMenuAction("Export CSV");
 }
 
 async function openFromSettings() {

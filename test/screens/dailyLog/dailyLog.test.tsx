@@ -3,22 +3,22 @@ import { screen, within } from "@testing-library/react-native";
 import { toLocalDate } from "@/lib/dates/localDate";
 
 import { delayWrites, failWrites, openDailyLog, WRITE_DELAY_MS } from "./support";
-import { createFakeDevice, type FakeDevice } from "../../fakes/device";
-import { insertDailyLog, insertIncident, insertIndividual } from "../../fixtures";
+import { insertDailyLog, insertIncident } from "../../fixtures";
 import { advanceTime, TODAY } from "../../support/app";
 import {
   confirmDatePicker,
   pressButton,
   pressElement,
-  setLifecycleState,
+  suspendAppUntil,
 } from "../../support/interactions";
+import { createDeviceWithIndividual } from "../../support/records";
 
-let device: FakeDevice;
-let individualId: string;
+let device;
+let individualId;
 
 beforeEach(async () => {
-  device = await createFakeDevice();
-  individualId = (await insertIndividual(device.repositories, { name: "Maya" })).id;
+  device = await createDeviceWithIndividual();
+  individualId = device.individualId;
 });
 
 function listStoredLogs() {
@@ -52,7 +52,7 @@ describe("autosave", () => {
     delayWrites(device);
 
     await pressElement(getSegment("Gluten", "Some"));
-    expect(screen.queryByTestId("saved-indicator")).not.toBeOnTheScreen();
+    expect(screen.queryByTestId("saved-indicator")).toBeNull();
 
     await advanceTime(WRITE_DELAY_MS);
     expect(screen.getByTestId("saved-indicator")).toBeOnTheScreen();
@@ -122,7 +122,7 @@ describe("day status", () => {
     await openDailyLog(device);
 
     expect(screen.getByText("1 incident this day")).toBeOnTheScreen();
-    expect(screen.queryByRole("button", { name: "No incidents" })).not.toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "No incidents" })).toBeNull();
   });
 
   it.each([
@@ -181,9 +181,7 @@ describe("date selection", () => {
     jest.setSystemTime(Date.parse("2026-06-10T23:55+01:00"));
     await openDailyLog(device);
     await pressElement(getSegment("Gluten", "Some"));
-    await setLifecycleState(device, "background");
-    jest.setSystemTime(Date.parse("2026-06-11T07:00+01:00"));
-    await setLifecycleState(device, "active");
+    await suspendAppUntil(device, "2026-06-11T07:00+01:00");
 
     await pressElement(getSegment("Gluten", "High"));
 

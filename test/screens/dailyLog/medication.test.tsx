@@ -1,20 +1,20 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { delayWrites, failWrites, openDailyLog, WRITE_DELAY_MS } from "./support";
-import { createFakeDevice, type FakeDevice } from "../../fakes/device";
-import { buildMedicationDose, insertDailyLog, insertIndividual } from "../../fixtures";
+import { buildMedicationDose, insertDailyLog } from "../../fixtures";
 import { advanceTime, flushUpdates, TODAY } from "../../support/app";
 import { confirmTimePicker, enterText, pressButton } from "../../support/interactions";
+import { createDeviceWithIndividual } from "../../support/records";
 
 const MELATONIN = { name: "Melatonin", dose: "2 mg", time: "19:30" };
 const EARLIER_DATE = "2026-06-05";
 
-let device: FakeDevice;
-let individualId: string;
+let device;
+let individualId;
 
 beforeEach(async () => {
-  device = await createFakeDevice();
-  individualId = (await insertIndividual(device.repositories, { name: "Maya" })).id;
+  device = await createDeviceWithIndividual();
+  individualId = device.individualId;
 });
 
 function insertMelatoninLog(date: string) {
@@ -163,6 +163,6 @@ describe("Same as last time", () => {
 
     await openDailyLog(device);
 
-    expect(screen.queryByLabelText("Same as last time")).not.toBeOnTheScreen();
+    expect(screen.queryByLabelText("Same as last time")).toBeNull();
   });
 });

@@ -3,19 +3,18 @@ import { screen } from "@testing-library/react-native";
 import { AUTOSAVE_INTERVAL_MS } from "@/hooks/useDraftAutosave";
 import { getStartTime } from "@/lib/dates/incidentStart";
 
-import {
-  attachPhoto,
-  createDeviceWithIndividual,
-  isEditorOpen,
-  listIncidents,
-  openNewIncident,
-  openSavedIncident,
-  selectSeverity,
-} from "./support";
+import { attachPhoto, isEditorOpen, openNewIncident, openSavedIncident } from "./support";
 import { insertDraft, insertIncident } from "../../fixtures";
 import { advanceTime, launchApp, restartApp } from "../../support/app";
-import { enterText, pressButton, pressByRole, setLifecycleState } from "../../support/interactions";
-import { injectDiskFull } from "../../unit/database/support";
+import {
+  enterText,
+  pressButton,
+  pressByRole,
+  selectSeverity,
+  setLifecycleState,
+} from "../../support/interactions";
+import { createDeviceWithIndividual, listIncidents } from "../../support/records";
+import { injectDiskFull } from "../../support/sqlFaults";
 
 let device;
 

@@ -3,15 +3,8 @@ import { ScrollView } from "react-native";
 
 import { getStartTime } from "@/lib/dates/incidentStart";
 
-import {
-  createDeviceWithIndividual,
-  isEditorOpen,
-  listIncidents,
-  openNewIncident,
-  selectMenuAction,
-  selectSeverity,
-} from "./support";
-import { findCategory, insertIndividual } from "../../fixtures";
+import { isEditorOpen, openNewIncident } from "./support";
+import { insertIndividual } from "../../fixtures";
 import { advanceTime, flushUpdates } from "../../support/app";
 import {
   confirmTimePicker,
@@ -19,19 +12,18 @@ import {
   pressButton,
   pressByRole,
   pressElement,
+  selectMenuAction,
+  selectSeverity,
 } from "../../support/interactions";
+import { createDeviceWithIndividual, getCategoryId, listIncidents } from "../../support/records";
+import { injectDelay, injectDiskFull } from "../../support/sqlFaults";
 import { setTimeZone } from "../../support/timeZone";
-import { injectDiskFull } from "../../unit/database/support";
 
 let device;
 
 beforeEach(async () => {
   device = await createDeviceWithIndividual();
 });
-
-async function getCategoryId(label: string) {
-  return (await findCategory(device.repositories, label)).id;
-}
 
 it("saves every field and returns to the previous screen", async () => {
   await openNewIncident(device);
@@ -60,12 +52,12 @@ it("saves every field and returns to the previous screen", async () => {
   expect(incident).toMatchObject({
     durationMin: 10,
     severity: 4,
-    behaviourIds: [await getCategoryId("Crying"), await getCategoryId("Shouting")],
-    precipitatorIds: [await getCategoryId("Transition")],
-    locationId: await getCategoryId("Home"),
-    responseIds: [await getCategoryId("Gave space")],
-    mitigatorIds: [await getCategoryId("Headphones")],
-    resolutionId: await getCategoryId("Left the place"),
+    behaviourIds: [await getCategoryId(device, "Crying"), await getCategoryId(device, "Shouting")],
+    precipitatorIds: [await getCategoryId(device, "Transition")],
+    locationId: await getCategoryId(device, "Home"),
+    responseIds: [await getCategoryId(device, "Gave space")],
+    mitigatorIds: [await getCategoryId(device, "Headphones")],
+    resolutionId: await getCategoryId(device, "Left the place"),
     noteCount: 1,
   });
   expect(screen.getByRole("button", { name: "Add incident" })).toBeOnTheScreen();
@@ -165,7 +157,10 @@ describe("choices", () => {
     expect(screen.getByLabelText("Dog barking")).toBeChecked();
 
     await pressButton("Save");
-    const precipitatorIds = [await getCategoryId("Transition"), await getCategoryId("Dog barking")];
+    const precipitatorIds = [
+      await getCategoryId(device, "Transition"),
+      await getCategoryId(device, "Dog barking"),
+    ];
     expect(await listIncidents(device)).toMatchObject([
       { severity: 3, precipitatorIds, noteCount: 1 },
     ]);
@@ -189,13 +184,7 @@ describe("saving", () => {
     await openNewIncident(device);
     await selectSeverity(2);
     await enterText("Note", "Fire alarm");
-    const { executeStatement } = device.sqlDriver;
-    device.sqlDriver.executeStatement = async (sql, parameters) => {
-      if (/INSERT INTO incidents\b/.test(sql)) {
-        await new Promise((resolve) => setTimeout(resolve, 1000));
-      }
-      return executeStatement(sql, parameters);
-    };
+    injectDelay(device.sqlDriver, /INSERT INTO incidents\b/, 1000);
 
     for (let tapCount = 0; tapCount < 3; tapCount += 1) {
       await pressButton("Save");

@@ -2,15 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { LONG_TOAST_TIMEOUT_MS } from "@/components/ToastHost";
 
-import {
-  createDeviceWithIndividual,
-  isEditorOpen,
-  listIncidents,
-  openNewIncident,
-  openSavedIncident,
-  selectMenuAction,
-  selectSeverity,
-} from "./support";
+import { isEditorOpen, openNewIncident, openSavedIncident } from "./support";
 import {
   findCategory,
   insertIncident,
@@ -26,7 +18,10 @@ import {
   openIndividual,
   pressButton,
   pressElement,
+  selectMenuAction,
+  selectSeverity,
 } from "../../support/interactions";
+import { createDeviceWithIndividual, listIncidents } from "../../support/records";
 import { setTimeZone } from "../../support/timeZone";
 
 let device;

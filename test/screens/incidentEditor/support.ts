@@ -1,16 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { createFakeDevice, type FakeDevice } from "../../fakes/device";
-import { insertIndividual } from "../../fixtures";
+import { type FakeDevice } from "../../fakes/device";
 import { launchApp } from "../../support/app";
-import { openIndividual, pressButton, pressByRole } from "../../support/interactions";
-import { FIRST_PAGE, OLDEST_FIRST } from "../../unit/database/support";
-
-export async function createDeviceWithIndividual(overrides = {}) {
-  const device = await createFakeDevice();
-  const { id } = await insertIndividual(device.repositories, { name: "Maya", ...overrides });
-  return { ...device, individualId: id };
-}
+import { openIndividual, pressButton } from "../../support/interactions";
 
 export async function openNewIncident(device: FakeDevice) {
   await launchApp(device);
@@ -25,24 +17,11 @@ export async function openSavedIncident(device: FakeDevice) {
   await pressButton(/^Severity \d/);
 }
 
-export function selectSeverity(severity: number) {
-  return pressByRole("radio", new RegExp(`^Severity ${severity}`));
-}
-
-export async function selectMenuAction(name: string | RegExp) {
-  await pressButton("More options");
-  await pressButton(name);
-}
-
 export async function attachPhoto({ adapters: { fileSystem, mediaLibrary } }: FakeDevice) {
   const uri = fileSystem.writeFile("file:///cache/picked.jpg", "photo");
   mediaLibrary.pickMedia.mockResolvedValueOnce([{ uri, type: "photo", durationMs: null }]);
   await pressButton("Attach a photo or video");
   await pressButton("Import from library");
-}
-
-export function listIncidents({ repositories }: FakeDevice) {
-  return repositories.incidents.listIncidents({}, OLDEST_FIRST, FIRST_PAGE);
 }
 
 export function isEditorOpen() {

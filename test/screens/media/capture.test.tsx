@@ -7,8 +7,10 @@ import {
   openIndividual,
   pressButton,
   pressByRole,
+  selectSeverity,
   setLifecycleState,
 } from "../../support/interactions";
+import { injectDelay } from "../../support/sqlFaults";
 
 let device;
 let individualId;
@@ -43,7 +45,7 @@ async function openCameraFromEditor() {
 }
 
 async function saveIncident() {
-  await pressByRole("radio", /Severity 3/);
+  await selectSeverity(3);
   await pressButton("Save");
 }
 
@@ -76,10 +78,8 @@ describe("in the incident editor", () => {
 it("asks before a repeated Back discards the clip of an otherwise empty incident", async () => {
   await openCameraFromEditor();
   await recordVideo(20);
-  const { executeStatement } = device.sqlDriver;
   // A phone's queries finish in a later task than the one that started them.
-  device.sqlDriver.executeStatement = (...parameters) =>
-    new Promise((resolve) => setTimeout(resolve, 20)).then(() => executeStatement(...parameters));
+  injectDelay(device.sqlDriver, /SELECT/, 20);
 
   await pressButton("Close");
   while (screen.queryByTestId("camera")) {
@@ -188,7 +188,7 @@ describe("a recording that does not fit in storage", () => {
     expect(screen.getByText(/free up some space/)).toBeOnTheScreen();
     device.adapters.fileSystem.disk.availableBytes = 1e9;
 
-    await pressButton("Try again");
+    await pressButton("Retry");
 
     expect(screen.getByRole("button", { name: /^Video, 0:20/ })).toBeOnTheScreen();
   });

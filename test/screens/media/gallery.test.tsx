@@ -108,7 +108,7 @@ describe("with a general photo and an older video of an incident", () => {
   it("links to the incident", async () => {
     await openViewer(/^Video,/);
 
-    await pressButton(/^Open incident/);
+    await pressButton(/^Open the incident/);
 
     expect(screen.getByRole("radio", { name: /Severity 3/ })).toBeChecked();
   });

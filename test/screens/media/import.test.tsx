@@ -6,7 +6,12 @@ import { createFakeDevice } from "../../fakes/device";
 import { insertIndividual } from "../../fixtures";
 import { buildVideoFile, writePhotoSource, writeVideoSource } from "../../fixtures/mediaFiles";
 import { flushUpdates, launchApp, restartApp } from "../../support/app";
-import { openIndividual, pressButton, setLifecycleState } from "../../support/interactions";
+import {
+  openIndividual,
+  pressButton,
+  selectMenuAction,
+  setLifecycleState,
+} from "../../support/interactions";
 
 let device;
 let individualId;
@@ -181,8 +186,7 @@ describe("profile photo", () => {
   }
 
   beforeEach(async () => {
-    await pressButton("More options");
-    await pressButton("Edit person");
+    await selectMenuAction("Edit person");
   });
 
   it("saves a photo that was taken with the camera", async () => {

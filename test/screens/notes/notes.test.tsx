@@ -5,17 +5,18 @@ import { LIGHT_THEME } from "@/constants/theme";
 import { AUTOSAVE_INTERVAL_MS } from "@/hooks/useDraftAutosave";
 import { useSettingsStore } from "@/stores/settingsStore";
 
-import { createFakeDevice, getSharedFile } from "../../fakes/device";
+import { getSharedFile } from "../../fakes/device";
 import { insertIncident, insertIndividual, insertNote } from "../../fixtures";
 import { advanceTime, flushUpdates, launchApp, restartApp } from "../../support/app";
 import { enterText, openIndividual, pressButton, pressByRole } from "../../support/interactions";
+import { createDeviceWithIndividual } from "../../support/records";
 
 let device;
 let individualId;
 
 beforeEach(async () => {
-  device = await createFakeDevice();
-  individualId = (await insertIndividual(device.repositories, { name: "Maya" })).id;
+  device = await createDeviceWithIndividual();
+  individualId = device.individualId;
 });
 
 const insertGeneralNote = (body) => insertNote(device.repositories, { individualId, body });

@@ -3,8 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { DARK_THEME } from "@/constants/theme";
 import { toDeviceDate } from "@/lib/dates/localDate";
 
-import { createFakeDevice } from "../../fakes/device";
-import { insertIncident, insertIndividual, insertMedia } from "../../fixtures";
+import { insertIncident, insertMedia } from "../../fixtures";
 import { launchApp, restartApp } from "../../support/app";
 import {
   enterText,
@@ -13,13 +12,14 @@ import {
   pressByRole,
   pressElement,
 } from "../../support/interactions";
+import { createDeviceWithIndividual } from "../../support/records";
 
 let device;
 let individualId;
 
 beforeEach(async () => {
-  device = await createFakeDevice();
-  individualId = (await insertIndividual(device.repositories, { name: "Maya" })).id;
+  device = await createDeviceWithIndividual();
+  individualId = device.individualId;
 });
 
 async function openSettings(settings?) {

@@ -24,7 +24,7 @@ import {
   storeMedia,
   writeDocument,
 } from "../../fixtures/backup";
-import { injectDiskFull } from "../database/support";
+import { injectDiskFull } from "../../support/sqlFaults";
 
 let source;
 let target;

@@ -2,8 +2,8 @@ import { createConnection } from "@/database/connection";
 import { selectValues } from "@/database/statements";
 import { yieldToEventLoop } from "@/lib/yieldToEventLoop";
 
-import { injectDiskFull } from "./support";
 import { createSqlDriver } from "../../fakes/sqlDriver";
+import { injectDiskFull } from "../../support/sqlFaults";
 
 let driver;
 let connection;

@@ -1,6 +1,6 @@
 import { selectValues } from "@/database/statements";
 
-import { injectDiskFull, openTestDatabase, readDatabaseFiles, setUpDatabaseFile } from "./support";
+import { openTestDatabase, readDatabaseFiles, setUpDatabaseFile } from "./support";
 import {
   buildMedicationDose,
   findCategory,
@@ -12,6 +12,7 @@ import {
   insertMedia,
   insertNote,
 } from "../../fixtures";
+import { injectDiskFull } from "../../support/sqlFaults";
 
 const MARKER = "Zebediah";
 const file = setUpDatabaseFile();

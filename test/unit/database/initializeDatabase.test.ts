@@ -5,9 +5,10 @@ import { initializeDatabase, MIGRATIONS } from "@/database/initializeDatabase";
 import { openRepositories } from "@/database/openRepositories";
 import { selectValues } from "@/database/statements";
 
-import { injectDiskFull, openTestDatabase, setUpDatabaseFile } from "./support";
+import { openTestDatabase, setUpDatabaseFile } from "./support";
 import { createSqlDriver } from "../../fakes/sqlDriver";
 import { findCategory } from "../../fixtures";
+import { injectDiskFull } from "../../support/sqlFaults";
 
 const PAGE_SIZE = 4096;
 const file = setUpDatabaseFile();

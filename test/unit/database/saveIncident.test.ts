@@ -1,6 +1,6 @@
 import { createId } from "@/lib/createId";
 
-import { injectDiskFull, openTestDatabase } from "./support";
+import { openTestDatabase } from "./support";
 import {
   buildIncident,
   buildNote,
@@ -12,6 +12,7 @@ import {
   insertMedia,
   insertNote,
 } from "../../fixtures";
+import { injectDiskFull } from "../../support/sqlFaults";
 
 let driver;
 let repositories;

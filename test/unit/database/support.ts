@@ -20,17 +20,6 @@ export async function openTestDatabase(filePath?: string) {
   return { driver, repositories: await openRepositories(driver) };
 }
 
-/** Makes every later driver call whose SQL matches `pattern` fail as on a full disk. */
-export function injectDiskFull(driver, pattern: RegExp) {
-  for (const methodName of ["executeScript", "executeStatement"]) {
-    const executeSql = driver[methodName];
-    driver[methodName] = (sql, parameters) =>
-      pattern.test(sql)
-        ? Promise.reject(new Error("database or disk is full"))
-        : executeSql(sql, parameters);
-  }
-}
-
 /** Gives each test of the calling file a database path in its own temporary directory. */
 export function setUpDatabaseFile() {
   const file = { path: "" };

@@ -2,12 +2,11 @@ import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useState } from "react";
 
 import { useServices } from "@/contexts/ServicesContext";
+import { LIVE_QUERY_KEY, refreshQueries } from "@/hooks/createQueryClient";
+import { useForegroundEffect } from "@/hooks/useForegroundEffect";
 import { hasErrorCode } from "@/lib/errors";
 import { compressStoredVideo } from "@/lib/media/compressStoredVideo";
 import { useMediaStore } from "@/stores/mediaStore";
-
-import { LIVE_QUERY_KEY, refreshQueries } from "./createQueryClient";
-import { useForegroundEffect } from "./useForegroundEffect";
 
 /**
  * Compresses pending videos one at a time. The database is the queue: a job resumes after a process

@@ -1,10 +1,9 @@
 import { useEffect, useEffectEvent } from "react";
 
 import { useServices } from "@/contexts/ServicesContext";
+import { useMediaImport } from "@/hooks/useMediaImport";
 import { importPendingSelection, readPickerOwner } from "@/lib/media/librarySelection";
 import type { MediaOwner } from "@/types/entities";
-
-import { useMediaImport } from "./useMediaImport";
 
 /** Imports, at launch, a selection that the picker returned after Android killed the process. */
 export function usePendingSelection(): void {
