@@ -4,22 +4,18 @@ import { LONG_TOAST_TIMEOUT_MS } from "@/components/ToastHost";
 
 import { insertDraft, insertIncident } from "../fixtures";
 import { delayWrites, openDailyLog, WRITE_DELAY_MS } from "./dailyLog/support";
-import {
-  createDeviceWithIndividual,
-  listIncidents,
-  openNewIncident,
-  openSavedIncident,
-  selectMenuAction,
-  selectSeverity,
-} from "./incidentEditor/support";
+import { openNewIncident, openSavedIncident } from "./incidentEditor/support";
 import { advanceTime, flushUpdates, launchApp } from "../support/app";
 import {
   enterText,
   openIndividual,
   pressButton,
   pressByRole,
+  selectMenuAction,
+  selectSeverity,
   setLifecycleState,
 } from "../support/interactions";
+import { createDeviceWithIndividual, listIncidents } from "../support/records";
 
 let device;
 
