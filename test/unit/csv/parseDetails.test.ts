@@ -1,4 +1,4 @@
-import { parseColumn, parseRow, parseText } from "./support";
+import { parseColumn, parseRecords, parseRow, parseText } from "./support";
 
 describe("severity", () => {
   it.each([
@@ -53,11 +53,14 @@ describe("severity", () => {
     });
   });
 
-  it("asks when the header declares another scale", () => {
-    expect(parseText("Date,Intensity (1-10)\n2026-06-03,5").questions).toMatchObject([
-      { kind: "severityScale" },
-    ]);
-  });
+  it.each(["Intensity (1-10)", "Intensity (1=low, 10=high)", "Severity (1 = worst, 5 = mildest)"])(
+    "asks when the header %j declares another scale",
+    (header) => {
+      expect(parseText(`Date,"${header}"\n2026-06-03,5`).questions).toMatchObject([
+        { kind: "severityScale" },
+      ]);
+    },
+  );
 
   it("applies the answered scale", () => {
     expect(parseRow({ Severity: "3.0" }, { severityScale: new Map([["3", 5]]) }).severity).toBe(5);
@@ -86,11 +89,30 @@ describe("severity", () => {
       { lineNumber: 3, reason, value },
     ]);
   });
+});
 
-  it.each(["", "No incidents"])("does not turn a dated row with %j into an incident", (cell) => {
-    const { errors } = parseText(`Date,Behaviour\n2026-06-03,${cell}`, { defaultSeverity: 2 });
+describe("a dated row", () => {
+  const parseDatedRow = (record) =>
+    parseRecords([{ Severity: "", ...record }], { defaultSeverity: 2 });
 
-    expect(errors).toMatchObject([{ reason: "noDetails" }]);
+  it.each([
+    { Behaviour: "" },
+    { Behaviour: "No incidents" },
+    { Behaviour: "No incidents", Notes: "Great day" },
+    { Behaviour: "None", Time: "09:00", Setting: "Classroom" },
+    { Behaviour: "", Day: "Wednesday", Staff: "Ms Roy" },
+    { Behaviour: "", "Behaviour: Biting": "FALSE" },
+  ])("with %j is not an incident", (record) => {
+    expect(parseDatedRow(record).errors).toMatchObject([{ reason: "noDetails" }]);
+  });
+
+  it.each([
+    { Behaviour: "", Notes: "Threw a chair" },
+    { Behaviour: "", Time: "09:00" },
+    { Behaviour: "None", Severity: "Mild" },
+    { Behaviour: "Crying", "Other behaviour": "None" },
+  ])("with %j is an incident", (record) => {
+    expect(parseDatedRow(record).rows).toHaveLength(1);
   });
 });
 

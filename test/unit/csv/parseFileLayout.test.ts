@@ -137,8 +137,16 @@ describe("column mapping", () => {
     expect(detectFields([header], false)).toEqual([field]);
   });
 
-  it("prefers a date column to a form's submission timestamp", () => {
-    expect(detectFields(["Timestamp", "Date of incident"], false)).toEqual(["note", "date"]);
+  it.each([
+    ["Date of incident", "Timestamp", "date"],
+    ["Date of incident", "Date logged", "date"],
+    ["Student name", "Name", "individual"],
+    ["Time", "Bed time", "time"],
+    ["Time of incident", "Number of times", "time"],
+    ["Duration (in minutes)", "Session length", "duration"],
+    ["Behaviour", "Replacement behaviour", "behaviour"],
+  ])("prefers %j to an earlier %j", (header, earlierHeader, field) => {
+    expect(detectFields([earlierHeader, header], false)).toEqual(["note", field]);
   });
 
   it("moves the previous date column into the note when another is assigned", () => {

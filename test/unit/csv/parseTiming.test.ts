@@ -211,3 +211,14 @@ it.each([
 ])("lists the row %j as %s", (record, reason) => {
   expect(parseRecords([record])).toMatchObject({ rows: [], errors: [{ lineNumber: 2, reason }] });
 });
+
+it("applies a separate am or pm column to the time", () => {
+  expect(parseRow({ Time: "7:30", "AM/PM": "PM" })).toMatchObject({ localTime: "19:30", note: "" });
+});
+
+it("does not read hours from a minutes-and-seconds value that a spreadsheet reformatted", () => {
+  expect(parseRow({ "Duration (mm:ss)": "05:30:00" })).toMatchObject({
+    durationMin: null,
+    note: "Duration (mm:ss): 05:30:00",
+  });
+});

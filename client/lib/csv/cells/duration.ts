@@ -62,6 +62,10 @@ function parseMinutes(
     return Number(text) * unitMin;
   }
   const [, first, second, third, hourUnit, minuteUnit] = COLON_SEPARATED.exec(text) ?? [];
+  // A spreadsheet rewrites a typed 5:30 as 05:30:00, which could also be a true five and a half hours.
+  if (format === "minutesSeconds" && third === "00" && Number(first) > 0) {
+    return null;
+  }
   if (first !== undefined) {
     const hasHours = Boolean(third ?? hourUnit) || (!minuteUnit && format === "hoursMinutes");
     return hasHours

@@ -70,12 +70,16 @@ export function parseExportedLabels(cell: string, kind: CategoryKind): LabelCell
   return partitionItems(splitText(cell, /;/), kind);
 }
 
+export function isUnticked(cell: string): boolean {
+  return UNTICKED.test(cell);
+}
+
 /** In a checklist, a tick under "Hitting" or "Behaviour: Hitting" stands for that label. */
 export function resolveTick(cell: string, header: string): string {
   if (TICKED.test(cell)) {
     return header.replace(/^.*?(: | - | \[)|\]$|\?$/g, "");
   }
-  return UNTICKED.test(cell) ? "" : cell;
+  return isUnticked(cell) ? "" : cell;
 }
 
 /** `knownKeys` holds results of `createLabelKey`. */

@@ -4,7 +4,10 @@ const MAX_HEADER_LENGTH = 200;
 
 /** Headers that contain a field's keyword but hold something else. */
 const UNRELATED_HEADER =
-  /\b(birth|dob|id|function|frequency|count|entered|recorded|reported|submitted|created|updated|modified|signed|notified|contacted|review(ed)?|follow up|time out|(student|child|pupil|client)( s)? (response|reaction))\b/;
+  /\b(birth|dob|id|function|frequency|count|number of times|replacement|entered|logged|recorded|reported|submitted|created|updated|modified|signed|notified|contacted|review(ed)?|follow up|time out|(student|child|pupil|client)( s)? (response|reaction))\b/;
+
+/** A form adds these for its submission time and its submitter. */
+const FORM_HEADER = /^(time ?stamp|name)$/;
 
 /** The first match wins: "Behaviour intensity" is a severity and "Time of behaviour" a time. */
 const FIELD_PATTERNS: [ColumnField, RegExp][] = [
@@ -28,7 +31,7 @@ const FIELD_PATTERNS: [ColumnField, RegExp][] = [
   ["behaviour", /\b(behaviou?rs?|what did you see)\b|^(b|what happened)$/],
   [
     "individual",
-    /^(name of )?(individual|student|client|child|pupil|learner|person|patient)( ?s)?( (full |first )?name| initials)?$|^((full|first) )?name$/,
+    /^(name of )?(individual|student|client|child|pupil|learner|person|patient)( ?s)?( (full |first )?name| initials)?$|^((full|first) |fore)?name$/,
   ],
 ];
 
@@ -57,18 +60,27 @@ export function normalizeHeader(header: string): string {
     .trim();
 }
 
-function matchWords(text: string): ColumnField | null {
-  const words = normalizeHeader(text);
+/** The words before an explanation, as in "Antecedent (note the time and place)". */
+function getHeaderTitle(header: string): string {
+  return normalizeHeader(header.split(/[(:\n]| [-–] /, 1)[0] ?? "");
+}
+
+function matchWords(words: string): ColumnField | null {
   return FIELD_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
 }
 
-/** Prefers the words before an explanation, as in "Antecedent (note the time and place)". */
 export function matchHeader(header: string): ColumnField | null {
-  const [title = ""] = header.split(/[(:\n]| [-–] /, 1);
-  if (UNRELATED_HEADER.test(normalizeHeader(title))) {
+  const title = getHeaderTitle(header);
+  if (UNRELATED_HEADER.test(title)) {
     return null;
   }
-  return matchWords(title) ?? matchWords(header);
+  return matchWords(title) ?? matchWords(normalizeHeader(header));
+}
+
+/** Of the headers that match one field, the lowest rank takes it: "Time" precedes "Bed time". */
+function rankHeader(header: string): number {
+  const title = getHeaderTitle(header);
+  return FORM_HEADER.test(title) ? MAX_HEADER_LENGTH : title.split(" ").length;
 }
 
 /** A column that matches no field, or one that another column has taken, goes into the note. */
@@ -77,13 +89,17 @@ export function detectFields(headers: string[], isOwnExport: boolean): ColumnFie
     const ownField = OWN_EXPORT_FIELDS.find((field) => field === normalizeHeader(header));
     return (isOwnExport ? ownField : undefined) ?? matchHeader(header) ?? "note";
   });
-  // Beside a date column, a form's timestamp is the time of submission.
-  const timestampIndex = headers.findIndex((header) => /^time ?stamp$/i.test(header));
-  if (timestampIndex >= 0 && fields.filter((field) => field === "date").length > 1) {
-    fields[timestampIndex] = "note";
+
+  function findBestIndex(field: ColumnField): number {
+    const ranks = headers.map((header, index) =>
+      fields[index] === field ? rankHeader(header) : Infinity,
+    );
+    return ranks.indexOf(Math.min(...ranks));
   }
+
+  const bestIndexes = [...new Set(fields)].map(findBestIndex);
   return fields.map((field, index) =>
-    isRepeatableField(field) || fields.indexOf(field) === index ? field : "note",
+    isRepeatableField(field) || bestIndexes.includes(index) ? field : "note",
   );
 }
 

@@ -14,8 +14,6 @@ import type {
 import { removePlaceholder } from "../cells/placeholder";
 
 const KNOWN_INTAKE_LEVELS: IntakeLevel[] = ["none", "some", "high"];
-const IDENTIFYING_FIELDS: ColumnField[] = ["individual", "date", "ignored"];
-const NO_INCIDENT = /^(no (incidents?|behaviou?rs?|issues?)( today)?|none|absent)\.?$/i;
 
 /** 32-bit FNV-1a over UTF-16 code units. */
 function computeChecksum(text: string): number {
@@ -24,17 +22,6 @@ function computeChecksum(text: string): number {
     hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
   }
   return hash >>> 0;
-}
-
-/** True for a template row with a prefilled date, or one that says that nothing happened. */
-function isWithoutDetails(cells: string[], fields: ColumnField[]): boolean {
-  const isDetailField = (field: ColumnField): boolean => !IDENTIFYING_FIELDS.includes(field);
-  const hasDetail = (cell: string = ""): boolean =>
-    removePlaceholder(cell) !== "" && !NO_INCIDENT.test(cell);
-  return (
-    fields.some(isDetailField) &&
-    !fields.some((field, index) => isDetailField(field) && hasDetail(cells[index]))
-  );
 }
 
 function parseIntakeLevel(cell: string): IntakeLevel | null {
@@ -73,7 +60,7 @@ export function parseRecord(
   if ("reason" in timing) {
     return timing;
   }
-  if (isWithoutDetails(cells, fields)) {
+  if (!context.isIncident(cells)) {
     return { reason: "noDetails", value: "" };
   }
   const severityText = removePlaceholder(cells[fields.indexOf("severity")] ?? "");

@@ -4,8 +4,10 @@ import { CsvFileError } from "./CsvFileError";
 import { decodeFile } from "./decodeFile";
 import { detectFields, normalizeHeader } from "./detectFields";
 import { detectLayout } from "./detectLayout";
+import { joinSplitColumns } from "./joinSplitColumns";
 import { MAX_ROW_COUNT } from "./limits";
 import { readRecords } from "./readRecords";
+import { addSectionColumn, parseSectionTitle, type SectionTitle } from "./sectionTitles";
 import type { ColumnField, CsvRecord, CsvTable, RowError } from "./types";
 import { isDateCell } from "../cells/date";
 import { DAY_HEADERS, removeFormulaGuard } from "../exportFormat";
@@ -46,13 +48,22 @@ export function* readTable(bytes: Uint8Array): BatchedTask<CsvTable> {
   const headerLineNumber = header?.lineNumber ?? 0;
   const records: CsvRecord[] = [];
   const errors: RowError[] = [];
+  const titles: SectionTitle[] = [];
   let skippedRowCount = 0;
   for (const { lineNumber, cells, hasQuoteError, fraction } of readRecords(text, delimiter)) {
     if (!header && cells.length > headers.length) {
       headers = cells.map(() => "");
     }
     const extraCell = cells.slice(headers.length).find(Boolean);
-    if (lineNumber <= headerLineNumber || isRepeatedHeader(cells, headers) || isTotalsRow(cells)) {
+    const title = parseSectionTitle(cells, records.length);
+    if (title && !cells.some(isDateCell) && !isRepeatedHeader(cells, headers)) {
+      titles.push(title);
+      skippedRowCount += 1;
+    } else if (
+      lineNumber <= headerLineNumber ||
+      isRepeatedHeader(cells, headers) ||
+      isTotalsRow(cells)
+    ) {
       skippedRowCount += Number(lineNumber !== headerLineNumber);
     } else if (hasQuoteError) {
       errors.push({ lineNumber, reason: "unbalancedQuote", value: cells.join("") });
@@ -76,5 +87,6 @@ export function* readTable(bytes: Uint8Array): BatchedTask<CsvTable> {
 
   const isOwnExport = includesHeaders(headers, OWN_EXPORT_HEADERS);
   const fields = addDateField(detectFields(headers, isOwnExport), records[0]);
-  return { headers, fields, records, errors, skippedRowCount, isOwnExport };
+  const table = { headers, fields, records, errors, skippedRowCount, isOwnExport };
+  return addSectionColumn(joinSplitColumns(table), titles);
 }

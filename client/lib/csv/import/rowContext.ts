@@ -6,6 +6,7 @@ import { MAX_FUTURE_START_MIN } from "@/constants/limits";
 import { createStartFromInstant, getStartDate, getStartTime } from "@/lib/dates/incidentStart";
 import type { CategoryKind, Severity } from "@/types/entities";
 
+import { createIncidentPredicate } from "./createIncidentPredicate";
 import { matchHeader } from "./detectFields";
 import { memoizeParser } from "./memoizeParser";
 import { createSeverityKey, getSuggestedScale } from "./severityQuestions";
@@ -37,6 +38,7 @@ export interface RowContext extends Omit<TableSurvey, "questions"> {
   dayPeriod: DayPeriod | undefined;
   /** Formatted `YYYY-MM-DD HH:mm`. */
   latestStart: string;
+  isIncident: (cells: string[]) => boolean;
   parseDuration: (cell: string) => number | null;
   parseMedications: (cell: string) => DoseValues[] | null;
   parseSeverity: (cell: string) => Severity | null;
@@ -100,6 +102,7 @@ export function createRowContext(
     dateOrder: options.dateOrder ?? survey.dateOrder,
     dayPeriod: options.dayPeriod,
     latestStart: getLatestStart(table.isOwnExport),
+    isIncident: createIncidentPredicate(table),
     parseDuration: memoizeParser((cell) => parseDuration(cell, durationUnitMin, durationFormat)),
     parseMedications: memoizeParser(parseMedications),
     parseSeverity: memoizeParser((cell) => {

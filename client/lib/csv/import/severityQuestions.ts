@@ -11,6 +11,8 @@ const MAX_VALUE_COUNT = 30;
 const OWN_MAXIMUM = 5;
 const NUMBER = /\d+(\.\d+)?/;
 const HEADER_MAXIMUM = /(?:\b[01] ?(?:[-–]|to) ?|out of |\/ ?)(\d+)/i;
+// The header defines its own levels, as in "Intensity (1 = low, 10 = high)".
+const HEADER_LEGEND = /\d ?=.*\b(\d+) ?=/s;
 const VALUE_MAXIMUM = /\d ?(?:\/|(?:out )?of) ?(\d+)/;
 
 const OWN_NAMES = new Map(
@@ -60,6 +62,7 @@ function parseScaleValue(value: ColumnValue): ScaleValue {
 function findDeclaredMaximum(header: string, values: ScaleValue[]): number | undefined {
   const text =
     HEADER_MAXIMUM.exec(header)?.[1] ??
+    HEADER_LEGEND.exec(header)?.[1] ??
     values.map(({ key }) => VALUE_MAXIMUM.exec(key)?.[1]).find(Boolean);
   return text === undefined ? undefined : Number(text);
 }
@@ -104,7 +107,7 @@ function buildScaleQuestion(
     );
   return {
     kind: "severityScale",
-    isRequired: !isOwnScale,
+    isRequired: !isOwnScale || HEADER_LEGEND.test(header),
     values: sortedValues.map(({ key, text, rowCount, isRecognized, suggestion }) => ({
       key,
       text,
