@@ -1,5 +1,5 @@
 import { createFakeDevice } from "../../fakes/device";
-import { findCategory, insertCategory, insertIncident } from "../../fixtures";
+import { findCategory, insertCategory, insertIncident, insertIndividual } from "../../fixtures";
 import {
   createBackupFile,
   createCaregiverDevice,
@@ -18,7 +18,7 @@ beforeEach(async () => {
   teacher = await createCaregiverDevice("Ms Lee", "Maya R.");
 });
 
-async function logAt({ repositories, individualId }, label) {
+async function insertIncidentAt({ repositories, individualId }, label) {
   const locationId = (await findCategory(repositories, label)).id;
   return insertIncident(repositories, { individualId, locationId });
 }
@@ -55,7 +55,7 @@ describe("individuals", () => {
   });
 
   it("keeps the records apart when the user says that it is someone else", async () => {
-    await logAt(teacher, "Classroom");
+    await insertIncidentAt(teacher, "Classroom");
 
     await sendRecords(teacher, parent, { isSameIndividual: false });
 
@@ -112,7 +112,7 @@ describe("categories", () => {
   it("matches by kind and normalized label", async () => {
     const local = await insertCategory(parent.repositories, { kind: "location", label: "Café" });
     await insertCategory(teacher.repositories, { kind: "location", label: "CAFE\u0301" });
-    const incident = await logAt(teacher, "CAFE\u0301");
+    const incident = await insertIncidentAt(teacher, "CAFE\u0301");
 
     await sendRecords(teacher, parent);
 
@@ -122,7 +122,7 @@ describe("categories", () => {
   it("does not match the same label of another kind", async () => {
     const location = await insertCategory(teacher.repositories, { kind: "location", label: "Gym" });
     await insertCategory(parent.repositories, { kind: "mitigator", label: "Gym" });
-    const incident = await logAt(teacher, "Gym");
+    const incident = await insertIncidentAt(teacher, "Gym");
 
     await sendRecords(teacher, parent);
 
@@ -130,18 +130,18 @@ describe("categories", () => {
   });
 
   it("recognizes a matched category after it is renamed here", async () => {
-    await logAt(teacher, "Classroom");
+    await insertIncidentAt(teacher, "Classroom");
     await sendRecords(teacher, parent);
     await renameCategory(parent, "Classroom", "School");
-    const incident = await logAt(teacher, "Classroom");
+    const incident = await insertIncidentAt(teacher, "Classroom");
 
     await sendRecords(teacher, parent);
 
     expect((await getLocation(parent, incident)).label).toBe("School");
   });
 
-  it("does not rename a category that this device created", async () => {
-    const incident = await logAt(teacher, "Classroom");
+  it("does not rename a category that was matched by label", async () => {
+    const incident = await insertIncidentAt(teacher, "Classroom");
     await sendRecords(teacher, parent);
     await renameCategory(parent, "Classroom", "Maya’s class");
 
@@ -155,7 +155,7 @@ describe("categories", () => {
 
     beforeEach(async () => {
       await insertCategory(teacher.repositories, { kind: "location", label: "Gym" });
-      incident = await logAt(teacher, "Gym");
+      incident = await insertIncidentAt(teacher, "Gym");
       await sendRecords(teacher, parent);
     });
 
@@ -165,6 +165,16 @@ describe("categories", () => {
       await sendRecords(teacher, parent);
 
       expect((await getLocation(parent, incident)).label).toBe("Sports hall");
+    });
+
+    it("keeps the label that another individual's incident has", async () => {
+      const { id: individualId } = await insertIndividual(teacher.repositories, { name: "Tom" });
+      const otherIncident = await insertIncidentAt({ ...teacher, individualId }, "Gym");
+      await renameCategory(parent, "Gym", "Maya’s physio");
+
+      await sendRecords(parent, teacher);
+
+      expect((await getLocation(teacher, otherIncident)).label).toBe("Gym");
     });
 
     it("keeps the label when another local category has the new one", async () => {
@@ -179,7 +189,7 @@ describe("categories", () => {
     it("archives a deleted category that a new incident needs", async () => {
       await parent.repositories.incidents.deleteIncident(incident.id);
       await parent.repositories.categories.removeCategory(incident.locationId);
-      const newIncident = await logAt(teacher, "Gym");
+      const newIncident = await insertIncidentAt(teacher, "Gym");
 
       await sendRecords(teacher, parent);
 

@@ -4,7 +4,7 @@ import type { Category, Incident } from "@/types/entities";
 import { getCategoryKey } from "../getCategoryKey";
 import { indexById } from "../snapshot";
 import { createLinkLookup } from "./aliases";
-import { countOutcome, type MergeContext } from "./context";
+import { countOutcome, getLocalId, type MergeContext } from "./context";
 import { mergeRecord, type MergeRules, mergeVersions } from "./mergeRecord";
 
 const RULES: MergeRules<"categories"> = {
@@ -18,14 +18,25 @@ interface CategoryMatches {
   unmatchedCategories: Category[];
 }
 
+function isReferenced({ id, kind }: Category, incidents: Incident[]): boolean {
+  return incidents.some((incident) => getCategoryIds(incident, kind).includes(id));
+}
+
+/** The local incidents of the individuals that the file does not cover. */
+function listUnrelatedIncidents(context: MergeContext): Incident[] {
+  const coveredIds = new Set(context.incoming.individuals.map(({ id }) => getLocalId(context, id)));
+  return context.local.incidents.filter(({ individualId }) => !coveredIds.has(individualId));
+}
+
 /**
- * Matches by ID, then by an earlier link, then by kind and label. Only an ID match is updated: a
- * category that this device created itself also labels the incidents of its other individuals.
+ * Matches by ID, then by an earlier link, then by kind and label. Only an ID match is updated, and
+ * only when that relabels no incident of an individual outside the file.
  */
 export function matchCategories(context: MergeContext): CategoryMatches {
   const localCategories = indexById(context.local.categories);
   const idsByKey = new Map(context.local.categories.map((row) => [getCategoryKey(row), row.id]));
   const findLinked = createLinkLookup(context, localCategories);
+  const unrelatedIncidents = listUnrelatedIncidents(context);
   const matches: CategoryMatches = { updatedCategories: [], unmatchedCategories: [] };
 
   function updateCategory(local: Category, incoming: Category): void {
@@ -45,7 +56,9 @@ export function matchCategories(context: MergeContext): CategoryMatches {
 
   for (const incoming of context.incoming.categories) {
     const local = localCategories.get(incoming.id);
-    if (local) {
+    if (local && isReferenced(local, unrelatedIncidents)) {
+      countOutcome(context, "categories", "unchanged");
+    } else if (local) {
       updateCategory(local, incoming);
     }
   }
@@ -59,10 +72,6 @@ export function matchCategories(context: MergeContext): CategoryMatches {
     }
   }
   return matches;
-}
-
-function isReferenced({ id, kind }: Category, incidents: Incident[]): boolean {
-  return incidents.some((incident) => getCategoryIds(incident, kind).includes(id));
 }
 
 /** A locally deleted category that one of `incidents` references is added as archived. */
