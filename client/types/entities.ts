@@ -74,13 +74,18 @@ export interface MedicationDose {
   time: LocalTime | null;
 }
 
+export interface StoredDose extends MedicationDose {
+  /** The revision of the daily log that added the dose. */
+  revisionId: string;
+}
+
 export interface DailyLog extends RevisionedRecord {
   individualId: string;
   date: LocalDate;
   gluten: IntakeLevel;
   casein: IntakeLevel;
   sleep: SleepQuality;
-  medicationDoses: MedicationDose[];
+  medicationDoses: StoredDose[];
   updatedAt: Timestamp;
 }
 

@@ -32,14 +32,16 @@ function generateDay(
 ): SampleDay {
   const date = addDays(context.today, -daysAgo);
   const dayType = [0, 6].includes(getWeekday(date)) ? "weekend" : "weekday";
+  const identity = context.createIdentity();
+  const [revisionId = identity.id] = identity.revisionIds;
   const dailyLog: DailyLog = {
-    ...context.createIdentity(),
+    ...identity,
     individualId,
     date,
     gluten: sampleRanked(context.random, ["some", "none", "high", "unknown"]),
     casein: sampleRanked(context.random, ["none", "some", "high", "unknown"]),
     sleep: sampleRanked(context.random, ["good", "poor", "ok"]),
-    medicationDoses: listDoses(context, profile, daysAgo),
+    medicationDoses: listDoses(context, profile, daysAgo).map((dose) => ({ ...dose, revisionId })),
     updatedAt: Math.min(context.now, toDeviceDate(date, "21:00").getTime()),
   };
   const sleepRateRatio = dailyLog.sleep === "poor" ? profile.poorSleepRateRatio : 1;

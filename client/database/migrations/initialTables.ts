@@ -82,6 +82,7 @@ CREATE TABLE medication_doses (
   name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND 60),
   dose TEXT NOT NULL CHECK (length(dose) <= 30),
   time TEXT CHECK (time GLOB '[0-2][0-9]:[0-5][0-9]' AND time < '24:00'),
+  revision_id TEXT NOT NULL,
   PRIMARY KEY (daily_log_id, sort_order)
 ) STRICT, WITHOUT ROWID;
 

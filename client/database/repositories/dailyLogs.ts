@@ -35,6 +35,8 @@ export function createDailyLogRepository(connection: Connection): DailyLogReposi
     saveDailyLog: (individualId, date, changes) =>
       connection.runTransaction(async (transaction) => {
         const storedLog = await selectDailyLogByDate(transaction, individualId, date);
+        const storedDoses = storedLog?.medicationDoses ?? [];
+        const revisionId = createId();
         const dailyLog = dailyLogSchema.parse({
           id: storedLog?.id ?? createId(),
           individualId,
@@ -42,9 +44,12 @@ export function createDailyLogRepository(connection: Connection): DailyLogReposi
           gluten: changes.gluten ?? storedLog?.gluten ?? "unknown",
           casein: changes.casein ?? storedLog?.casein ?? "unknown",
           sleep: changes.sleep ?? storedLog?.sleep ?? "unknown",
-          medicationDoses: changes.medicationDoses ?? storedLog?.medicationDoses ?? [],
+          medicationDoses: (changes.medicationDoses ?? storedDoses).map((dose) => ({
+            ...dose,
+            revisionId: storedDoses.find(({ id }) => id === dose.id)?.revisionId ?? revisionId,
+          })),
           updatedAt: Date.now(),
-          revisionIds: appendRevisionId(storedLog),
+          revisionIds: appendRevisionId(storedLog, revisionId),
         } satisfies DailyLog);
         await upsertDailyLogs(transaction, [dailyLog]);
         return dailyLog;

@@ -16,7 +16,8 @@ export async function selectDailyLogs(
     `SELECT id, individual_id AS individualId, date, gluten, casein, sleep,
        updated_at AS updatedAt, revision_ids AS revisionIds,
        (SELECT json_group_array(
-          json_object('id', id, 'name', name, 'dose', dose, 'time', time) ORDER BY sort_order
+          json_object('id', id, 'name', name, 'dose', dose, 'time', time, 'revisionId', revision_id)
+          ORDER BY sort_order
         ) FROM medication_doses WHERE daily_log_id = daily_logs.id) AS medicationDoses
      FROM daily_logs ${clauses}`,
     parameters,
@@ -33,13 +34,14 @@ async function replaceMedicationDoses(
   dailyLogs: DailyLog[],
 ): Promise<void> {
   const rows = dailyLogs.flatMap((dailyLog) =>
-    dailyLog.medicationDoses.map(({ id, name, dose, time }, index) => ({
+    dailyLog.medicationDoses.map(({ id, name, dose, time, revisionId }, index) => ({
       daily_log_id: dailyLog.id,
       sort_order: index,
       id,
       name: sanitizeText(name),
       dose: sanitizeText(dose),
       time,
+      revision_id: revisionId,
     })),
   );
   await transaction.executeStatement(

@@ -34,6 +34,6 @@ export const dailyLogSchema = revisionedRecordSchema.extend({
   gluten: intakeLevelSchema,
   casein: intakeLevelSchema,
   sleep: z.enum(["poor", "ok", "good", "unknown"]),
-  medicationDoses: z.array(medicationDoseSchema),
+  medicationDoses: z.array(medicationDoseSchema.extend({ revisionId: idSchema })),
   updatedAt: timestampSchema,
 }) satisfies z.ZodType<DailyLog>;

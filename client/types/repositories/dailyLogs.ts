@@ -1,9 +1,9 @@
 import type { DateRange, LocalDate } from "../dates";
 import type { DailyLog, MedicationDose } from "../entities";
 
-export type DailyLogChanges = Partial<
-  Pick<DailyLog, "gluten" | "casein" | "sleep" | "medicationDoses">
->;
+export interface DailyLogChanges extends Partial<Pick<DailyLog, "gluten" | "casein" | "sleep">> {
+  medicationDoses?: MedicationDose[];
+}
 
 export interface DailyLogRepository {
   getDailyLog(individualId: string, date: LocalDate): Promise<DailyLog | null>;

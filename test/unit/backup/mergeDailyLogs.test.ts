@@ -91,6 +91,55 @@ it("does not double a dose whose time was corrected", async () => {
   expect(await listDoses(parent)).toMatchObject([{ time: "20:00" }]);
 });
 
+describe("a dose that one caregiver removed while the other edited the log", () => {
+  beforeEach(async () => {
+    await saveDoses(parent, { name: "Ritalin" });
+    await sendRecords(parent, teacher);
+    await saveDoses(parent);
+    await saveLog(teacher, { gluten: "none" });
+  });
+
+  it("is a conflict on the device that removed it", async () => {
+    const { conflicts } = await sendRecords(teacher, parent, { side: "local" });
+
+    expect(conflicts).toMatchObject([
+      {
+        local: { record: { medicationDoses: [] } },
+        incoming: { record: { medicationDoses: [{ name: "Ritalin" }] } },
+      },
+    ]);
+  });
+
+  it("is removed from the other device when its user agrees", async () => {
+    await sendRecords(parent, teacher, { side: "incoming" });
+
+    expect(await listLogs(teacher)).toMatchObject([{ gluten: "none", medicationDoses: [] }]);
+  });
+});
+
+it("does not restore a removed dose that both caregivers had entered", async () => {
+  await saveDoses(parent, { name: "Ritalin" });
+  await saveDoses(teacher, { name: "Ritalin" });
+  await sendRecords(teacher, parent);
+  await saveDoses(parent);
+  await saveLog(teacher, { gluten: "none" });
+
+  await sendRecords(teacher, parent, { side: "local" });
+
+  expect(await listDoses(parent)).toEqual([]);
+});
+
+it("combines the doses that two caregivers added to a shared log", async () => {
+  await saveLog(parent, { sleep: "poor" });
+  await sendRecords(parent, teacher);
+  await saveDoses(parent, { name: "Iron" });
+  await saveDoses(teacher, { name: "Ritalin" });
+
+  await sendRecords(teacher, parent);
+
+  expect(await listDoses(parent)).toMatchObject([{ name: "Iron" }, { name: "Ritalin" }]);
+});
+
 describe("a deleted log that comes back under another ID", () => {
   beforeEach(async () => {
     const { id } = await saveLog(parent, { sleep: "poor" });

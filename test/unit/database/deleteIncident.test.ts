@@ -55,13 +55,13 @@ describe("restoreIncident", () => {
 
   it("restores the fingerprint that stops a second import from duplicating it", async () => {
     const incident = buildIncident({ individualId: (await insertIndividual(repositories)).id });
-    const fingerprints = new Map([[incident.id, "fingerprint"]]);
+    const fingerprints = [{ id: incident.id, fingerprint: "fingerprint" }];
     await repositories.csvImport.insertRecords({ incidents: [incident], fingerprints });
     const deletedIncident = await repositories.incidents.deleteIncident(incident.id);
 
     await repositories.incidents.restoreIncident(deletedIncident);
 
-    expect(await repositories.csvImport.getFingerprints()).toEqual(fingerprints);
+    expect((await repositories.backup.readSnapshot()).importFingerprints).toEqual(fingerprints);
   });
 
   it("dequeues the files", async () => {

@@ -35,7 +35,11 @@ it.each([
   ["a duration of 0", incidentSchema, buildIncident({ durationMin: 0 })],
   ["a duration of 600", incidentSchema, buildIncident({ durationMin: 600 })],
   ["a leap day", dailyLogSchema, buildDailyLog({ date: "2024-02-29" })],
-  ["a blank dose", medicationDoseSchema, buildMedicationDose({ dose: "" })],
+  [
+    "a blank dose",
+    dailyLogSchema,
+    buildDailyLog({ medicationDoses: [buildMedicationDose({ dose: "" })] }),
+  ],
   ["a 50,000-character note", noteSchema, buildNote({ body: " x".repeat(25_000) })],
   ["a recording over 600 s", mediaSchema, buildMedia({ type: "video", durationSec: 600.4 })],
   ["an intervention", interventionSchema, buildIntervention()],

@@ -1,6 +1,6 @@
 import { getDoseKey } from "@/lib/dailyLogs/medicationDoses";
 import { normalizeLabel } from "@/lib/text";
-import type { DailyLog, MedicationDose } from "@/types/entities";
+import type { DailyLog, MedicationDose, StoredDose } from "@/types/entities";
 
 type DoseMatcher = (first: MedicationDose, second: MedicationDose) => boolean;
 
@@ -14,8 +14,8 @@ const DOSE_MATCHERS: DoseMatcher[] = [
     normalizeLabel(first.name) === normalizeLabel(second.name),
 ];
 
-/** Pairs doses one to one, so a dose that one log lists twice is still listed twice. */
-function combineDoses(preferred: MedicationDose[], other: MedicationDose[]): MedicationDose[] {
+/** The doses of `other` that remain after pairing one to one, which keeps a dose listed twice. */
+function listUnpairedDoses(preferred: StoredDose[], other: StoredDose[]): StoredDose[] {
   const unpairedPreferred = new Set(preferred);
   const unpairedOther = new Set(other);
   for (const isMatch of DOSE_MATCHERS) {
@@ -27,16 +27,20 @@ function combineDoses(preferred: MedicationDose[], other: MedicationDose[]): Med
       }
     }
   }
-  return [...preferred, ...unpairedOther];
+  return [...unpairedOther];
 }
 
 /** Keeps every known value of both logs; `preferred` decides only those that disagree. */
 export function combineDailyLogs(preferred: DailyLog, other: DailyLog): DailyLog {
+  // A log that has the revision of a dose, but not the dose, has removed it.
+  const addedDoses = listUnpairedDoses(preferred.medicationDoses, other.medicationDoses).filter(
+    ({ revisionId }) => !preferred.revisionIds.includes(revisionId),
+  );
   return {
     ...preferred,
     gluten: preferred.gluten === "unknown" ? other.gluten : preferred.gluten,
     casein: preferred.casein === "unknown" ? other.casein : preferred.casein,
     sleep: preferred.sleep === "unknown" ? other.sleep : preferred.sleep,
-    medicationDoses: combineDoses(preferred.medicationDoses, other.medicationDoses),
+    medicationDoses: [...preferred.medicationDoses, ...addedDoses],
   };
 }

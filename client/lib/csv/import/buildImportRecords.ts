@@ -5,9 +5,11 @@ import { buildCategoryIds } from "@/lib/categories/incidentCategoryIds";
 import { createId } from "@/lib/createId";
 import { createStartFromWallClock } from "@/lib/dates/incidentStart";
 import { truncateText } from "@/lib/text";
-import type { Category, CategoryKind, RevisionedRecord } from "@/types/entities";
+import type { Timestamp } from "@/types/dates";
+import type { Category, CategoryKind, DailyLog, RevisionedRecord } from "@/types/entities";
 import type { ImportRecords } from "@/types/repositories/csvImport";
 
+import type { PlannedDailyLog } from "./planDailyLogs";
 import type { ImportPlan, NewLabel } from "./planImport";
 import { createFingerprint } from "./removeDuplicates";
 import { createLabelKey } from "../cells/labels";
@@ -27,6 +29,22 @@ function buildCategories(newLabels: NewLabel[], storedCategories: Category[]): C
     order: firstOrder + index,
     archived: false,
   }));
+}
+
+function buildDailyLog(values: PlannedDailyLog, updatedAt: Timestamp): DailyLog {
+  const revisionId = createId();
+  return {
+    ...values,
+    id: createId(),
+    revisionIds: [revisionId],
+    sleep: "unknown",
+    medicationDoses: values.medicationDoses.map((dose) => ({
+      ...dose,
+      id: createId(),
+      revisionId,
+    })),
+    updatedAt,
+  };
 }
 
 /** Prefers the exact label, because two stored labels may differ only in spacing. */
@@ -68,13 +86,7 @@ export function* buildImportRecords(
       createdAt: now,
     })),
     categories: buildCategories(plan.newLabels, storedCategories),
-    dailyLogs: plan.newDailyLogs.map((log) => ({
-      ...createRevisionedRecord(),
-      ...log,
-      sleep: "unknown",
-      medicationDoses: log.medicationDoses.map((dose) => ({ ...dose, id: createId() })),
-      updatedAt: now,
-    })),
+    dailyLogs: plan.newDailyLogs.map((values) => buildDailyLog(values, now)),
     incidents: [],
     notes: [],
     fingerprints: [],

@@ -8,7 +8,7 @@ import type { DailyValues } from "./types";
 
 const ASCENDING_LEVELS: IntakeLevel[] = ["unknown", "none", "some", "high"];
 
-interface PlannedDailyLog extends DailyValues {
+export interface PlannedDailyLog extends DailyValues {
   individualId: string;
   date: LocalDate;
 }
