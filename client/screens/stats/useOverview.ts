@@ -2,10 +2,10 @@ import type { UseQueryResult } from "@tanstack/react-query";
 
 import type { CategoryFilter } from "@/components/CategoryFilterSheet";
 import { useCurrentIndividual } from "@/contexts/IndividualContext";
-import { useRegionConventions, useToday } from "@/contexts/LocaleContext";
+import { useToday } from "@/contexts/LocaleContext";
 import { useRepositoryQuery } from "@/hooks/useRepositoryQuery";
+import { resolveDateRange } from "@/lib/dates/resolveDateRange";
 import { loadOverview } from "@/lib/statistics/loadFigures";
-import { resolveChartRange } from "@/lib/statistics/resolveChartRange";
 import type { DateRangeSelection } from "@/types/dates";
 import type { Overview } from "@/types/statistics";
 
@@ -15,15 +15,14 @@ export function useOverview(
 ): UseQueryResult<Overview> {
   const { id: individualId } = useCurrentIndividual();
   const today = useToday();
-  const { firstWeekday } = useRegionConventions();
   return useRepositoryQuery(
-    ["statsOverview", individualId, rangeSelection, categoryFilter, today, firstWeekday],
+    ["statsOverview", individualId, rangeSelection, categoryFilter, today],
     async (repositories) => {
       const loggedRange =
         rangeSelection === "all"
           ? await repositories.individuals.getLoggedRange(individualId)
           : null;
-      const dateRange = resolveChartRange(rangeSelection, today, loggedRange, firstWeekday);
+      const dateRange = resolveDateRange(rangeSelection, today, loggedRange);
       return loadOverview(repositories, { ...categoryFilter, individualId, dateRange }, today);
     },
     { shouldKeepPreviousData: true },

@@ -65,6 +65,14 @@ it("acceptance check 8: the precipitator chart counts incidents by severity", as
   expect(screen.getByLabelText(/^Transition, Severity 3/)).toHaveTextContent("2");
 });
 
+it("counts the same 56 days under 8 wk as the report does", async () => {
+  await insertIncidents({ date: "2026-04-15" }, { date: "2026-04-16" });
+
+  await openStats();
+
+  expect(screen.getByLabelText(/^16 Apr – 19 Apr 2026: 1 incident/)).toBeOnTheScreen();
+});
+
 it("offers all time when the period has no incidents", async () => {
   await insertIncidents({ date: "2026-01-05" });
   await openStats();
