@@ -2,6 +2,8 @@ export const report = {
   screen: {
     title: "PDF report",
     introduction: "Page one sums it all up for a short appointment. Charts and comparisons follow.",
+    earlierIntervention: "This change started on {{date}}, so these dates leave it out.",
+    includeIntervention: "Include this change",
     extras: "Add to the end",
     incidents: "List of incidents",
     incidentsDescription: "When, where and what happened",

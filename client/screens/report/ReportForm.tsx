@@ -8,6 +8,7 @@ import { SwitchRow } from "@/components/SwitchRow";
 import type { DateRangeSelection } from "@/types/dates";
 import type { Individual } from "@/types/entities";
 
+import { EarlierInterventionNotice } from "./EarlierInterventionNotice";
 import { PeriodCard } from "./PeriodCard";
 import { ReportActions } from "./ReportActions";
 import { useReportPeriod } from "./useReportPeriod";
@@ -39,6 +40,13 @@ export function ReportForm({ individual, initialSelection }: ReportFormProps): R
     >
       <PeriodCard individualName={individual.name} periodQuery={periodQuery} />
       <DateRangeField selection={rangeSelection} onChange={setRangeSelection} />
+      {periodQuery.data && (
+        <EarlierInterventionNotice
+          individualId={individual.id}
+          dateRange={periodQuery.data.dateRange}
+          onChangeRange={setRangeSelection}
+        />
+      )}
       <Card icon="file-plus" title={t("report.screen.extras")}>
         <SwitchRow
           label={t("report.screen.incidents")}

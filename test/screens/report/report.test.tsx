@@ -3,7 +3,13 @@ import { screen } from "@testing-library/react-native";
 import { AppError } from "@/lib/errors";
 
 import { createFakeDevice, getSharedFile } from "../../fakes/device";
-import { buildIncident, insertIncident, insertIndividual, insertNote } from "../../fixtures";
+import {
+  buildIncident,
+  insertIncident,
+  insertIndividual,
+  insertIntervention,
+  insertNote,
+} from "../../fixtures";
 import { flushUpdates, launchApp, TODAY } from "../../support/app";
 import { openIndividual, pressButton, pressByRole } from "../../support/interactions";
 
@@ -39,6 +45,20 @@ it("counts the incidents of the selected range", async () => {
   await pressByRole("radio", "All time");
 
   expect(screen.getByRole("heading", { name: "2 incidents" })).toBeOnTheScreen();
+});
+
+it("extends the range to an intervention that started before it", async () => {
+  await insertIntervention(device.repositories, {
+    individualId,
+    date: "2026-04-01",
+    label: "Dose raised",
+  });
+  await openReport();
+
+  await pressButton("Include this change");
+  await pressButton("Share PDF");
+
+  expect(getSharedFile(device).text).toContain("Dose raised");
 });
 
 it("names the file after the individual and the range", async () => {

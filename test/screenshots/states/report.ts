@@ -24,6 +24,14 @@ async function openAllTimeReport(page: Page) {
 export const screenStates: ScreenState[] = [
   { name: "default", scenario: "sample", navigateToState: (page) => openReport(page) },
   {
+    name: "earlier-intervention",
+    scenario: "sample",
+    async navigateToState(page) {
+      await openReport(page, "Theo");
+      await page.getByText("Include this change").waitFor();
+    },
+  },
+  {
     name: "empty-long-name",
     scenario: "empty",
     async navigateToState(page) {

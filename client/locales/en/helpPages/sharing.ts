@@ -12,13 +12,16 @@ const report: HelpPage = {
         "Tap **PDF report** and choose the dates.",
         "Tap **Share PDF** to send, save or print it.",
       ],
+      paragraphs: [
+        "If a new dose or plan started before those dates, tap **Include this change**. The report then shows the weeks before and after it.",
+      ],
     },
     {
       heading: "What is in it",
       keywords: "a4 letter",
       paragraphs: [
         "The first page is enough for a short appointment. It shows how many days were logged, the trend, severity, the most common precipitators and locations, medication and changes.",
-        "Later pages hold the other charts and explain how the figures were worked out. You can add a list of every incident. Your notes are left out unless you turn them on.",
+        "Later pages hold the other charts and explain how the figures were worked out. A list of every incident comes last, unless you turn it off. Your notes are left out unless you turn them on.",
         "The paper size follows your **Region**.",
       ],
     },
