@@ -1,4 +1,5 @@
 import { Portal } from "@gorhom/portal";
+import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useId } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from "react-native";
@@ -118,11 +119,16 @@ function SheetLayer({ title, description, onClose, footer, children }: SheetProp
  * The portal imposes two constraints on `children`: they see only root-level contexts, and they
  * receive props one commit late, so a controlled text input must keep its state inside the sheet.
  */
-export function Sheet(sheetProps: SheetProps): ReactElement {
+export function Sheet(sheetProps: SheetProps): ReactNode {
   const portalKey = useId();
+  const isFocused = useIsFocused();
   useEffect(() => {
     Keyboard.dismiss();
   }, []);
+  // A reminder tap or a toast action can push another screen while the sheet is open.
+  if (!isFocused) {
+    return null;
+  }
   return (
     <Portal>
       <SheetLayer key={portalKey} {...sheetProps} />

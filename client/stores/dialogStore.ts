@@ -63,6 +63,16 @@ export function cancelPicker(): void {
   }
 }
 
+/** Closes any open dialog as though the user had cancelled it. */
+export function cancelDialog(): void {
+  cancelPicker();
+  const { dialog } = useDialogStore.getState();
+  closeDialog();
+  if (dialog?.type === "confirmation") {
+    dialog.resolve(false);
+  }
+}
+
 export function showActionMenu(options: ActionMenuOptions): void {
   openDialog({ type: "actionMenu", ...options });
 }

@@ -38,3 +38,12 @@ it("closes a sheet on Android Back", async () => {
 
   expect(screen.queryByRole("button", { name: "Edit person" })).toBeNull();
 });
+
+it("replaces an open menu with the app icon shortcut's sheet", async () => {
+  const device = await openMenuSheet();
+  act(() => device.adapters.quickActions.emitLogAction());
+
+  await pressButton(/^Severity 2/);
+
+  expect(screen.queryByText("Edit person")).toBeNull();
+});

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { useAdapters } from "@/contexts/ServicesContext";
 import { useIndividuals } from "@/hooks/useIndividuals";
+import { cancelDialog } from "@/stores/dialogStore";
 import {
   closeQuickLog,
   openQuickLog,
@@ -48,6 +49,11 @@ function QuickLogFlow({ request }: { request: QuickLogRequest }): ReactNode {
   return <QuickLogSheet individual={individual} requestedAt={request.requestedAt} />;
 }
 
+function handleLogAction(): void {
+  cancelDialog();
+  openQuickLog(null);
+}
+
 /** Renders the request that `quickLogStore` holds, and opens one for the app icon shortcut. */
 export function QuickLogHost(): ReactNode {
   const { t } = useTranslation();
@@ -59,7 +65,7 @@ export function QuickLogHost(): ReactNode {
       .registerLogAction(t("quickLog.logNow"))
       .catch((error: unknown) => console.warn("registerLogAction failed", error));
   }, [quickActions, t]);
-  useEffect(() => quickActions.subscribeToLogAction(() => openQuickLog(null)), [quickActions]);
+  useEffect(() => quickActions.subscribeToLogAction(handleLogAction), [quickActions]);
 
   return request && <QuickLogFlow request={request} />;
 }

@@ -7,6 +7,7 @@ import { useFormatter } from "@/contexts/LocaleContext";
 import { useServices } from "@/contexts/ServicesContext";
 import { useErrorToast } from "@/hooks/useErrorToast";
 import { resolveReminderDate } from "@/lib/reminders/reminderId";
+import { cancelDialog } from "@/stores/dialogStore";
 import type { ReminderTap } from "@/types/adapters/notifications";
 import type { LocalDate } from "@/types/dates";
 import type { Individual } from "@/types/entities";
@@ -34,6 +35,7 @@ export function ReminderHost(): ReactNode {
   }
 
   const handleTap = useEffectEvent((tap: ReminderTap) => {
+    cancelDialog();
     const date = resolveReminderDate(tap);
     repositories.individuals.listIndividuals().then((individuals) => {
       if (individuals.length > 1) {

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { addDays, toDeviceDate } from "@/lib/dates/localDate";
 import { createReminderId } from "@/lib/reminders/reminderId";
@@ -147,10 +147,11 @@ describe("a tap on the 7 June reminder at 00:10 on 8 June", () => {
   beforeEach(() => jest.setSystemTime(toDeviceDate("2026-06-08", "00:10")));
 
   async function tapReminder() {
-    device.adapters.notifications.emitTap({
+    const tap = {
       reminderId: createReminderId({ type: "weekly", weekday: 0, time: "20:00" }),
       deliveredAt: toDeviceDate("2026-06-07", "20:00").getTime(),
-    });
+    };
+    act(() => device.adapters.notifications.emitTap(tap));
     await flushUpdates();
   }
 
@@ -172,6 +173,26 @@ describe("a tap on the 7 June reminder at 00:10 on 8 June", () => {
     await pressButton("No incidents");
 
     expect(await device.repositories.dailyLogs.getDailyLog(theo.id, "2026-06-07")).not.toBeNull();
+  });
+
+  it("closes a menu that was left open", async () => {
+    await launchWithReminder();
+    await pressButton("Options for Maya");
+
+    await tapReminder();
+
+    expect(screen.queryByText("Delete person")).toBeNull();
+  });
+
+  it("hides the sheet of the screen that it covers", async () => {
+    await launchWithReminder();
+    await openIndividual("Maya");
+    await pressButton("Add incident");
+    await pressButton(/^Started/);
+
+    await tapReminder();
+
+    expect(screen.queryByText("When did it start?")).toBeNull();
   });
 
   it("keeps an open editor beneath the daily log", async () => {
