@@ -4,9 +4,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/Button";
+import { NEWEST_FIRST } from "@/constants/incidentSort";
 import { SPACING } from "@/constants/theme";
 import { useToday } from "@/contexts/LocaleContext";
-import { useIncidentCount } from "@/hooks/useIncidentPages";
+import { useRepositoryQuery } from "@/hooks/useRepositoryQuery";
 import { resolveDateRange } from "@/lib/dates/resolveDateRange";
 import type { IncidentFilter } from "@/types/incidentQuery";
 
@@ -16,8 +17,24 @@ export function MissingDetailsLink({ individualId }: { individualId: string }): 
   const navigation = useNavigation();
   const dateRange = resolveDateRange("30days", useToday(), null);
   const filter: IncidentFilter = { individualId, dateRange, isMissingDetails: true };
-  const incidentCount = useIncidentCount(filter);
-  if (!incidentCount) {
+  const { data } = useRepositoryQuery(["missingDetails", filter], async ({ incidents }) => {
+    const incidentCount = await incidents.countIncidents(filter);
+    const [soleIncident] =
+      incidentCount === 1
+        ? await incidents.listIncidents(filter, NEWEST_FIRST, { offset: 0, limit: 1 })
+        : [];
+    return { incidentCount, soleIncidentId: soleIncident?.id };
+  });
+
+  function openIncidents(): void {
+    if (data?.soleIncidentId) {
+      navigation.navigate("IncidentEditor", { individualId, incidentId: data.soleIncidentId });
+    } else {
+      navigation.navigate("IncidentList", { title: t("home.missingDetailsTitle"), filter });
+    }
+  }
+
+  if (!data?.incidentCount) {
     return null;
   }
   return (
@@ -25,10 +42,8 @@ export function MissingDetailsLink({ individualId }: { individualId: string }): 
       isCompact
       variant="text"
       icon="edit-3"
-      label={t("home.missingDetails", { count: incidentCount })}
-      onPress={() =>
-        navigation.navigate("IncidentList", { title: t("home.missingDetailsTitle"), filter })
-      }
+      label={t("home.missingDetails", { count: data.incidentCount })}
+      onPress={openIncidents}
       style={styles.link}
     />
   );

@@ -76,13 +76,13 @@ describe("Log now", () => {
   });
 });
 
-it("links to the incidents that have only a severity", async () => {
+it("opens the editor directly when one incident needs details", async () => {
   await insertIncident(device.repositories, { individualId, date: TODAY, severity: 2 });
   await launchApp(device);
 
   await pressButton("1 incident needs details");
 
-  expect(screen.getByRole("button", { name: /Severity 2/ })).toBeOnTheScreen();
+  expect(screen.getByRole("radio", { name: /^Severity 2/ })).toBeChecked();
 });
 
 describe("timer", () => {

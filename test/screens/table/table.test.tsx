@@ -239,13 +239,16 @@ describe("rows", () => {
 
 describe("incident list", () => {
   it("removes an incident from the missing-details list once it has details", async () => {
-    await addIncident({});
+    await addIncident({ severity: 1 });
+    await addIncident({ severity: 2 });
     await launchApp(device);
-    await pressButton("1 incident needs details");
+    await pressButton("2 incidents need details");
 
-    await pressButton(/Add details$/);
-    await pressByRole("checkbox", "Crying");
-    await pressButton("Save");
+    for (const rowName of [/^Severity 1.*Add details$/, /^Severity 2.*Add details$/]) {
+      await pressButton(rowName);
+      await pressByRole("checkbox", "Crying");
+      await pressButton("Save");
+    }
 
     expect(screen.getByRole("heading", { name: "All filled in" })).toBeOnTheScreen();
   });

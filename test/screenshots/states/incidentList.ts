@@ -5,7 +5,8 @@ import type { ScreenState } from "../screenState";
 
 async function openMissingDetailsList(page: Page) {
   await addIndividual(page, "Sam");
-  await clickButtons(page, "Log now for Sam", /^Severity 3/, "1 incident needs details");
+  await clickButtons(page, "Log now for Sam", /^Severity 1/);
+  await clickButtons(page, "Log now for Sam", /^Severity 3/, "2 incidents need details");
 }
 
 export const screenStates: ScreenState[] = [
@@ -30,7 +31,7 @@ export const screenStates: ScreenState[] = [
     scenario: "empty",
     async navigateToState(page) {
       await openMissingDetailsList(page);
-      await page.getByText(/1 incident · /).waitFor();
+      await page.getByText(/2 incidents · /).waitFor();
     },
   },
   {
@@ -38,9 +39,11 @@ export const screenStates: ScreenState[] = [
     scenario: "empty",
     async navigateToState(page) {
       await openMissingDetailsList(page);
-      await clickButtons(page, /^Severity 3.*Add details$/);
-      await page.getByRole("checkbox", { name: "Crying" }).click();
-      await clickButtons(page, "Save");
+      for (const rowName of [/^Severity 1.*Add details$/, /^Severity 3.*Add details$/]) {
+        await clickButtons(page, rowName);
+        await page.getByRole("checkbox", { name: "Crying" }).click();
+        await clickButtons(page, "Save");
+      }
       await page.getByText("All filled in").waitFor();
     },
   },
