@@ -1,5 +1,6 @@
 export const interventions = {
   title: "Changes",
+  titleWithName: "Changes · {{name}}",
   all: "All changes",
   add: "Add a change",
   editNamed: "Edit {{label}}",
@@ -21,8 +22,8 @@ export const interventions = {
       "Note when a new medicine, dose, diet or support plan starts, then see the weeks before and after side by side.",
   },
   editor: {
-    addTitle: "New change",
-    editTitle: "Edit change",
+    addTitle: "New change · {{name}}",
+    editTitle: "Change · {{name}}",
     kind: "What kind of change?",
     label: "What changed?",
     labelHint: "A few words, such as “New teacher”.",

@@ -11,6 +11,7 @@ import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { contentStyles } from "@/components/ScrollContent";
 import { useInterventionResults } from "@/hooks/useComparisons";
+import { useIndividual } from "@/hooks/useIndividuals";
 import type { StackScreenProps } from "@/types/routes";
 
 const INITIAL_CARD_COUNT = 3;
@@ -21,6 +22,7 @@ export function InterventionsScreen({
 }: StackScreenProps<"Interventions">): ReactElement {
   const { t } = useTranslation();
   const { individualId } = route.params;
+  const name = useIndividual(individualId)?.name ?? "";
   const resultsQuery = useInterventionResults(individualId);
   const addButton = (
     <Button
@@ -30,7 +32,7 @@ export function InterventionsScreen({
     />
   );
   return (
-    <Screen title={t("interventions.title")}>
+    <Screen title={t("interventions.titleWithName", { name })}>
       <QueryView query={resultsQuery}>
         {(results) =>
           results.length === 0 ? (

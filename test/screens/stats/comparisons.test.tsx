@@ -99,6 +99,14 @@ describe("interventions", () => {
     expect(await listInterventions()).toMatchObject([{ label: "Melatonin 2 mg" }]);
   });
 
+  it("names the individual in the editor's title", async () => {
+    await openInterventions();
+
+    await pressButton("Add a change");
+
+    expect(screen.getByRole("heading", { name: "New change · Sam" })).toBeOnTheScreen();
+  });
+
   it("flags a missing kind and label and saves nothing", async () => {
     await openInterventions();
     await pressButton("Add a change");
