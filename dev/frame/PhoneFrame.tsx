@@ -44,6 +44,7 @@ export function PhoneFrame(): ReactElement {
       setIsInBackground(false);
       getAppWindow().previewControls.setLifecycleState("active");
     }
+    getAppWindow().focus();
   }
 
   function triggerLogAction(): void {
@@ -70,7 +71,7 @@ export function PhoneFrame(): ReactElement {
       <div className="panel">
         <header>
           <h1>Ebbnote preview</h1>
-          <p>Escape is the Back button. Shared files arrive as downloads.</p>
+          <p>Escape closes a sheet. Shared files arrive as downloads.</p>
         </header>
         <section>
           <h2>Replace all data</h2>

@@ -75,6 +75,18 @@ test.describe("in a wide window", () => {
       .toMatchObject({ isDiskFull: true });
   });
 
+  test("sends Escape to the framed app after the app icon shortcut", async ({ page }) => {
+    await page.goto("/?scenario=sample");
+    const app = page.frameLocator("iframe");
+    await app.getByText("Maya", { exact: true }).waitFor();
+    await page.getByRole("button", { name: "App icon shortcut" }).click();
+    await app.getByRole("dialog").waitFor();
+
+    await page.keyboard.press("Escape");
+
+    await expect(app.getByRole("dialog")).toBeHidden();
+  });
+
   test("has an accessible panel", async ({ page }) => {
     await page.goto("/");
     await page.frameLocator("iframe").getByRole("heading").first().waitFor();
