@@ -31,6 +31,7 @@ const charts: HelpPage = {
       keywords: "graph statistics median rate range",
       paragraphs: [
         "Open **Stats** and choose a period. Use **Filter** to look at one behaviour, precipitator or location. Tap a bar or a square to see the incidents behind it.",
+        "Scroll for every chart, or tap **Responses**, **Food and sleep**, **Patterns** or **Changes** to go straight there.",
         "The **typical length** is the middle one: half were shorter and half were longer. The figure **per logged day** shows once at least three quarters of the days are logged.",
       ],
     },
@@ -96,7 +97,7 @@ const comparisons: HelpPage = {
       heading: "Days with and without",
       keywords: "diet food",
       paragraphs: [
-        "In **Stats**, Ebbnote compares days with and without gluten, casein and poor sleep. It uses all your records, whichever period you have chosen, and updates every four weeks. Tap a result to see its counts.",
+        "Under **Food and sleep** in **Stats**, Ebbnote compares days with and without gluten, casein and poor sleep. It uses all your records, whichever period you have chosen, and updates every four weeks. Tap a result to see its counts.",
       ],
     },
     {

@@ -24,7 +24,7 @@ const dailyLog: HelpPage = {
       heading: "Medication",
       keywords: "medicine tablet pill",
       paragraphs: [
-        "Tap **Add a dose** to note the name, amount and time. **Same as last time** copies the latest doses. Nothing is ever filled in for you.",
+        "Under **Medication**, tap **Add** to note a dose’s name, amount and time. **Same as last time** copies the latest doses. Nothing is ever filled in for you.",
       ],
     },
     {
