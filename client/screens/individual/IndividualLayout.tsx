@@ -15,6 +15,9 @@ import type { IndividualTabParams } from "@/types/routes";
 
 import { AddIncidentButton } from "./AddIncidentButton";
 
+// A label would cover these tabs' values. On the others, a bare icon would suggest a note or photo.
+const ICON_ONLY_TAB_NAMES: (keyof IndividualTabParams)[] = ["Table", "DailyLog", "Stats"];
+
 interface IndividualLayoutProps {
   focusedTab: RouteProp<IndividualTabParams>;
   children: ReactNode;
@@ -38,7 +41,7 @@ export function IndividualLayout({ focusedTab, children }: IndividualLayoutProps
       {timer && <TimerBar timer={timer} individualName={individual.name} style={styles.timer} />}
       {children}
       <AddIncidentButton
-        isLabelVisible={focusedTab.name === "Calendar"}
+        isLabelVisible={!ICON_ONLY_TAB_NAMES.includes(focusedTab.name)}
         onPress={() =>
           navigation.navigate("IncidentEditor", {
             individualId: individual.id,
