@@ -3,8 +3,6 @@ import type { LocalDate } from "@/types/dates";
 import type { Media } from "@/types/entities";
 
 export interface GalleryRow {
-  /** ID of the first item. */
-  key: string;
   /** A date in the month that this row starts; null when it continues the previous row's month. */
   monthDate: LocalDate | null;
   mediaItems: Media[];
@@ -27,7 +25,7 @@ export function buildGalleryRows(mediaItems: Media[], columnCount: number): Gall
       lastRow.mediaItems.push(media);
     } else {
       const monthDate = isNewMonth ? toLocalDate(media.capturedAt) : null;
-      rows.push({ key: media.id, monthDate, mediaItems: [media] });
+      rows.push({ monthDate, mediaItems: [media] });
     }
     previousMonthIndex = monthIndex;
   }

@@ -63,7 +63,7 @@ export function ContactList({ isAccessLimited }: { isAccessLimited: boolean }): 
           <FlashList
             key={searchText}
             data={deviceContacts}
-            keyExtractor={({ id }) => id}
+            // With a keyExtractor, FlashList 2.0.2 can keep the cell of a deleted item mounted.
             renderItem={({ item }) => (
               <ContactRow contact={item} onSelect={selectMutation.mutateIfIdle} />
             )}

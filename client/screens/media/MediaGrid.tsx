@@ -53,7 +53,7 @@ export function MediaGrid({ mediaItems, onOpen, onEndReached }: MediaGridProps):
   return (
     <FlashList
       data={buildGalleryRows(mediaItems, COLUMN_COUNT)}
-      keyExtractor={(row) => row.key}
+      // With a keyExtractor, FlashList 2.0.2 can keep the cell of a deleted item mounted.
       renderItem={({ item }) => <GridRow row={item} tileWidth={tileWidth} onOpen={onOpen} />}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
