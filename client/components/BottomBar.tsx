@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from "react";
+import { type PropsWithChildren, type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -14,10 +14,12 @@ export const BOTTOM_BAR_HEIGHT = SIZES.primaryButton + 2 * SPACING.md;
 export function BottomBar({ children }: PropsWithChildren): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  useToastOffset(BOTTOM_BAR_HEIGHT);
+  const [height, setHeight] = useState(BOTTOM_BAR_HEIGHT);
+  useToastOffset(height);
   return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height - insets.bottom)}
       style={[
         styles.bar,
         {

@@ -4,6 +4,7 @@ import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { DialogHost } from "@/components/DialogHost";
+import { DoubleTapGuard } from "@/components/DoubleTapGuard";
 import { MediaJobHost } from "@/components/media/MediaJobHost";
 import { QuickLogHost } from "@/components/quickLog/QuickLogHost";
 import { ReminderHost } from "@/components/reminder/ReminderHost";
@@ -23,7 +24,7 @@ function ScreenLayer({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-/** Stacks the app's layers, bottom to top: screens, sheets, toast. */
+/** Stacks the app's layers, bottom to top: screens, sheets, toast, double-tap guard. */
 export function AppNavigation(): ReactElement {
   const { colors, isDark } = useTheme();
   const navigationTheme = {
@@ -43,6 +44,7 @@ export function AppNavigation(): ReactElement {
         <DialogHost />
       </PortalProvider>
       <ToastHost />
+      <DoubleTapGuard />
     </NavigationContainer>
   );
 }

@@ -82,3 +82,28 @@ test("lists each remaining item once after a deletion", async ({ page }) => {
 
   await expect(thumbnails).toHaveCount(5);
 });
+
+test("keeps the viewer's toast above its controls", async ({ page }) => {
+  await openGallery(page);
+  await getFirstButton(page, /^Photo,/).click();
+
+  await clickButtons(page, "Save to photo library");
+
+  const toastBox = await page.getByRole("alert").boundingBox();
+  const buttonBox = await getFirstButton(page, "Next").boundingBox();
+  expect(toastBox.y + toastBox.height).toBeLessThan(buttonBox.y);
+});
+
+test("draws each thumbnail once after a deletion", async ({ page }) => {
+  await openGallery(page);
+  const thumbnails = page.getByRole("button", { name: /^(Photo|Video),/ });
+  await expect(thumbnails).toHaveCount(6);
+  await thumbnails.first().click();
+
+  await clickButtons(page, "Delete");
+  await page.getByRole("dialog").getByRole("button", { name: "Delete" }).click();
+  await page.getByText("Photo deleted").waitFor();
+  await clickButtons(page, "Close");
+
+  await expect(thumbnails).toHaveCount(5);
+});

@@ -1,4 +1,4 @@
-import { clickButtons, expect, openApp, reloadApp, test } from "./support";
+import { clickButtons, expect, openApp, reloadApp, test, triggerLogAction } from "./support";
 
 test.beforeEach(({ page }) => openApp(page, { scenario: "sample" }));
 
@@ -22,4 +22,25 @@ test("keeps a running timer across a reload", async ({ page }) => {
   await reloadApp(page);
 
   await expect(page.getByRole("button", { name: "Stop timer for Maya" })).toBeVisible();
+});
+
+test("a double tap on Log now leaves the severity sheet open", async ({ page }) => {
+  await page.getByRole("button", { name: "Log now for Maya" }).dblclick({ delay: 100 });
+
+  await clickButtons(page, /^Severity 5/);
+
+  await expect(page.getByText("Incident saved for Maya")).toBeVisible();
+});
+
+test("a toast stays above a bottom bar that has several rows", async ({ page }) => {
+  await clickButtons(page, "Options for Maya", "Export CSV");
+
+  await triggerLogAction(page);
+  await clickButtons(page, "Theo", /^Severity 1/);
+
+  const toast = page.getByRole("alert");
+  await toast.hover();
+  const toastBox = await toast.boundingBox();
+  const countBox = await page.getByText(/^\d+ incidents$/).boundingBox();
+  expect(toastBox.y + toastBox.height).toBeLessThan(countBox.y);
 });

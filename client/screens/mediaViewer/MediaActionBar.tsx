@@ -6,7 +6,6 @@ import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { Touchable, type TouchableProps } from "@/components/Touchable";
 import { type ColorName, COMPACT_MAX_FONT_SCALE, SIZES, SPACING } from "@/constants/theme";
-import { useToastOffset } from "@/hooks/useToastOffset";
 import type { IconName } from "@/types/icons";
 
 import { useMediaActions } from "./useMediaActions";
@@ -32,7 +31,6 @@ function ActionButton({ icon, label, color, ...touchableProps }: ActionButtonPro
 export function MediaActionBar({ item }: { item: ViewerItem }): ReactElement {
   const { t } = useTranslation();
   const actions = useMediaActions(item);
-  useToastOffset(SIZES.tabBar);
   return (
     <View style={styles.bar}>
       <ActionButton

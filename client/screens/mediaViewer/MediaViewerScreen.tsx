@@ -6,10 +6,14 @@ import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useRepositoryQuery } from "@/hooks/useRepositoryQuery";
+import { useToastOffset } from "@/hooks/useToastOffset";
 import type { StackScreenProps } from "@/types/routes";
 
 import { MediaPager } from "./MediaPager";
 import { ViewerFooter } from "./ViewerFooter";
+
+/** The pager buttons, the incident link and the action bar. */
+const CONTROLS_HEIGHT = 180;
 
 export function MediaViewerScreen({
   navigation,
@@ -47,6 +51,7 @@ export function MediaViewerScreen({
       ? t("individual.tabs.Media")
       : t("media.viewer.position", { position: index + 1, totalCount: mediaIds.length });
   useAnnouncement(currentId && title);
+  useToastOffset(CONTROLS_HEIGHT);
 
   return (
     <DarkThemeScope>
