@@ -1,4 +1,5 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Metro evaluates a module on its first require call. */
+import { Platform } from "react-native";
 
 // The first screen needs none of these modules, and several initialize native code when evaluated.
 
@@ -13,9 +14,13 @@ export const loadMediaLibrary = (): typeof import("expo-media-library") =>
 export const loadCompressor = (): typeof import("react-native-compressor") =>
   require("react-native-compressor");
 
-/** Linked on iOS only; see react-native.config.js. */
-export const loadBlobUtil = (): typeof import("react-native-blob-util").default =>
-  require("react-native-blob-util").default;
+/** Linked on iOS only; see react-native.config.js. The condition keeps it out of the Android bundle. */
+export function loadBlobUtil(): typeof import("react-native-blob-util").default {
+  if (Platform.OS === "ios") {
+    return require("react-native-blob-util").default;
+  }
+  throw new Error(`Platform.OS must be ios, received ${Platform.OS}`);
+}
 
 export const loadCameraView = (): typeof import("./Camera") => require("./Camera");
 
