@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { createFakeDevice } from "../../fakes/device";
 import { insertIncident, insertIndividual } from "../../fixtures";
 import { flushUpdates, launchApp, restartApp, TODAY } from "../../support/app";
 import { enterText, openIndividual, pressButton } from "../../support/interactions";
+import { createDeviceWithIndividual, listIncidents } from "../../support/records";
 import { setTimeZone } from "../../support/timeZone";
 
 const MS_PER_MINUTE = 60_000;
@@ -12,16 +12,9 @@ let device;
 let individualId;
 
 beforeEach(async () => {
-  device = await createFakeDevice();
-  individualId = (await insertIndividual(device.repositories, { name: "Maya" })).id;
+  device = await createDeviceWithIndividual();
+  individualId = device.individualId;
 });
-
-const listIncidents = () =>
-  device.repositories.incidents.listIncidents(
-    {},
-    { column: "date", direction: "ascending" },
-    { offset: 0, limit: 10 },
-  );
 
 async function runTimer(durationMin) {
   await launchApp(device);
@@ -44,7 +37,7 @@ describe("Log now", () => {
   it("saves an incident with the tapped severity and an unknown duration", async () => {
     await pressButton(/^Severity 4/);
 
-    expect(await listIncidents()).toMatchObject([
+    expect(await listIncidents(device)).toMatchObject([
       { severity: 4, localDate: TODAY, durationMin: null },
     ]);
   });
@@ -56,7 +49,7 @@ describe("Log now", () => {
     fireEvent.press(button);
     await flushUpdates();
 
-    expect(await listIncidents()).toHaveLength(1);
+    expect(await listIncidents(device)).toHaveLength(1);
   });
 
   it("deletes the incident on Undo", async () => {
@@ -64,7 +57,7 @@ describe("Log now", () => {
 
     await pressButton("Undo");
 
-    expect(await listIncidents()).toEqual([]);
+    expect(await listIncidents(device)).toEqual([]);
   });
 
   it("opens the saved incident on Add details", async () => {
@@ -94,7 +87,7 @@ describe("timer", () => {
     await pressButton("Stop timer for Maya");
     await pressButton(/^Severity 3/);
 
-    expect(await listIncidents()).toMatchObject([{ durationMin: 20, utcOffsetMin: -300 }]);
+    expect(await listIncidents(device)).toMatchObject([{ durationMin: 20, utcOffsetMin: -300 }]);
   });
 
   it("ends when its incident is saved", async () => {
@@ -138,7 +131,7 @@ describe("timer", () => {
     await pressButton("Discard timer");
 
     expect(screen.queryByRole("timer")).toBeNull();
-    expect(await listIncidents()).toEqual([]);
+    expect(await listIncidents(device)).toEqual([]);
   });
 
   it("asks for the real duration after 600 minutes", async () => {
@@ -149,7 +142,7 @@ describe("timer", () => {
     await pressButton("Continue");
     await pressButton(/^Severity 3/);
 
-    expect(await listIncidents()).toMatchObject([{ durationMin: 25 }]);
+    expect(await listIncidents(device)).toMatchObject([{ durationMin: 25 }]);
   });
 });
 
@@ -173,6 +166,6 @@ describe("app icon shortcut", () => {
     await pressButton("Theo");
     await pressButton(/^Severity 1/);
 
-    expect(await listIncidents()).toMatchObject([{ individualId: theo.id }]);
+    expect(await listIncidents(device)).toMatchObject([{ individualId: theo.id }]);
   });
 });

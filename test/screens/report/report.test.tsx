@@ -11,7 +11,12 @@ import {
   insertNote,
 } from "../../fixtures";
 import { flushUpdates, launchApp, TODAY } from "../../support/app";
-import { openIndividual, pressButton, pressByRole } from "../../support/interactions";
+import {
+  openIndividual,
+  pressButton,
+  pressByRole,
+  selectMenuAction,
+} from "../../support/interactions";
 
 let device;
 let individualId;
@@ -27,8 +32,7 @@ beforeEach(async () => {
 async function openReport(settings?) {
   await launchApp(device, settings);
   await openIndividual("Zoë Ray");
-  await pressButton("More options");
-  await pressButton("PDF report");
+  await selectMenuAction("PDF report");
 }
 
 async function shareWithNotes() {

@@ -3,7 +3,6 @@ import { act, screen } from "@testing-library/react-native";
 import { addDays, toDeviceDate } from "@/lib/dates/localDate";
 import { createReminderId } from "@/lib/reminders/reminderId";
 
-import { createFakeDevice } from "../../fakes/device";
 import { insertDailyLog, insertIndividual } from "../../fixtures";
 import { advanceTime, flushUpdates, launchApp, TODAY } from "../../support/app";
 import {
@@ -14,6 +13,7 @@ import {
   pressByRole,
   setLifecycleState,
 } from "../../support/interactions";
+import { createDeviceWithIndividual } from "../../support/records";
 import { listFiringTimes } from "../../support/reminders";
 
 const TOMORROW = addDays(TODAY, 1);
@@ -22,8 +22,8 @@ let device;
 let individualId;
 
 beforeEach(async () => {
-  device = await createFakeDevice();
-  individualId = (await insertIndividual(device.repositories, { name: "Maya" })).id;
+  device = await createDeviceWithIndividual();
+  individualId = device.individualId;
 });
 
 const listReminders = () => [...device.adapters.notifications.scheduledReminders.values()];

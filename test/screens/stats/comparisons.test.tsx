@@ -11,6 +11,7 @@ import {
   openIndividual,
   pressButton,
   pressByRole,
+  selectMenuAction,
 } from "../../support/interactions";
 
 let device;
@@ -81,8 +82,7 @@ describe("interventions", () => {
   async function openInterventions() {
     await launchApp(device);
     await openIndividual("Sam");
-    await pressButton("More options");
-    await pressButton("Changes");
+    await selectMenuAction("Changes");
   }
 
   it("adds an intervention with its kind, label and date", async () => {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createFakeDevice } from "../../fakes/device";
-import { findCategory, insertDailyLog, insertIncident, insertIndividual } from "../../fixtures";
+import { insertDailyLog, insertIncident, insertIndividual } from "../../fixtures";
 import { flushUpdates, launchApp, TODAY } from "../../support/app";
 import {
   confirmDatePicker,
@@ -10,6 +10,7 @@ import {
   pressByRole,
   pressElement,
 } from "../../support/interactions";
+import { getCategoryId } from "../../support/records";
 
 let device;
 let individualId;
@@ -25,10 +26,8 @@ async function insertIncidents(...overridesList) {
   }
 }
 
-function findIds(...labels) {
-  return Promise.all(
-    labels.map(async (label) => (await findCategory(device.repositories, label)).id),
-  );
+function getCategoryIds(...labels) {
+  return Promise.all(labels.map((label) => getCategoryId(device, label)));
 }
 
 async function openStats(settings?) {
@@ -53,7 +52,7 @@ const listLabels = (pattern) =>
     .map(({ props }) => props.accessibilityLabel ?? props["aria-label"]);
 
 it("acceptance check 8: the precipitator chart counts incidents by severity", async () => {
-  const precipitatorIds = await findIds("Transition");
+  const precipitatorIds = await getCategoryIds("Transition");
   await insertIncidents(...[1, 3, 3].map((severity) => ({ severity, precipitatorIds })));
 
   await openStats();
@@ -152,7 +151,7 @@ it("collapses a long category list", async () => {
 });
 
 it("divides a resolution's count by all incidents in the range", async () => {
-  const [resolutionId] = await findIds("Left the place");
+  const [resolutionId] = await getCategoryIds("Left the place");
   await insertIncidents({ resolutionId }, { resolutionId }, {});
   await openStats();
 
@@ -180,9 +179,13 @@ it("keeps gluten days apart from days that are not logged", async () => {
 });
 
 it("shows the responses to a chosen precipitator with their median duration", async () => {
-  const responseIds = await findIds("Gave space");
-  const precipitatorIds = await findIds("Adult busy");
-  const transition = { precipitatorIds: await findIds("Transition"), responseIds, durationMin: 60 };
+  const responseIds = await getCategoryIds("Gave space");
+  const precipitatorIds = await getCategoryIds("Adult busy");
+  const transition = {
+    precipitatorIds: await getCategoryIds("Transition"),
+    responseIds,
+    durationMin: 60,
+  };
   await insertIncidents(transition, transition, transition);
   await insertIncidents(
     ...[4, 8].map((durationMin) => ({ precipitatorIds, responseIds, durationMin })),
@@ -200,13 +203,13 @@ it("shows the responses to a chosen precipitator with their median duration", as
 
 describe("under a behaviour filter", () => {
   beforeEach(async () => {
-    const [cryingId, shoutingId] = await findIds("Crying", "Shouting");
+    const [cryingId, shoutingId] = await getCategoryIds("Crying", "Shouting");
     const match = {
       date: "2026-06-02",
       time: "16:00",
       behaviourIds: [cryingId, shoutingId],
-      precipitatorIds: await findIds("Transition"),
-      responseIds: await findIds("Gave space"),
+      precipitatorIds: await getCategoryIds("Transition"),
+      responseIds: await getCategoryIds("Gave space"),
     };
     await insertIncidents(
       match,

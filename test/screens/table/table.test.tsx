@@ -2,8 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
-import { createFakeDevice, type FakeDevice } from "../../fakes/device";
-import { buildIncident, findCategory, insertIncident, insertIndividual } from "../../fixtures";
+import { buildIncident, insertIncident } from "../../fixtures";
 import { flushUpdates, launchApp } from "../../support/app";
 import {
   confirmDatePicker,
@@ -11,10 +10,11 @@ import {
   pressButton,
   pressByRole,
 } from "../../support/interactions";
+import { createDeviceWithIndividual, getCategoryId } from "../../support/records";
 import { setTimeZone } from "../../support/timeZone";
 
-let device: FakeDevice;
-let individualId: string;
+let device;
+let individualId;
 
 function setWindow(width: number, fontScale: number) {
   Dimensions.set({ window: { width, height: 844, scale: 3, fontScale } });
@@ -22,13 +22,12 @@ function setWindow(width: number, fontScale: number) {
 
 beforeEach(async () => {
   setWindow(390, 1);
-  device = await createFakeDevice();
-  individualId = (await insertIndividual(device.repositories, { name: "Maya" })).id;
+  device = await createDeviceWithIndividual();
+  individualId = device.individualId;
 });
 
 const addIncident = (overrides) =>
   insertIncident(device.repositories, { individualId, ...overrides });
-const getCategoryId = async (label: string) => (await findCategory(device.repositories, label)).id;
 
 /** FlashList recycles its rows, so their order in the tree is not their order on screen. */
 const listRowIds = () => screen.UNSAFE_getByType(FlashList).props.data.map(({ id }) => id);
@@ -49,8 +48,8 @@ describe("sorting", () => {
     ] as const;
     incidentIds = [];
     for (const [date, severity, location, precipitator, durationMin] of rows) {
-      const locationId = await getCategoryId(location);
-      const precipitatorIds = [await getCategoryId(precipitator)];
+      const locationId = await getCategoryId(device, location);
+      const precipitatorIds = [await getCategoryId(device, precipitator)];
       const { id } = await addIncident({
         date,
         severity,
@@ -121,7 +120,7 @@ describe("filters", () => {
   });
 
   it("filters by an archived category", async () => {
-    const locationId = await getCategoryId("Supermarket");
+    const locationId = await getCategoryId(device, "Supermarket");
     const incident = await addIncident({ locationId });
     await addIncident({});
     await device.repositories.categories.setArchived(locationId, true);
@@ -135,7 +134,7 @@ describe("filters", () => {
   });
 
   it("filters to the incidents that are missing details", async () => {
-    await addIncident({ behaviourIds: [await getCategoryId("Crying")] });
+    await addIncident({ behaviourIds: [await getCategoryId(device, "Crying")] });
     const incident = await addIncident({});
     await openTable();
 
@@ -191,8 +190,8 @@ describe("rows", () => {
     [390, 2],
   ])("stacks the values at width %i and font scale %i", async (width, fontScale) => {
     setWindow(width, fontScale);
-    const precipitatorIds = [await getCategoryId("Transition")];
-    await addIncident({ locationId: await getCategoryId("Home"), precipitatorIds });
+    const precipitatorIds = [await getCategoryId(device, "Transition")];
+    await addIncident({ locationId: await getCategoryId(device, "Home"), precipitatorIds });
 
     await openTable();
 
