@@ -1,8 +1,8 @@
 import type { ReactElement, Ref } from "react";
 import { ScrollView, type ScrollViewProps, StyleSheet } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { SIZES, SPACING } from "@/constants/theme";
+import { SPACING } from "@/constants/theme";
+import { useBottomPadding } from "@/hooks/useBottomPadding";
 
 interface ScrollContentProps extends ScrollViewProps {
   ref?: Ref<ScrollView>;
@@ -16,10 +16,7 @@ export function ScrollContent({
   contentContainerStyle,
   ...scrollViewProps
 }: ScrollContentProps): ReactElement {
-  const insets = useSafeAreaInsets();
-  const paddingBottom = hasFloatingButton
-    ? SIZES.floatingButtonClearance
-    : insets.bottom + SPACING.xxl;
+  const paddingBottom = useBottomPadding(hasFloatingButton);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

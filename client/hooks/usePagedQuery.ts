@@ -26,7 +26,7 @@ function flattenPages<Item>({ pages }: InfiniteData<Item[]>): Item[] {
   return pages.flat();
 }
 
-/** The paged counterpart of `useRepositoryQuery`. Pass `loadNextPage` as a list's `onEndReached`. */
+/** The paged counterpart of `useRepositoryQuery`. `PagedList` renders its result. */
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
   readPage: (repositories: Repositories, page: PageRequest) => Promise<Item[]>,

@@ -1,13 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "@/components/Button";
 import { MessageView } from "@/components/MessageView";
 import { Notice } from "@/components/Notice";
+import { PagedList } from "@/components/PagedList";
 import { QueryView } from "@/components/QueryView";
 import { SearchField } from "@/components/SearchField";
 import { SPACING } from "@/constants/theme";
@@ -41,7 +40,6 @@ export function ContactList({ isAccessLimited }: { isAccessLimited: boolean }): 
   const { t } = useTranslation();
   const { contacts } = useAdapters();
   const navigation = useNavigation<StackScreenProps<"ContactImport">["navigation"]>();
-  const insets = useSafeAreaInsets();
   const [inputText, setInputText] = useState("");
   const searchText = useDeferredValue(inputText.trim());
   const contactsQuery = usePagedQuery(["contacts", searchText], (_, page) =>
@@ -60,19 +58,13 @@ export function ContactList({ isAccessLimited }: { isAccessLimited: boolean }): 
       </View>
       <QueryView query={contactsQuery}>
         {(deviceContacts) => (
-          <FlashList
+          <PagedList
             key={searchText}
             data={deviceContacts}
-            // With a keyExtractor, FlashList 2.0.2 can keep the cell of a deleted item mounted.
             renderItem={({ item }) => (
               <ContactRow contact={item} onSelect={selectMutation.mutateIfIdle} />
             )}
             onEndReached={contactsQuery.loadNextPage}
-            onEndReachedThreshold={2}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={{ paddingBottom: insets.bottom }}
             ListEmptyComponent={
               <MessageView
                 isInline

@@ -1,13 +1,12 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { IncidentRow } from "@/components/IncidentRow";
 import { MessageView } from "@/components/MessageView";
+import { PagedList } from "@/components/PagedList";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { NEWEST_FIRST } from "@/constants/incidentSort";
@@ -24,7 +23,6 @@ export function IncidentListScreen({
   const { title, filter } = route.params;
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const insets = useSafeAreaInsets();
   const categoryLabels = useCategoryLabels();
   const incidentCount = useIncidentCount(filter);
   const incidentsQuery = useIncidentPages(filter, NEWEST_FIRST);
@@ -49,9 +47,8 @@ export function IncidentListScreen({
               <Button label={t("common.goBack")} onPress={() => navigation.goBack()} />
             </MessageView>
           ) : (
-            <FlashList
+            <PagedList
               data={incidents}
-              // With a keyExtractor, FlashList 2.0.2 can keep the cell of a deleted item mounted.
               renderItem={({ item }) => (
                 <View style={styles.item}>
                   <IncidentRow incident={item} categoryLabels={categoryLabels} />
@@ -63,9 +60,6 @@ export function IncidentListScreen({
                 </AppText>
               }
               onEndReached={incidentsQuery.loadNextPage}
-              onEndReachedThreshold={1}
-              maintainVisibleContentPosition={{ disabled: true }}
-              contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.xxl }}
             />
           )
         }

@@ -1,10 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { MediaThumbnail } from "@/components/media/MediaThumbnail";
-import { SIZES, SPACING } from "@/constants/theme";
+import { PagedList } from "@/components/PagedList";
+import { SPACING } from "@/constants/theme";
 import { useFormatter } from "@/contexts/LocaleContext";
 import { buildGalleryRows, type GalleryRow } from "@/lib/media/buildGalleryRows";
 import type { Media } from "@/types/entities";
@@ -51,21 +51,18 @@ export function MediaGrid({ mediaItems, onOpen, onEndReached }: MediaGridProps):
   const { width } = useWindowDimensions();
   const tileWidth = (width - 2 * SPACING.lg - (COLUMN_COUNT - 1) * TILE_GAP) / COLUMN_COUNT;
   return (
-    <FlashList
+    <PagedList
       data={buildGalleryRows(mediaItems, COLUMN_COUNT)}
-      // With a keyExtractor, FlashList 2.0.2 can keep the cell of a deleted item mounted.
       renderItem={({ item }) => <GridRow row={item} tileWidth={tileWidth} onOpen={onOpen} />}
       onEndReached={onEndReached}
-      onEndReachedThreshold={2}
-      // The default would scroll newly added items out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
+      hasFloatingButton
       contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg, paddingBottom: SIZES.floatingButtonClearance },
+  content: { paddingHorizontal: SPACING.lg },
   month: { paddingVertical: SPACING.sm },
   tiles: { flexDirection: "row", gap: TILE_GAP, paddingBottom: TILE_GAP },
 });

@@ -1,11 +1,12 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/Button";
 import { MessageView } from "@/components/MessageView";
-import { SIZES, SPACING } from "@/constants/theme";
+import { PagedList } from "@/components/PagedList";
+import { SPACING } from "@/constants/theme";
 import type { NoteFilter, NoteListItem } from "@/types/repositories/notes";
 
 import { NoteRow } from "./NoteRow";
@@ -33,18 +34,13 @@ export function NoteList({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [searchTerm, scope]);
 
-  // With a keyExtractor, FlashList 2.0.2 can keep the cell of a deleted item and draw a row twice.
   return (
-    <FlashList
+    <PagedList
       ref={listRef}
       data={notes}
       renderItem={({ item }) => <NoteRow note={item} searchTerm={searchTerm} />}
-      // The default keeps the previous first row in view, which hides a note added above it.
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}
-      onEndReachedThreshold={2}
-      keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={Keyboard.dismiss}
+      hasFloatingButton
       contentContainerStyle={styles.content}
       ListEmptyComponent={
         <MessageView
@@ -61,9 +57,5 @@ export function NoteList({
 }
 
 const styles = StyleSheet.create({
-  content: {
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
-    paddingBottom: SIZES.floatingButtonClearance,
-  },
+  content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
 });

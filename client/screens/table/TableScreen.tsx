@@ -1,10 +1,9 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useRef, useState } from "react";
-import { StyleSheet } from "react-native";
 
+import { PagedList } from "@/components/PagedList";
 import { QueryView } from "@/components/QueryView";
 import { NEWEST_FIRST } from "@/constants/incidentSort";
-import { SIZES } from "@/constants/theme";
 import { useCurrentIndividual } from "@/contexts/IndividualContext";
 import { useToday } from "@/contexts/LocaleContext";
 import { useCategoryLabels } from "@/hooks/useCategories";
@@ -57,28 +56,20 @@ export function TableScreen(): ReactElement {
         <>
           <TableFilterBar filter={tableFilter} matchCount={incidentCount} onChange={changeFilter} />
           {!isStacked && header}
-          <FlashList
+          <PagedList
             ref={listRef}
             testID="incident-table"
             data={incidents}
-            // With a keyExtractor, FlashList 2.0.2 can keep the cell of a deleted item mounted.
             renderItem={({ item }) => (
               <TableRow incident={item} categoryLabels={categoryLabels} isStacked={isStacked} />
             )}
             ListHeaderComponent={isStacked ? header : null}
             ListEmptyComponent={<EmptyTableView onChangeFilter={changeFilter} />}
             onEndReached={incidentsQuery.loadNextPage}
-            onEndReachedThreshold={1}
-            // The default would follow the first visible row to its index in the new sort order.
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={styles.content}
+            hasFloatingButton
           />
         </>
       )}
     </QueryView>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingBottom: SIZES.floatingButtonClearance },
-});
