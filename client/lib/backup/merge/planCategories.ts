@@ -41,10 +41,14 @@ export function matchCategories(context: MergeContext): CategoryMatches {
 
   function updateCategory(local: Category, incoming: Category): void {
     const isLabelTaken = (idsByKey.get(getCategoryKey(incoming)) ?? local.id) !== local.id;
+    // A skipped edit keeps its revision IDs out of `local`, which would otherwise supersede it.
+    if (isLabelTaken || isReferenced(local, unrelatedIncidents)) {
+      countOutcome(context, "categories", "unchanged");
+      return;
+    }
     const merged = mergeVersions(context, RULES, local, {
       ...incoming,
       kind: local.kind,
-      label: isLabelTaken ? local.label : incoming.label,
       order: local.order,
     });
     if (merged) {
@@ -56,9 +60,7 @@ export function matchCategories(context: MergeContext): CategoryMatches {
 
   for (const incoming of context.incoming.categories) {
     const local = localCategories.get(incoming.id);
-    if (local && isReferenced(local, unrelatedIncidents)) {
-      countOutcome(context, "categories", "unchanged");
-    } else if (local) {
+    if (local) {
       updateCategory(local, incoming);
     }
   }

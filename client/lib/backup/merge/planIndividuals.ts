@@ -49,10 +49,11 @@ function mergeIndividual(
   local: Individual,
   incoming: Individual,
 ): Individual {
+  // Each caregiver has their own name for the individual, such as "Maya R." in a class.
+  const isOwnBackup = context.manifest.kind === "full" && incoming.id === local.id;
   const merged = mergeVersions(context, RULES, local, {
     ...local,
-    // Each device that created the individual itself keeps its own name for them.
-    name: incoming.id === local.id ? incoming.name : local.name,
+    name: isOwnBackup ? incoming.name : local.name,
     birthDate: incoming.birthDate,
     severityDescriptions: incoming.severityDescriptions,
     revisionIds: incoming.revisionIds,
