@@ -1,3 +1,4 @@
+import { createTaskQueue } from "@/lib/createTaskQueue";
 import { AppError, hasErrorCode } from "@/lib/errors";
 import type { SqlDriver, SqlValue } from "@/types/sql";
 
@@ -75,13 +76,7 @@ function createExecutor(driver: SqlDriver): SqlExecutor {
 
 export function createConnection(driver: SqlDriver): Connection {
   const executor = createExecutor(driver);
-  let queueTail: Promise<unknown> = Promise.resolve();
-
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(task);
-    queueTail = result.catch(() => undefined);
-    return result;
-  }
+  const enqueueTask = createTaskQueue();
 
   return {
     executeScript: (sql) => enqueueTask(() => executor.executeScript(sql)),

@@ -88,16 +88,13 @@ export interface FactorSummary {
 
 export type FactorComparison = FactorSummary & FactorOutcome;
 
-export interface DailyRate {
+export interface PeriodSummary {
   /** Calendar days of the range that lie between the first logged day and today. */
   dayCount: number;
   loggedDayCount: number;
   incidentCount: number;
   /** Null when fewer than three quarters of `dayCount` are logged. */
   incidentsPerLoggedDay: number | null;
-}
-
-export interface PeriodSummary extends DailyRate {
   /** The whole period, which may start before the first logged day or end after today. */
   dateRange: DateRange;
   /** Days with at least one incident. */

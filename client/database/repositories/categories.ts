@@ -122,9 +122,11 @@ export function createCategoryRepository(connection: Connection): CategoryReposi
         );
       }),
 
-    setArchived: (id, archived) =>
+    setArchived: (id, isArchived) =>
       connection.runTransaction(async (transaction) => {
-        await reviseCategory(transaction, await requireCategory(transaction, id), { archived });
+        await reviseCategory(transaction, await requireCategory(transaction, id), {
+          archived: isArchived,
+        });
       }),
 
     countIncidents: (id) => countIncidents(connection, id),

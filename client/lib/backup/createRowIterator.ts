@@ -1,32 +1,22 @@
-import { throwIfAborted } from "@/lib/errors";
+import { runTask, visitItems } from "@/lib/batches";
+import { scaleProgress } from "@/lib/scaleProgress";
 import { sumBy } from "@/lib/sumBy";
-import { yieldToEventLoop } from "@/lib/yieldToEventLoop";
 import type { Snapshot } from "@/types/backup";
 import type { ProgressOptions } from "@/types/progress";
 
 import { SNAPSHOT_TABLES } from "./snapshot";
 
-const BATCH_SIZE = 2000;
-
 export type RowIterator = <Row>(rows: Row[], visitRow: (row: Row) => void) => Promise<void>;
 
-/** For one pass over the tables of `snapshot`. Between batches it yields and reports progress. */
-export function createRowIterator(
-  snapshot: Snapshot,
-  { onProgress, signal }: ProgressOptions,
-): RowIterator {
+/** Visits rows in time slices. Progress spans one pass over the tables of `snapshot`. */
+export function createRowIterator(snapshot: Snapshot, options: ProgressOptions): RowIterator {
   const totalCount = sumBy(SNAPSHOT_TABLES, (table) => snapshot[table].length);
   let visitedCount = 0;
 
-  return async (rows, visitRow) => {
-    for (const row of rows) {
-      visitRow(row);
-      visitedCount += 1;
-      if (visitedCount % BATCH_SIZE === 0) {
-        onProgress?.(visitedCount / totalCount);
-        await yieldToEventLoop();
-        throwIfAborted(signal);
-      }
-    }
+  return (rows, visitRow) => {
+    const startFraction = visitedCount / totalCount;
+    visitedCount += rows.length;
+    const tableOptions = scaleProgress(options, startFraction, visitedCount / totalCount);
+    return runTask(visitItems(rows, visitRow), tableOptions);
   };
 }

@@ -1,3 +1,4 @@
+import { createTaskQueue } from "@/lib/createTaskQueue";
 import type { NotificationsAdapter, ReminderRequest } from "@/types/adapters/notifications";
 
 import { planReminders, type ReminderConditions } from "./planReminders";
@@ -12,7 +13,7 @@ export function createReminderReconciler(notifications: NotificationsAdapter): R
   // A reminder from an earlier process is scheduled again: Android still lists an alarm that a
   // force-stop cancelled, and the time zone may have changed.
   const idsScheduledSinceLaunch = new Set<string>();
-  let queueTail: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   async function applyPlan(conditions: ReminderConditions, text: ReminderText): Promise<void> {
     const scheduledIds = await notifications.listScheduledIds();
@@ -32,9 +33,5 @@ export function createReminderReconciler(notifications: NotificationsAdapter): R
     }
   }
 
-  return (conditions, text) => {
-    const result = queueTail.then(() => applyPlan(conditions, text));
-    queueTail = result.catch(() => undefined);
-    return result;
-  };
+  return (conditions, text) => enqueueTask(() => applyPlan(conditions, text));
 }

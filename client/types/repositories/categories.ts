@@ -12,7 +12,7 @@ export interface CategoryRepository {
   updateCategory(id: string, changes: Pick<Category, "label" | "icon">): Promise<void>;
   /** Categories absent from `orderedIds` sort last. Appends no revision ID. */
   reorderCategories(kind: CategoryKind, orderedIds: string[]): Promise<void>;
-  setArchived(id: string, archived: boolean): Promise<void>;
+  setArchived(id: string, isArchived: boolean): Promise<void>;
   countIncidents(id: string): Promise<number>;
   /** Archives a category that an incident references and deletes any other. */
   removeCategory(id: string): Promise<"archived" | "deleted">;

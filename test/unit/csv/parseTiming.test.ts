@@ -137,6 +137,13 @@ describe("times", () => {
   ])("derives the duration from %j", (record, localTime) => {
     expect(parseRow(record)).toMatchObject({ localTime, durationMin: 15, note: "" });
   });
+
+  it("applies a separate am or pm column to the time", () => {
+    expect(parseRow({ Time: "7:30", "AM/PM": "PM" })).toMatchObject({
+      localTime: "19:30",
+      note: "",
+    });
+  });
 });
 
 describe("durations", () => {
@@ -194,6 +201,13 @@ describe("durations", () => {
       hasOverflowText: true,
     });
   });
+
+  it("does not read hours from a minutes-and-seconds value that a spreadsheet reformatted", () => {
+    expect(parseRow({ "Duration (mm:ss)": "05:30:00" })).toMatchObject({
+      durationMin: null,
+      note: "Duration (mm:ss): 05:30:00",
+    });
+  });
 });
 
 it.each([
@@ -210,15 +224,4 @@ it.each([
   [{ Duration: "-5" }, "durationOutOfRange"],
 ])("lists the row %j as %s", (record, reason) => {
   expect(parseRecords([record])).toMatchObject({ rows: [], errors: [{ lineNumber: 2, reason }] });
-});
-
-it("applies a separate am or pm column to the time", () => {
-  expect(parseRow({ Time: "7:30", "AM/PM": "PM" })).toMatchObject({ localTime: "19:30", note: "" });
-});
-
-it("does not read hours from a minutes-and-seconds value that a spreadsheet reformatted", () => {
-  expect(parseRow({ "Duration (mm:ss)": "05:30:00" })).toMatchObject({
-    durationMin: null,
-    note: "Duration (mm:ss): 05:30:00",
-  });
 });

@@ -32,7 +32,7 @@ const TIME_ZONE = / ?((gmt|utc) ?[+-][\d:]+|\+\d\d:?\d\d|\b(gmt|[a-z]{1,2}[sd]t)
 const NEGATIVE_OFFSET = /(:\d\d:\d\d) ?-\d\d:?\d\d$/;
 const RANGE_SEPARATOR = / ?(?:[-–—]|to|until) ?/;
 
-function modulo(dividend: number, divisor: number): number {
+function computeModulo(dividend: number, divisor: number): number {
   return ((dividend % divisor) + divisor) % divisor;
 }
 
@@ -63,7 +63,10 @@ function parseClockTime(text: string): ClockTime | null {
 /** Minutes until the next occurrence of `end`. */
 export function countMinutesBetween(start: ClockTime, end: ClockTime): number {
   const isPeriodUnknown = start.notation === "unmarked" || end.notation === "unmarked";
-  return modulo(end.minuteOfDay - start.minuteOfDay, isPeriodUnknown ? HALF_DAY_MIN : minutesInDay);
+  return computeModulo(
+    end.minuteOfDay - start.minuteOfDay,
+    isPeriodUnknown ? HALF_DAY_MIN : minutesInDay,
+  );
 }
 
 /** Null when the cell is neither a time nor a range of times. */
@@ -80,7 +83,10 @@ export function parseTimeCell(cell: string): TimeCell | null {
     return null;
   }
   if (start.notation === "unmarked" && end?.notation === "12hour") {
-    const minuteOfDay = modulo(end.minuteOfDay - countMinutesBetween(start, end), minutesInDay);
+    const minuteOfDay = computeModulo(
+      end.minuteOfDay - countMinutesBetween(start, end),
+      minutesInDay,
+    );
     return { start: { minuteOfDay, notation: "12hour" }, end };
   }
   return { start, end: end ?? null };
