@@ -81,7 +81,8 @@ export function BarChart({
                 <ChartBar
                   width={barWidth}
                   height={getBarHeight(mark.incidentCount)}
-                  {...(mark.incidentCount === 0 ? { fill: outline ?? fill } : { fill, outline })}
+                  fill={fill}
+                  outline={outline}
                 />
               )}
             </View>
