@@ -18,7 +18,7 @@ export const home = {
   },
   missingDetails_one: "{{count, number}} incident needs details",
   missingDetails_other: "{{count, number}} incidents need details",
-  missingDetailsTitle: "Needs details",
+  missingDetailsTitle: "Needs details · {{name}}",
   addIndividual: "Add a person",
   importContact: "Import from contacts",
   restore: "Restore from a file",

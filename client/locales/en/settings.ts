@@ -9,7 +9,7 @@ export const settings = {
     backup: "Back up",
     restore: "Restore",
     import: "Import a spreadsheet",
-    export: "Export",
+    export: "Export CSV",
     help: "Help",
   },
   on: "On",

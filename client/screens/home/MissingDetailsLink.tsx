@@ -7,6 +7,7 @@ import { Button } from "@/components/Button";
 import { NEWEST_FIRST } from "@/constants/incidentSort";
 import { SPACING } from "@/constants/theme";
 import { useToday } from "@/contexts/LocaleContext";
+import { useIndividual } from "@/hooks/useIndividuals";
 import { useRepositoryQuery } from "@/hooks/useRepositoryQuery";
 import { resolveDateRange } from "@/lib/dates/resolveDateRange";
 import type { IncidentFilter } from "@/types/incidentQuery";
@@ -15,6 +16,7 @@ import type { IncidentFilter } from "@/types/incidentQuery";
 export function MissingDetailsLink({ individualId }: { individualId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const name = useIndividual(individualId)?.name ?? "";
   const dateRange = resolveDateRange("30days", useToday(), null);
   const filter: IncidentFilter = { individualId, dateRange, isMissingDetails: true };
   const { data } = useRepositoryQuery(["missingDetails", filter], async ({ incidents }) => {
@@ -30,7 +32,10 @@ export function MissingDetailsLink({ individualId }: { individualId: string }): 
     if (data?.soleIncidentId) {
       navigation.navigate("IncidentEditor", { individualId, incidentId: data.soleIncidentId });
     } else {
-      navigation.navigate("IncidentList", { title: t("home.missingDetailsTitle"), filter });
+      navigation.navigate("IncidentList", {
+        title: t("home.missingDetailsTitle", { name }),
+        filter,
+      });
     }
   }
 

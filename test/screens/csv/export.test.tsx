@@ -38,7 +38,7 @@ async function openFromIndividual() {
 async function openFromSettings() {
   await launchApp(device);
   await pressButton("Settings");
-  await pressButton("Export");
+  await pressButton("Export CSV");
 }
 
 it("acceptance check 9: five incidents export as six lines with behaviours joined by a semicolon", async () => {
@@ -93,7 +93,7 @@ it("preselects nobody from Settings, even after an export of all individuals", a
   await pressButton("Export CSV");
   await pressButton("Back");
 
-  await pressButton("Export");
+  await pressButton("Export CSV");
 
   expect(screen.queryByRole("radio", { name: /Maya|Theo|All/, checked: true })).toBeNull();
   expect(screen.getByRole("button", { name: "Export CSV" })).toBeDisabled();

@@ -5,7 +5,7 @@ import { openCsvFile } from "../../e2e/support/csvImport";
 import { LONG_NAME, type ScreenState } from "../screenState";
 
 async function openExport(page: Page) {
-  await clickButtons(page, "Settings", "Export");
+  await clickButtons(page, "Settings", "Export CSV");
 }
 
 async function selectImportedIndividual(page: Page) {
@@ -13,7 +13,7 @@ async function selectImportedIndividual(page: Page) {
     page,
     `individual,date,severity,behaviours,precipitators,mitigators\n${LONG_NAME},2026-06-03,2,,Teased by Theo`,
   );
-  await clickButtons(page, "Import 1 incident", "Done", "Export");
+  await clickButtons(page, "Import 1 incident", "Done", "Export CSV");
   await page.getByRole("radio", { name: LONG_NAME }).click();
 }
 
