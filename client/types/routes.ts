@@ -14,7 +14,7 @@ export type IndividualTabParams = {
   DailyLog: { date?: LocalDate } | undefined;
   Notes: undefined;
   Media: undefined;
-  Stats: undefined;
+  Stats: { rangeSelection?: DateRangeSelection } | undefined;
 };
 
 export type AppStackParams = {

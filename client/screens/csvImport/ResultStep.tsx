@@ -71,7 +71,11 @@ export function ResultStep({ step: { records }, flow }: StepProps<"result">): Re
             subtitle={t("common.incidentCount", { count: incidentCounts.get(individual.id) })}
             hasChevron
             onPress={() =>
-              navigation.navigate("Individual", { individualId: individual.id, screen: "Stats" })
+              navigation.navigate("Individual", {
+                individualId: individual.id,
+                screen: "Stats",
+                params: { rangeSelection: "all" },
+              })
             }
           />
         ))}

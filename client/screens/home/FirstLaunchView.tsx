@@ -24,12 +24,20 @@ export function FirstLaunchView(): ReactElement {
         label={t("home.importContact")}
         onPress={() => navigation.navigate("ContactImport")}
       />
-      <Button
-        isCompact
-        variant="text"
-        label={t("home.restore")}
-        onPress={() => navigation.navigate("Restore")}
-      />
+      <View>
+        <Button
+          isCompact
+          variant="text"
+          label={t("home.restore")}
+          onPress={() => navigation.navigate("Restore")}
+        />
+        <Button
+          isCompact
+          variant="text"
+          label={t("csvImport.title")}
+          onPress={() => navigation.navigate("CsvImport")}
+        />
+      </View>
       <View style={styles.privacy}>
         <Icon name="lock" size={12} color="onSurfaceVariant" />
         <AppText variant="caption" color="onSurfaceVariant">

@@ -30,6 +30,7 @@ export function IndividualLayout({ focusedTab, children }: IndividualLayoutProps
   const individual = useCurrentIndividual();
   const openMenu = useIndividualMenu(individual);
   const { data: timer } = useTimer(individual.id);
+  const { params } = focusedTab;
   return (
     <Screen
       title={individual.name}
@@ -45,7 +46,7 @@ export function IndividualLayout({ focusedTab, children }: IndividualLayoutProps
         onPress={() =>
           navigation.navigate("IncidentEditor", {
             individualId: individual.id,
-            date: focusedTab.params?.date,
+            date: params && "date" in params ? params.date : undefined,
           })
         }
       />

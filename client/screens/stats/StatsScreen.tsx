@@ -7,7 +7,7 @@ import { Button } from "@/components/Button";
 import type { CategoryFilter } from "@/components/CategoryFilterSheet";
 import { QueryView } from "@/components/QueryView";
 import { ScrollContent } from "@/components/ScrollContent";
-import type { DateRangeSelection } from "@/types/dates";
+import type { TabScreenProps } from "@/types/routes";
 
 import { EmptyPeriodView } from "./EmptyPeriodView";
 import { FilterBar } from "./FilterBar";
@@ -18,9 +18,9 @@ import { SectionChips } from "./SectionChips";
 import { useIncrementalMount } from "./useIncrementalMount";
 import { useOverview } from "./useOverview";
 
-export function StatsScreen(): ReactElement {
+export function StatsScreen({ route }: TabScreenProps<"Stats">): ReactElement {
   const { t } = useTranslation();
-  const [rangeSelection, setRangeSelection] = useState<DateRangeSelection>("8weeks");
+  const [rangeSelection, setRangeSelection] = useState(route.params?.rangeSelection ?? "8weeks");
   const [categoryFilter, setCategoryFilter] = useState<CategoryFilter>({});
   const [firstSection, setFirstSection] = useState<StatsSection>("overview");
   const scrollRef = useRef<ScrollView>(null);

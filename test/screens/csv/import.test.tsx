@@ -44,6 +44,35 @@ it("imports an export without a question", async () => {
   ]);
 });
 
+it("opens Stats on all time, which includes old imported incidents", async () => {
+  await openFile(OWN_EXPORT.replace("2026", "2024"));
+  await pressButton("Import 1 incident");
+
+  await pressButton(/^See Maya’s stats/);
+
+  expect(screen.getByRole("radio", { name: "All" })).toBeChecked();
+});
+
+describe("on a fresh install", () => {
+  beforeEach(async () => {
+    device = await createFakeDevice();
+  });
+
+  it("opens from the first screen", async () => {
+    await launchApp(device);
+
+    await pressButton("Import a spreadsheet");
+
+    expect(screen.getByRole("button", { name: "Choose a CSV file" })).toBeOnTheScreen();
+  });
+
+  it("suggests adding the file's only name", async () => {
+    await openFile("Student,Date,Behaviour\nLeo,2026-06-03,Crying");
+
+    expect(screen.getByRole("button", { name: "Leo, Add as a new person" })).toBeOnTheScreen();
+  });
+});
+
 it("undoes an import", async () => {
   await openFile(OWN_EXPORT);
   await pressButton("Import 1 incident");

@@ -17,7 +17,8 @@ export function listFileNames(table: CsvTable): ColumnValue[] {
 
 /**
  * Matches a name only to the one individual who has exactly that name: a class may hold two Mayas.
- * An unknown name in Ebbnote's own export becomes a new individual.
+ * An unknown name becomes a new individual when it is in Ebbnote's own export, or when it is the
+ * only name and `individuals` is empty.
  */
 export function suggestNameTargets(
   names: ColumnValue[],
@@ -26,6 +27,7 @@ export function suggestNameTargets(
 ): NameTargets {
   const targets = new Map<string, NameTarget>();
   const candidates = individuals.map(({ id, name }) => ({ id, key: normalizeCell(name) }));
+  const shouldAddUnknownNames = isOwnExport || (names.length === 1 && individuals.length === 0);
   for (const { key } of names) {
     const isOnlyCandidate = key === "" && names.length === 1 && individuals.length === 1;
     const [match, ...otherMatches] = candidates.filter(
@@ -33,7 +35,7 @@ export function suggestNameTargets(
     );
     if (match && otherMatches.length === 0) {
       targets.set(key, { type: "existing", individualId: match.id });
-    } else if (!match && isOwnExport && key !== "") {
+    } else if (!match && shouldAddUnknownNames && key !== "") {
       targets.set(key, { type: "new" });
     }
   }
