@@ -1,5 +1,6 @@
 import { type RefObject, useEffect, useRef } from "react";
 import { Keyboard, type ScrollView, type Text, TextInput, type View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 
 import { SPACING } from "@/constants/theme";
 import { useAdapters } from "@/contexts/ServicesContext";
@@ -18,6 +19,7 @@ interface SheetFocusRefs {
 /** Moves the screen reader's focus to a sheet's title, and scrolls its focused input into view. */
 export function useSheetFocus(): SheetFocusRefs {
   const { screenReader } = useAdapters();
+  const isMotionReduced = useReducedMotion();
   const titleRef = useRef<Text>(null);
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
@@ -36,12 +38,15 @@ export function useSheetFocus(): SheetFocusRefs {
     const subscription = Keyboard.addListener("keyboardDidShow", () => {
       if (contentRef.current) {
         TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top) =>
-          scrollViewRef.current?.scrollTo({ y: Math.max(0, top - INPUT_TOP_MARGIN) }),
+          scrollViewRef.current?.scrollTo({
+            y: Math.max(0, top - INPUT_TOP_MARGIN),
+            animated: !isMotionReduced,
+          }),
         );
       }
     });
     return () => subscription.remove();
-  }, []);
+  }, [isMotionReduced]);
 
   return { titleRef, scrollViewRef, contentRef };
 }
