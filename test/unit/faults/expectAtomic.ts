@@ -32,16 +32,15 @@ export async function expectAtomic(setUp: SetUp, restart = restartServices) {
 
   for (const [stepIndex, stepName] of after.stepNames.entries()) {
     for (const kind of FAULT_KINDS) {
-      const fault = { kind, stepIndex, stepName };
+      const fault = { kind, stepIndex };
       const { outcome, state, integrityErrors } = await replayOperation(setUp, restart, fault);
       const isCommitted = outcome === "killed" ? state === after.state : outcome === "succeeded";
-
-      // `fault` is on both sides so that a failure's diff names the step.
-      expect({ fault, integrityErrors, state }).toEqual({
-        fault,
-        integrityErrors: [],
-        state: isCommitted ? after.state : before.state,
-      });
+      try {
+        expect(integrityErrors).toEqual([]);
+        expect(state).toBe(isCommitted ? after.state : before.state);
+      } catch (error) {
+        throw new Error(`Operation ${outcome} after a ${kind} at ${stepName}\n${error.message}`);
+      }
     }
   }
 }

@@ -43,7 +43,7 @@ async function readStateAfter(writeNames: string[], runWrites) {
   };
   const writes = writeNames.map((name) => () => WRITES[name](repositories, records));
   await runWrites(writes, sqlDriver);
-  return readDeviceState(storage);
+  return readDeviceState(storage).finally(storage.sqlDriver.closeConnection);
 }
 
 it("gives overlapping writes the result of running them one after another", () => {
