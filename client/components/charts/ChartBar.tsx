@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
-import Svg from "react-native-svg";
-// Victory's Bar combines these two, but importing it also bundles victory-core and its d3 modules.
-import { getBarPath } from "victory-bar/es/path-helper-methods";
-import { Path } from "victory-native/lib/components/victory-primitives/path";
+import Svg, { Path, type PathProps } from "react-native-svg";
+// VictoryBar would bundle a second copy of victory-core for its unused label and container.
+import { Bar } from "victory-native/lib/components/victory-primitives/bar";
 
 const OUTLINE_WIDTH = 1;
 
@@ -18,6 +17,11 @@ interface ChartBarProps {
   endRadius?: number;
 }
 
+/** Victory's own path also forwards DOM attributes, which react-native-svg does not accept. */
+function BarPath({ d, style }: { d?: string; style?: PathProps }): ReactElement {
+  return <Path d={d} {...style} />;
+}
+
 export function ChartBar({
   width,
   height,
@@ -30,25 +34,20 @@ export function ChartBar({
   const strokeWidth = outline ? OUTLINE_WIDTH : 0;
   const inset = strokeWidth / 2;
   const maxRadius = Math.min(width, height) / 3;
-  const bottomRadius = Math.min(startRadius, maxRadius);
-  const topRadius = Math.min(endRadius, maxRadius);
-  const position = isHorizontal
-    ? { horizontal: true, x0: inset, x: width - inset, y: height / 2 }
-    : { y0: height - inset, y: inset, x: width / 2 };
-  const pathData = getBarPath(position, (isHorizontal ? height : width) - strokeWidth, {
-    bottomLeft: bottomRadius,
-    bottomRight: bottomRadius,
-    topLeft: topRadius,
-    topRight: topRadius,
-  });
+  const geometry = isHorizontal
+    ? { x0: inset, x: width - inset, y: height / 2, barWidth: height - strokeWidth }
+    : { y0: height - inset, y: inset, x: width / 2, barWidth: width - strokeWidth };
   return (
     <Svg width={width} height={height}>
-      <Path
-        d={pathData}
-        fill={fill}
-        stroke={outline ?? "none"}
-        strokeWidth={strokeWidth}
-        strokeDasharray="3 2"
+      <Bar
+        {...geometry}
+        horizontal={isHorizontal}
+        cornerRadius={{
+          bottom: Math.min(startRadius, maxRadius),
+          top: Math.min(endRadius, maxRadius),
+        }}
+        style={{ fill, stroke: outline ?? "none", strokeWidth, strokeDasharray: "3 2" }}
+        pathComponent={<BarPath />}
       />
     </Svg>
   );
