@@ -78,6 +78,14 @@ it("opens the editor directly when one incident needs details", async () => {
   expect(screen.getByRole("radio", { name: /^Severity 2/ })).toBeChecked();
 });
 
+it("shows the floating button's label in Notes", async () => {
+  await launchApp(device);
+
+  await openIndividual("Maya", "Notes");
+
+  expect(screen.getByText("Add incident")).toBeOnTheScreen();
+});
+
 describe("timer", () => {
   it("measures real minutes across the end of DST", async () => {
     setTimeZone("America/Chicago");

@@ -237,6 +237,16 @@ describe("rows", () => {
 });
 
 describe("incident list", () => {
+  it("names the individual whose incidents need details", async () => {
+    await addIncident({});
+    await addIncident({});
+    await launchApp(device);
+
+    await pressButton("2 incidents need details");
+
+    expect(screen.getByRole("heading", { name: "Needs details · Maya" })).toBeOnTheScreen();
+  });
+
   it("removes an incident from the missing-details list once it has details", async () => {
     await addIncident({ severity: 1 });
     await addIncident({ severity: 2 });
