@@ -5,7 +5,10 @@ import type { Services } from "@/types/services";
 /** Saves the individual and deletes the file of a replaced photo. */
 export async function saveIndividual(services: Services, input: IndividualInput): Promise<void> {
   const { individuals } = services.repositories;
-  const previousPhotoUri = (await individuals.getIndividual(input.id))?.photoUri;
-  await individuals.saveIndividual(input);
-  await deleteQueuedFiles(services, previousPhotoUri ? [previousPhotoUri] : []);
+  // Both calls enter the connection's queue at once, so no deletion of input.photoUri runs between.
+  const [previous] = await Promise.all([
+    individuals.getIndividual(input.id),
+    individuals.saveIndividual(input),
+  ]);
+  await deleteQueuedFiles(services, previous?.photoUri ? [previous.photoUri] : []);
 }
