@@ -10,7 +10,7 @@ import { ProgressBar } from "./ProgressBar";
 interface CancellableProgressProps {
   label: string;
   /** A pending `useProgressMutation`. */
-  mutation: { fraction: number; abortMutation: () => void };
+  mutation: { fraction: number; abortOperation: () => void };
 }
 
 /** Cancel is above the bar, so that a repeated tap on the button it replaces cancels nothing. */
@@ -22,7 +22,7 @@ export function CancellableProgress({ label, mutation }: CancellableProgressProp
         isCompact
         variant="tonal"
         label={t("common.cancel")}
-        onPress={mutation.abortMutation}
+        onPress={mutation.abortOperation}
       />
       <View style={styles.progress}>
         <ProgressBar label={label} fraction={mutation.fraction} />

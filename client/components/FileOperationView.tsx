@@ -11,7 +11,7 @@ import { ProgressBar } from "./ProgressBar";
 interface FileOperationViewProps {
   icon: IconName;
   title: string;
-  operation: FileOperation;
+  operation: Pick<FileOperation, "fraction" | "abortOperation">;
 }
 
 /** Fills the screen while `operation` runs. */

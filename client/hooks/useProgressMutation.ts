@@ -7,7 +7,7 @@ import { useFileOperation } from "./useFileOperation";
 
 export interface ProgressMutation<Variables> {
   mutateIfIdle: (variables: Variables) => void;
-  abortMutation: () => void;
+  abortOperation: () => void;
   isPending: boolean;
   /** From 0 to 1. */
   fraction: number;
@@ -32,5 +32,5 @@ export function useProgressMutation<Variables = void, Result = void>(
     );
   }
 
-  return { mutateIfIdle, abortMutation: abortOperation, isPending: isRunning, fraction };
+  return { mutateIfIdle, abortOperation, isPending: isRunning, fraction };
 }

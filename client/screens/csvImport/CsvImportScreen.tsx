@@ -48,7 +48,7 @@ export function CsvImportScreen({ navigation }: StackScreenProps<"CsvImport">): 
       if (!BACK_ACTION_TYPES.includes(action.type)) {
         navigation.dispatch(action);
       } else if (pendingMutation) {
-        pendingMutation.abortMutation();
+        pendingMutation.abortOperation();
       } else if (previousStep) {
         flow.setStep(previousStep);
       }

@@ -10,14 +10,12 @@ import type { NewLabel } from "@/lib/csv/import/planImport";
 interface NewLabelsCardProps {
   labels: NewLabel[];
   excludedKeys: string[];
-  isDisabled: boolean;
   onChange: (excludedKeys: string[]) => void;
 }
 
 export function NewLabelsCard({
   labels,
   excludedKeys,
-  isDisabled,
   onChange,
 }: NewLabelsCardProps): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +30,6 @@ export function NewLabelsCard({
         icon={isIncluded ? "check" : "file-text"}
         label={label}
         isSelected={isIncluded}
-        disabled={isDisabled}
         onPress={() =>
           onChange(
             isIncluded

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/Button";
-import { CancellableProgress } from "@/components/CancellableProgress";
+import { FileOperationView } from "@/components/FileOperationView";
 import { FormContent } from "@/components/FormContent";
 
 import { FILE_STEP } from "./importSteps";
@@ -37,19 +37,17 @@ export function PreviewStep({
       <Button label={t("csvImport.file.chooseAnother")} onPress={() => flow.setStep(FILE_STEP)} />
     );
 
+  if (flow.importMutation.isPending) {
+    return (
+      <FileOperationView
+        icon="download"
+        title={t("csvImport.progress.importing")}
+        operation={flow.importMutation}
+      />
+    );
+  }
   return (
-    <FormContent
-      footer={
-        flow.importMutation.isPending ? (
-          <CancellableProgress
-            label={t("csvImport.progress.importing")}
-            mutation={flow.importMutation}
-          />
-        ) : (
-          button
-        )
-      }
-    >
+    <FormContent footer={button}>
       <StepHeader
         stepName={name}
         title={t(count > 0 ? "csvImport.preview.title" : "csvImport.preview.emptyTitle")}
@@ -61,7 +59,6 @@ export function PreviewStep({
         <NewLabelsCard
           labels={plan.newLabels}
           excludedKeys={excludedKeys}
-          isDisabled={flow.importMutation.isPending}
           onChange={setExcludedKeys}
         />
       )}
