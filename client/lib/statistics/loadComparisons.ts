@@ -14,7 +14,7 @@ export interface InterventionResult {
   trend: Trend;
 }
 
-async function loadHistory(
+async function loadLoggedDays(
   { individuals, statistics }: Repositories,
   individualId: string,
 ): Promise<LoggedDay[]> {
@@ -27,7 +27,7 @@ export async function loadFactorComparisons(
   individualId: string,
   today: LocalDate,
 ): Promise<FactorComparison[]> {
-  return compareFactors(await loadHistory(repositories, individualId), today);
+  return compareFactors(await loadLoggedDays(repositories, individualId), today);
 }
 
 /** Newest first. */
@@ -37,7 +37,7 @@ export async function loadInterventionResults(
   today: LocalDate,
 ): Promise<InterventionResult[]> {
   const interventions = await repositories.interventions.listInterventions(individualId);
-  const history = interventions.length > 0 ? await loadHistory(repositories, individualId) : [];
+  const history = interventions.length > 0 ? await loadLoggedDays(repositories, individualId) : [];
   return interventions
     .map((intervention) => {
       const comparison = compareIntervention(intervention, interventions, history, today);

@@ -41,6 +41,14 @@ describe("file layout", () => {
     });
   });
 
+  it("follows a header that is repeated in another order", () => {
+    const { rows } = parseText(
+      `${CLEAN}Date,Behaviour,Severity,Time\n2026-06-04,Biting,Mild,09:00`,
+    );
+
+    expect(rows[1]).toMatchObject({ localTime: "09:00", behaviourLabels: ["Biting"] });
+  });
+
   it("keeps a quoted line break in a note", () => {
     expect(parseText(`${HEADER},Notes\n${ROW},"One\r\ntwo"`).rows).toMatchObject([
       { note: "One\ntwo" },

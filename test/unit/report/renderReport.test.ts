@@ -24,12 +24,12 @@ beforeEach(async () => {
   individualId = individual.id;
 });
 
-function loadData(overrides = {}) {
+function loadTestReport(overrides = {}) {
   return loadReportData(repositories, buildReportRequest(individual, overrides));
 }
 
 async function renderMarkup(overrides = {}) {
-  return renderReportData(await loadData(overrides));
+  return renderReportData(await loadTestReport(overrides));
 }
 
 function extractText(markup: string) {
@@ -188,7 +188,7 @@ describe("user text", () => {
   });
 
   it("is listed for the name check exactly as far as it is printed", async () => {
-    const data = await loadData({ shouldIncludeNotes: true });
+    const data = await loadTestReport({ shouldIncludeNotes: true });
 
     const matches = (await renderReportData(data)).matchAll(/&#60;(img \w+)&#62;/g);
     const printedTexts = new Set([...matches].map(([, text]) => `<${text}>`));

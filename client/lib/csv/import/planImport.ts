@@ -100,7 +100,7 @@ function* assignRows(
   return { rows, individuals: [...individuals.values()], labels };
 }
 
-function getDateRange(rows: AssignedRow[]): DateRange {
+function computeDateRange(rows: AssignedRow[]): DateRange {
   const dates = [...new Set(rows.map(({ row }) => row.localDate))].sort();
   return { startDate: dates[0] ?? getToday(), endDate: dates[dates.length - 1] ?? getToday() };
 }
@@ -139,11 +139,11 @@ export async function planImport(
   );
   const newRows = await removeDuplicates(
     repositories,
-    { rows, dateRange: getDateRange(rows), isOwnExport },
+    { rows, dateRange: computeDateRange(rows), isOwnExport },
     scaleProgress(options, 0.5, 1),
   );
 
-  const dateRange = getDateRange(newRows);
+  const dateRange = computeDateRange(newRows);
   const individualIds = new Set(newRows.map(({ individualId }) => individualId));
   const storedLogs = await readDailyLogs(repositories, [...individualIds], dateRange);
   const unknownLabels = listUnknownLabels(newRows, labels, categories);

@@ -1,5 +1,6 @@
 import type { BatchedTask } from "@/lib/batches";
 
+import { alignReorderedColumns } from "./alignReorderedColumns";
 import { CsvFileError } from "./CsvFileError";
 import { decodeFile } from "./decodeFile";
 import { detectFields, normalizeHeader } from "./detectFields";
@@ -88,5 +89,5 @@ export function* readTable(bytes: Uint8Array): BatchedTask<CsvTable> {
   const isOwnExport = includesHeaders(headers, OWN_EXPORT_HEADERS);
   const fields = addDateField(detectFields(headers, isOwnExport), records[0]);
   const table = { headers, fields, records, errors, skippedRowCount, isOwnExport };
-  return addSectionColumn(joinSplitColumns(table), titles);
+  return addSectionColumn(joinSplitColumns(alignReorderedColumns(table)), titles);
 }
