@@ -29,7 +29,7 @@ export const DEFAULT_CATEGORIES: Record<CategoryKind, [label: string, icon: stri
     ["Supermarket", "cart-outline"],
     ["Car or bus", "car-outline"],
     ["Eating out", "silverware-fork-knife"],
-    ["Someone else’s home", "home-group"],
+    ["Someone else's home", "home-group"],
     ["Appointment", "stethoscope"],
   ],
   response: [

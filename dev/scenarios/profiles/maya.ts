@@ -73,7 +73,7 @@ export const MAYA_PROFILE: Profile = {
       hourRange: [10, 15],
       typicalSeverity: 3.6,
       labels: {
-        location: ["Supermarket", "Eating out", "Someone else’s home"],
+        location: ["Supermarket", "Eating out", "Someone else's home"],
         precipitator: ["Noise, light or crowds", "Change of plan"],
         behaviour: ["Dropping to the floor", "Running off", "Hurting self"],
         response: ["Made the area safe", "Stayed close", "Spoke calmly"],

@@ -18,7 +18,7 @@ export const THEO_PROFILE: Profile = {
       hourRange: [13, 16.5],
       typicalSeverity: 2.6,
       labels: {
-        location: ["Playground or park", "Someone else’s home"],
+        location: ["Playground or park", "Someone else's home"],
         precipitator: ["Told no or wait", "Transition"],
         behaviour: ["Running off", "Hitting, kicking or biting", "Shouting"],
         response: ["Stayed close", "Offered a choice", "Made the area safe"],

@@ -5,6 +5,5 @@ export function normalizeCell(text: string): string {
   return normalizeLabel(text)
     .normalize("NFKC")
     .replace(/\s+/g, " ")
-    .replace(/’/g, "'")
     .replace(/([a-z])\.$/, "$1");
 }
