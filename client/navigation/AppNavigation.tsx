@@ -13,6 +13,7 @@ import { useTheme } from "@/contexts/ThemeContext";
 import { useSheetStore } from "@/stores/sheetStore";
 
 import { AppStack } from "./AppStack";
+import { useModulePreloading } from "./useModulePreloading";
 
 /** Hides the screens from screen readers while a sheet covers them. */
 function ScreenLayer({ children }: PropsWithChildren): ReactElement {
@@ -27,6 +28,7 @@ function ScreenLayer({ children }: PropsWithChildren): ReactElement {
 /** Stacks the app's layers, bottom to top: screens, sheets, toast, double-tap guard. */
 export function AppNavigation(): ReactElement {
   const { colors, isDark } = useTheme();
+  useModulePreloading();
   const navigationTheme = {
     ...DefaultTheme,
     dark: isDark,

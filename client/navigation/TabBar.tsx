@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import type { Route } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
@@ -22,59 +23,79 @@ const TAB_ICONS: Record<TabName, IconName> = {
   Stats: "bar-chart-2",
 };
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+interface TabButtonProps extends Pick<BottomTabBarProps, "navigation"> {
+  route: Route<string>;
+  index: number;
+  tabCount: number;
+  isSelected: boolean;
+}
+
+function TabButton({
+  navigation,
+  route,
+  index,
+  tabCount,
+  isSelected,
+}: TabButtonProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const tabName = route.name as TabName;
+  const label = t(`individual.tabs.${tabName}`);
+  const position = t("individual.tabPosition", { position: index + 1, totalCount: tabCount });
+  const color = isSelected ? "primary" : "onSurfaceVariant";
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      // The tab role maps to no VoiceOver trait.
+      aria-valuetext={Platform.OS === "ios" ? position : undefined}
+      // Six labels leave no room to scale; iOS shows an enlarged label on a long press.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      feedback="dim"
+      onPress={() => navigation.navigate(route.name, route.params)}
+      style={styles.tab}
+    >
+      <View
+        style={[
+          styles.indicator,
+          { backgroundColor: isSelected ? colors.primaryContainer : colors.background },
+        ]}
+      >
+        <Icon name={TAB_ICONS[tabName]} color={color} />
+      </View>
+      <AppText
+        variant="caption"
+        weight={isSelected ? "bold" : "medium"}
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View
       role="tablist"
       style={[styles.bar, { borderTopColor: colors.divider, paddingBottom: insets.bottom }]}
     >
-      {state.routes.map((route, index) => {
-        const tabName = route.name as TabName;
-        const label = t(`individual.tabs.${tabName}`);
-        const isSelected = index === state.index;
-        const position = t("individual.tabPosition", {
-          position: index + 1,
-          totalCount: state.routes.length,
-        });
-        const color = isSelected ? "primary" : "onSurfaceVariant";
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-label={label}
-            aria-selected={isSelected}
-            // The tab role maps to no VoiceOver trait.
-            aria-valuetext={Platform.OS === "ios" ? position : undefined}
-            // Six labels leave no room to scale; iOS shows an enlarged label on a long press.
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={label}
-            feedback="dim"
-            onPress={() => navigation.navigate(route.name, route.params)}
-            style={styles.tab}
-          >
-            <View
-              style={[
-                styles.indicator,
-                { backgroundColor: isSelected ? colors.primaryContainer : colors.background },
-              ]}
-            >
-              <Icon name={TAB_ICONS[tabName]} color={color} />
-            </View>
-            <AppText
-              variant="caption"
-              weight={isSelected ? "bold" : "medium"}
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1}
-              style={styles.label}
-            >
-              {label}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {state.routes.map((route, index) => (
+        <TabButton
+          key={route.key}
+          navigation={navigation}
+          route={route}
+          index={index}
+          tabCount={state.routes.length}
+          isSelected={index === state.index}
+        />
+      ))}
     </View>
   );
 }

@@ -20,3 +20,6 @@ jest.mock("zustand", () => {
   const { registerStore } = jest.requireActual("./storeRegistry");
   return { ...zustand, create: (initializer) => registerStore(zustand.create(initializer)) };
 });
+
+// React Native's Jest preset omits this global.
+globalThis.requestIdleCallback = () => 0;

@@ -10,6 +10,7 @@ import {
   selectSequences,
 } from "../queries/categoryCounts";
 import { buildIncidentCondition } from "../queries/incidentFilter";
+import { selectRow } from "../statements";
 
 export function createStatisticsRepository(connection: Connection): StatisticsRepository {
   function selectFrequencies(
@@ -24,23 +25,30 @@ export function createStatisticsRepository(connection: Connection): StatisticsRe
   }
 
   return {
-    listLoggedDays({ individualId, dateRange, ...incidentFilter }) {
+    async listLoggedDays({ individualId, dateRange, ...incidentFilter }) {
       const { sql, parameters } = buildIncidentCondition(incidentFilter);
       const rangeParameters = [individualId, dateRange.startDate, dateRange.endDate];
-      return connection.executeStatement<LoggedDay>(
-        `SELECT date, sum(count) AS incidentCount, coalesce(max(gluten), 'unknown') AS gluten,
-           coalesce(max(casein), 'unknown') AS casein, coalesce(max(sleep), 'unknown') AS sleep
-         FROM (
-           SELECT date, 0 AS count, gluten, casein, sleep
-           FROM daily_logs WHERE individual_id = ? AND date BETWEEN ? AND ?
-           UNION ALL
-           SELECT local_date, count(*) FILTER (WHERE ${sql}), NULL, NULL, NULL
-           FROM incidents WHERE individual_id = ? AND local_date BETWEEN ? AND ?
-           GROUP BY local_date
-         )
-         GROUP BY date ORDER BY date`,
+      // Parsing one JSON value is cheaper than the driver's conversion of thousands of rows.
+      const { days } = await selectRow<{ days: string }>(
+        connection,
+        `SELECT json_group_array(json(day) ORDER BY date) AS days FROM (
+           SELECT date, json_object(
+             'date', date, 'incidentCount', sum(count), 'gluten', coalesce(max(gluten), 'unknown'),
+             'casein', coalesce(max(casein), 'unknown'), 'sleep', coalesce(max(sleep), 'unknown')
+           ) AS day
+           FROM (
+             SELECT date, 0 AS count, gluten, casein, sleep
+             FROM daily_logs WHERE individual_id = ? AND date BETWEEN ? AND ?
+             UNION ALL
+             SELECT local_date, count(*) FILTER (WHERE ${sql}), NULL, NULL, NULL
+             FROM incidents WHERE individual_id = ? AND local_date BETWEEN ? AND ?
+             GROUP BY local_date
+           )
+           GROUP BY date
+         )`,
         [...rangeParameters, ...parameters, ...rangeParameters],
       );
+      return JSON.parse(days) as LoggedDay[];
     },
 
     getMedianDuration: async (filter) =>
