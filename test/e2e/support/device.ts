@@ -34,3 +34,12 @@ export function suspendDatabase(page: Page) {
     Worker.prototype.postMessage = () => undefined;
   });
 }
+
+/** Makes every later message to the SQLite worker throw, so each new statement rejects. */
+export function disconnectDatabase(page: Page) {
+  return page.evaluate(() => {
+    Worker.prototype.postMessage = () => {
+      throw new Error("The SQLite worker is disconnected");
+    };
+  });
+}
