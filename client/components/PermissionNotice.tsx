@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ComponentProps, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAdapters } from "@/contexts/ServicesContext";
@@ -14,13 +14,18 @@ interface PermissionNoticeProps {
   children?: ReactNode;
 }
 
-export function OpenSettingsButton({ isCompact }: { isCompact?: boolean }): ReactElement {
+type OpenSettingsButtonProps = Pick<ComponentProps<typeof Button>, "isCompact" | "variant">;
+
+export function OpenSettingsButton({
+  isCompact,
+  variant = "tonal",
+}: OpenSettingsButtonProps): ReactElement {
   const { t } = useTranslation();
   const { permissions } = useAdapters();
   const showErrorToast = useErrorToast();
   return (
     <Button
-      variant="tonal"
+      variant={variant}
       icon="settings"
       isCompact={isCompact}
       label={t("common.openSettings")}

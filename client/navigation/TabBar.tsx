@@ -101,7 +101,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", borderTopWidth: 1 },
+  bar: { flexDirection: "row", paddingHorizontal: SPACING.xs, borderTopWidth: 1 },
   tab: { flex: 1, height: SIZES.tabBar, alignItems: "center", gap: 2, paddingTop: SPACING.sm },
   indicator: {
     width: 48,
@@ -110,5 +110,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: RADII.pill,
   },
-  label: { fontSize: 11, letterSpacing: -0.2 },
+  // In a 320-point window, the longest label is wider than its tab.
+  label: { minWidth: 56, fontSize: 11, letterSpacing: -0.2, textAlign: "center" },
 });

@@ -8,6 +8,6 @@ export const contacts = {
   chooseMore: "Choose more",
   emptyTitle: "No contacts to show",
   emptyMessage: "You can add the person by typing their name.",
-  noResultsTitle: "No contact matches",
-  noResultsMessage: "Check the spelling, or type the name yourself.",
+  noResultsTitle: "No contacts match",
+  noResultsMessage: "Check the spelling, or try a first name.",
 } as const;

@@ -19,7 +19,7 @@ export const interventions = {
   empty: {
     title: "No changes yet",
     message:
-      "Note when a new medicine, dose, diet or support plan starts, then see the weeks before and after side by side.",
+      "Note when a new medicine, dose, diet or support plan starts, then compare before and after.",
   },
   editor: {
     addTitle: "New change · {{name}}",
@@ -29,7 +29,7 @@ export const interventions = {
     labelHint: "A few words, such as “New teacher”.",
     date: "First day",
     explanation:
-      "It is marked on the calendar and the weekly chart. After 4 weeks of logging, you can compare before and after.",
+      "This change is marked on the calendar and the weekly chart. After 4 weeks of logging, you can compare before and after.",
     saved: "Change saved",
     delete: "Delete change",
     deleteTitle: "Delete this change?",

@@ -13,7 +13,7 @@ export const media = {
     remove: "Remove photo",
   },
   import: {
-    title: "Adding from your library",
+    title: "Adding from library",
     description: "Ebbnote keeps its own copy on this phone.",
     progress: "Copying",
     added_one: "Added from your library",
@@ -51,7 +51,7 @@ export const media = {
     unavailableMessage: "Another app may be using it. Close that app and try again.",
   },
   unsaved: {
-    title: { photo: "This photo isn’t saved yet", video: "This video isn’t saved yet" },
+    title: { photo: "Photo not saved yet", video: "Video not saved yet" },
     storageFull:
       "Your phone is out of space. Leave Ebbnote open, free up some space, then come back and try again.",
     failed: "Something went wrong while saving it. It’s still here, so you can try again.",

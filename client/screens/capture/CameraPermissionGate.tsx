@@ -26,7 +26,7 @@ export function CameraPermissionGate({ children }: PropsWithChildren): ReactNode
         title={t("permissions.camera.title")}
         message={t("permissions.camera.message")}
       >
-        <OpenSettingsButton />
+        <OpenSettingsButton variant="primary" />
       </MessageView>
     );
   }

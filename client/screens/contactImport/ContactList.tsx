@@ -66,14 +66,16 @@ export function ContactList({ isAccessLimited }: { isAccessLimited: boolean }): 
             )}
             onEndReached={contactsQuery.loadNextPage}
             ListEmptyComponent={
-              <MessageView
-                isInline
-                icon={searchText ? "search" : "book"}
-                title={t(searchText ? "contacts.noResultsTitle" : "contacts.emptyTitle")}
-                message={t(searchText ? "contacts.noResultsMessage" : "contacts.emptyMessage")}
-              >
-                <ManualEntryButton />
-              </MessageView>
+              <View style={styles.noResults}>
+                <MessageView
+                  isInline
+                  icon={searchText ? "search" : "book"}
+                  title={t(searchText ? "contacts.noResultsTitle" : "contacts.emptyTitle")}
+                  message={t(searchText ? "contacts.noResultsMessage" : "contacts.emptyMessage")}
+                >
+                  <ManualEntryButton />
+                </MessageView>
+              </View>
             }
           />
         )}
@@ -89,4 +91,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.md,
   },
+  noResults: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xxl },
 });

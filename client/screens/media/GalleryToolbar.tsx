@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Button } from "@/components/Button";
 import { ChipGroup } from "@/components/Chip";
+import { ToolbarButton } from "@/components/ToolbarButton";
 import { SPACING } from "@/constants/theme";
 
 import { MediaFilterChip } from "./MediaFilterChip";
@@ -21,22 +21,16 @@ export function GalleryToolbar({ filter, actions }: GalleryToolbarProps): ReactE
     <View style={styles.toolbar}>
       <MediaFilterChip filter={filter} />
       <ChipGroup>
-        <Button
-          variant="tonal"
-          isCompact
+        <ToolbarButton
           icon="camera"
           label={t("media.gallery.camera")}
           onPress={actions.openCamera}
-          style={styles.button}
         />
-        <Button
-          variant="tonal"
-          isCompact
+        <ToolbarButton
           icon="image"
           label={t("media.gallery.import")}
           disabled={actions.isLibraryDenied}
           onPress={actions.openLibrary}
-          style={styles.button}
         />
       </ChipGroup>
     </View>
@@ -50,5 +44,4 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: SPACING.sm,
   },
-  button: { paddingHorizontal: SPACING.md },
 });

@@ -1,7 +1,7 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { MessageView } from "@/components/MessageView";
@@ -43,14 +43,16 @@ export function NoteList({
       hasFloatingButton
       contentContainerStyle={styles.content}
       ListEmptyComponent={
-        <MessageView
-          isInline
-          icon={emptyReason === "search" ? "search" : "file-text"}
-          title={t(`notes.noResults.${emptyReason}.title`)}
-          message={t(`notes.noResults.${emptyReason}.message`)}
-        >
-          <Button variant="text" label={t("notes.showAll")} onPress={onClearFilters} />
-        </MessageView>
+        <View style={styles.noResults}>
+          <MessageView
+            isInline
+            icon={emptyReason === "search" ? "search" : "file-text"}
+            title={t(`notes.noResults.${emptyReason}.title`)}
+            message={t(`notes.noResults.${emptyReason}.message`)}
+          >
+            <Button variant="tonal" label={t("notes.showAll")} onPress={onClearFilters} />
+          </MessageView>
+        </View>
       }
     />
   );
@@ -58,4 +60,5 @@ export function NoteList({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  noResults: { paddingTop: SPACING.xxl },
 });

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Button } from "@/components/Button";
 import { SearchField } from "@/components/SearchField";
 import { SegmentedPicker } from "@/components/SegmentedPicker";
+import { ToolbarButton } from "@/components/ToolbarButton";
 import { SPACING } from "@/constants/theme";
 import type { NoteFilter } from "@/types/repositories/notes";
 
@@ -36,9 +36,7 @@ export function NoteToolbar({
             onChangeText={onChangeSearchText}
           />
         </View>
-        <Button
-          isCompact
-          variant="tonal"
+        <ToolbarButton
           icon="edit-3"
           label={t("notes.add")}
           onPress={onAddNote}

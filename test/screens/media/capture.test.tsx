@@ -203,7 +203,7 @@ describe("a recording that does not fit in storage", () => {
     await pressButton("Close");
     await pressButton("Keep it");
 
-    expect(screen.getByText("This video isn’t saved yet")).toBeOnTheScreen();
+    expect(screen.getByText("Video not saved yet")).toBeOnTheScreen();
     expect(listCacheUris()).toHaveLength(1);
   });
 

@@ -47,7 +47,7 @@ export const screenStates: ScreenState[] = [
     async navigateToState(page) {
       await openContacts(page);
       await page.getByLabel("Search contacts").fill("Xyz");
-      await page.getByText("No contact matches").waitFor();
+      await page.getByText("No contacts match").waitFor();
     },
   },
   {

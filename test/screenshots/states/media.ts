@@ -172,7 +172,7 @@ const states: ScreenState[] = [
         window.previewControls.adapters.fileSystem.getAvailableBytes = async () => 0;
       });
       await clickButtons(page, "Stop recording");
-      await page.getByText("This video isn’t saved yet").waitFor();
+      await page.getByText("Video not saved yet").waitFor();
     },
   },
   {
