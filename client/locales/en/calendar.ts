@@ -16,6 +16,7 @@ export const calendar = {
     intervention: "a change started",
   },
   allIncidents: "See all incidents this day",
+  incidentListTitle: "Incidents · {{name}}",
   dailyLog: {
     title: "Daily log",
     empty: "Add food, sleep or medication",

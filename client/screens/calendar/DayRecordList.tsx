@@ -7,7 +7,7 @@ import { DayStatusRow, NO_INCIDENTS } from "@/components/DayStatusRow";
 import { IncidentRow } from "@/components/IncidentRow";
 import { ListRow } from "@/components/ListRow";
 import { useCurrentIndividual } from "@/contexts/IndividualContext";
-import { useFormatter, useToday } from "@/contexts/LocaleContext";
+import { useToday } from "@/contexts/LocaleContext";
 import { useServiceMutation } from "@/hooks/useServiceMutation";
 
 import { DailyLogRow } from "./DailyLogRow";
@@ -20,10 +20,9 @@ interface DayRecordListProps {
 
 export function DayRecordList({ records, categoryLabels }: DayRecordListProps): ReactElement {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const navigation = useNavigation();
   const today = useToday();
-  const { id: individualId } = useCurrentIndividual();
+  const { id: individualId, name } = useCurrentIndividual();
   const { date, incidents, hasMoreIncidents, dailyLog, interventions } = records;
   const isLoggable = date <= today || dailyLog !== null;
   const createLogMutation = useServiceMutation(({ repositories }) =>
@@ -32,7 +31,7 @@ export function DayRecordList({ records, categoryLabels }: DayRecordListProps): 
 
   function openIncidentList(): void {
     navigation.navigate("IncidentList", {
-      title: formatter.formatLongDate(date),
+      title: t("calendar.incidentListTitle", { name }),
       filter: { individualId, dateRange: { startDate: date, endDate: date } },
     });
   }

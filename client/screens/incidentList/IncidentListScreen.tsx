@@ -27,9 +27,11 @@ export function IncidentListScreen({
   const incidentCount = useIncidentCount(filter);
   const incidentsQuery = useIncidentPages(filter, NEWEST_FIRST);
   const emptyState = filter.isMissingDetails ? "complete" : "noMatches";
+  const { dateRange } = filter;
+  const isSingleDay = dateRange !== undefined && dateRange.startDate === dateRange.endDate;
   const summary = [
     incidentCount !== undefined && t("common.incidentCount", { count: incidentCount }),
-    filter.dateRange && formatter.formatDateRange(filter.dateRange),
+    dateRange && formatter.formatDateRange(dateRange),
   ]
     .filter(Boolean)
     .join(" · ");
@@ -51,7 +53,11 @@ export function IncidentListScreen({
               data={incidents}
               renderItem={({ item }) => (
                 <View style={styles.item}>
-                  <IncidentRow incident={item} categoryLabels={categoryLabels} />
+                  <IncidentRow
+                    incident={item}
+                    categoryLabels={categoryLabels}
+                    isDateHidden={isSingleDay}
+                  />
                 </View>
               )}
               ListHeaderComponent={

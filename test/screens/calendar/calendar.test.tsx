@@ -201,7 +201,7 @@ describe("selected day", () => {
     await pressButton("See all incidents this day");
 
     expect(screen.getByText("11 incidents · 10 Jun 2026")).toBeOnTheScreen();
-    expect(screen.getByText("Today, 09:10")).toBeOnTheScreen();
+    expect(screen.getByText("09:10")).toBeOnTheScreen();
   });
 
   it("logs a day without incidents in one tap", async () => {
