@@ -13,7 +13,7 @@ export interface Formatter extends DateFormatter {
   formatRelativeDate(date: LocalDate): string;
   /** "15:20" or "Time unknown" */
   formatStartTime(start: IncidentStart): string;
-  /** "Today, 15:20" */
+  /** "Today, 15:20" or "Today, time unknown" */
   formatStart(start: IncidentStart): string;
   /** "12 min" or "Under 1 min" */
   formatDuration(durationMin: number): string;
@@ -42,11 +42,18 @@ export function createFormatter(t: TFunction, region: Region, today: LocalDate):
     return time === null ? t("common.timeUnknown") : dateFormatter.formatTime(time);
   }
 
+  function formatStart(start: IncidentStart): string {
+    const date = formatRelativeDate(getStartDate(start));
+    return start.isTimeKnown
+      ? `${date}, ${formatStartTime(start)}`
+      : t("common.dateWithUnknownTime", { date });
+  }
+
   return {
     ...dateFormatter,
     formatRelativeDate,
     formatStartTime,
-    formatStart: (start) => `${formatRelativeDate(getStartDate(start))}, ${formatStartTime(start)}`,
+    formatStart,
     formatDuration: (durationMin) =>
       durationMin < 1
         ? t("common.durationUnderMinute")

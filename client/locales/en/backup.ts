@@ -25,9 +25,9 @@ export const backup = {
     show: "Show what I typed",
     hide: "Hide what I typed",
     unrecoverable: "The password can’t be recovered. Without it, nobody can open the file.",
-    unprotected: "Anyone who gets the file can read it and see its photos and videos.",
+    unprotected: "Anyone who gets the file can see everything in it.",
   },
-  progress: { label: "Progress", message: "Keep Ebbnote open until this finishes." },
+  progress: { label: "Progress", message: "Please keep Ebbnote open." },
   errors: {
     storageFull: {
       title: "Not enough space",

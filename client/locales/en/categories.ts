@@ -2,11 +2,11 @@ export const categories = {
   title: "Categories",
   introduction:
     "These are the choices you tap when you log an incident. They are the same for everyone you track.",
-  kindSummary_one: "{{question}} · {{count, number}} choice",
-  kindSummary_other: "{{question}} · {{count, number}} choices",
-  listHint: "Tap a choice to change it. Drag its handle to reorder.",
+  kindSummary_one: "{{question}} · {{count, number}}\u00A0choice",
+  kindSummary_other: "{{question}} · {{count, number}}\u00A0choices",
+  listHint: "Tap to change. Drag a handle to reorder.",
   emptyTitle: "No choices in this list",
-  emptyMessage: "Add one to see it when you log an incident.",
+  emptyMessage: "Add one below, and it will be offered when you log an incident.",
   add: {
     behaviour: "Add a behaviour",
     precipitator: "Add a precipitator",

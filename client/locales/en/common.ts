@@ -23,6 +23,7 @@ export const common = {
   today: "Today",
   yesterday: "Yesterday",
   timeUnknown: "Time unknown",
+  dateWithUnknownTime: "{{date}}, time unknown",
   durationMin: "{{count}} min",
   durationUnderMinute: "Under 1 min",
   incidentCount_one: "{{count, number}} incident",

@@ -15,7 +15,7 @@ export const csvImport = {
     message:
       "Choose the behaviour log or ABC sheet that you or the school already keep, saved as a CSV file.",
     helpTitle: "How to save as CSV",
-    help: "Excel: File, Save As, CSV UTF-8.\nGoogle Sheets: File, Download, CSV.\nNumbers: File, Export To, CSV.",
+    help: "Excel: File › Save As › CSV UTF-8\nNumbers: File › Export To › CSV\nGoogle Sheets: File › Download › CSV",
     privacyTitle: "You check everything first",
     privacy: "The file stays on this phone, and nothing is added until you say so.",
     choose: "Choose a CSV file",
@@ -59,7 +59,7 @@ export const csvImport = {
   },
   individuals: {
     title: "Who is this about?",
-    soleDescription: "The file names nobody, so every row goes to the person you choose.",
+    soleDescription: "The file has no names, so every row goes to the person you choose.",
     namesDescription: "Match each name in the file to someone in Ebbnote.",
     unnamed: "Rows without a name",
     new: "Add as a new person",

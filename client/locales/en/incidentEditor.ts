@@ -49,7 +49,7 @@ export const incidentEditor = {
   delete: "Delete incident",
   deleteTitle: "Delete this incident?",
   deleteMessage: "It will be removed from the calendar, the table and Stats.",
-  deleteMessageWithAttachments: "Its {{attachments}} will be deleted too.",
+  deleteMessageWithAttachments: "This also deletes {{attachments}}.",
   deleted: "Incident deleted",
   restored: "Incident restored",
   drafts: {

@@ -20,7 +20,7 @@ export const quickLog = {
     discarded: "Timer discarded",
     overrunTitle: "How long did it really last?",
     overrunMessage:
-      "The timer was left running ({{start}}). Leave the minutes blank if you don’t know.",
+      "Started: {{start}}. The timer was left running. Leave the minutes empty if you don’t know.",
     durationLabel: "Duration in minutes",
   },
 } as const;

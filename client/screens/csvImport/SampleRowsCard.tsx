@@ -25,9 +25,11 @@ function SampleRow({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const backgroundColor = useInsetColor();
-  const time =
-    row.localTime === null ? t("common.timeUnknown") : formatter.formatTime(row.localTime);
-  const start = `${formatter.formatDate(row.localDate)}, ${time}`;
+  const date = formatter.formatDate(row.localDate);
+  const start =
+    row.localTime === null
+      ? t("common.dateWithUnknownTime", { date })
+      : `${date}, ${formatter.formatTime(row.localTime)}`;
   const details = [
     individualName,
     row.durationMin !== null && formatter.formatDuration(row.durationMin),

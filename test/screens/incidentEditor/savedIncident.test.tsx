@@ -76,7 +76,7 @@ describe("editing", () => {
     await insertTodaysIncident({ time: null });
     await openSavedIncident(device);
 
-    await pressButton("Started, Today, Time unknown");
+    await pressButton("Started, Today, time unknown");
     await pressButton(/^Date/);
     await confirmDatePicker("2026-06-08");
     await pressButton("Done");
@@ -175,9 +175,7 @@ describe("deleting", () => {
 
     await selectMenuAction("Delete incident");
 
-    expect(
-      screen.getByText("Its 1 note and 1 photo or video will be deleted too."),
-    ).toBeOnTheScreen();
+    expect(screen.getByText("This also deletes 1 note and 1 photo or video.")).toBeOnTheScreen();
   });
 
   it("removes the files only after Undo expires", async () => {

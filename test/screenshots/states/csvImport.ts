@@ -33,7 +33,7 @@ function createFileState(name, content, expectedText): ScreenState {
 export const screenStates: ScreenState[] = [
   { name: "start", scenario: "empty", navigateToState: openImport },
   createFileState("workbook", "PK\x03\x04", "This isn’t a CSV file"),
-  createFileState("no-names", "Date,Severity\n2026-06-03,Mild", "The file names nobody"),
+  createFileState("no-names", "Date,Severity\n2026-06-03,Mild", "The file has no names"),
   createFileState(
     "long-name",
     `Child,Date\n${LONG_NAME},2026-06-03\nMaya,2026-06-03\n,2026-06-03`,
