@@ -43,7 +43,9 @@ export function DayStatusRow({
   return (
     <View style={[styles.row, { borderColor: colors.divider }]}>
       <View style={styles.status}>
-        <DayMarker summary={summary} size={26} />
+        <View style={styles.marker}>
+          <DayMarker summary={summary} size={26} />
+        </View>
         <AppText variant="label">{getLabel()}</AppText>
       </View>
       {summary === undefined && (
@@ -85,4 +87,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: SPACING.md,
   },
+  // The width of a ListRow badge, so the labels of adjacent rows align.
+  marker: { width: 40, alignItems: "center" },
 });

@@ -12,6 +12,7 @@ import { Touchable, type TouchableProps } from "./Touchable";
 
 interface ListRowProps extends Omit<TouchableProps, "children"> {
   title: string;
+  maxTitleLineCount?: number;
   subtitle?: string;
   /** Drawn in a round badge. Use `leading` for an avatar or severity. */
   icon?: IconName;
@@ -26,6 +27,7 @@ interface ListRowProps extends Omit<TouchableProps, "children"> {
 /** An outlined, pressable row. */
 export function ListRow({
   title,
+  maxTitleLineCount,
   subtitle,
   icon,
   leading,
@@ -50,7 +52,11 @@ export function ListRow({
       {leading}
       {icon && <IconBadge name={icon} isDestructive={isDestructive} />}
       <View style={styles.text}>
-        <AppText variant="subheading" color={isDestructive ? "error" : "onSurface"}>
+        <AppText
+          variant="subheading"
+          color={isDestructive ? "error" : "onSurface"}
+          numberOfLines={maxTitleLineCount}
+        >
           {title}
         </AppText>
         {Boolean(subtitle) && (

@@ -17,6 +17,8 @@ interface PickerFieldProps {
   label: string;
   value: string;
   error?: string;
+  /** Draws the error border without `error`, for a parent that renders the message. */
+  isInvalid?: boolean;
   onPress: () => void;
   /** When defined, the field shows a clear button. */
   onClear?: () => void;
@@ -29,6 +31,7 @@ export function PickerField({
   label,
   value,
   error,
+  isInvalid = Boolean(error),
   onPress,
   onClear,
   style,
@@ -41,7 +44,7 @@ export function PickerField({
       <View
         style={[
           styles.tile,
-          { backgroundColor, borderColor: error ? colors.error : backgroundColor },
+          { backgroundColor, borderColor: isInvalid ? colors.error : backgroundColor },
         ]}
       >
         <Touchable
@@ -69,7 +72,13 @@ export function PickerField({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  tile: { flexDirection: "row", alignItems: "center", borderRadius: RADII.tile, borderWidth: 1 },
+  tile: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    borderRadius: RADII.tile,
+    borderWidth: 1,
+  },
   target: {
     flex: 1,
     flexDirection: "row",

@@ -15,6 +15,9 @@ import { AppText } from "../AppText";
 import { Button } from "../Button";
 import { Icon } from "../Icon";
 
+// From one hour, the digits leave no width for the caption on a 320-point screen.
+const CAPTION_LIMIT_SEC = 3600;
+
 interface TimerBarProps {
   timer: Timer;
   individualName: string;
@@ -44,7 +47,7 @@ export function TimerBar({ timer, individualName, style }: TimerBarProps): React
         >
           {formatElapsedTime(elapsedSec)}
         </AppText>
-        {!isLargeText && (
+        {!isLargeText && elapsedSec < CAPTION_LIMIT_SEC && (
           <AppText variant="bodySmall" color="onSurfaceVariant">
             {t("quickLog.timer.elapsed")}
           </AppText>

@@ -32,7 +32,7 @@ function ContentCard(): ReactElement {
   const lastBackupAt = useSettingsStore((settings) => settings.lastBackupAt);
   return (
     <Card icon="archive" title={t("backup.heading")} description={t("backup.introduction")}>
-      <AppText variant="label" color="primary">
+      <AppText variant="label">
         {lastBackupAt === null
           ? t("backup.noBackup")
           : t("backup.lastBackup", { date: formatStart(createStartFromInstant(lastBackupAt)) })}

@@ -8,6 +8,7 @@ import { FormContent } from "@/components/FormContent";
 import { IndividualAvatar } from "@/components/IndividualAvatar";
 import { ListRow } from "@/components/ListRow";
 import { Notice } from "@/components/Notice";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import type { ExportLayout } from "@/lib/csv/export/types";
 import type { DateRangeSelection } from "@/types/dates";
 import type { Individual } from "@/types/entities";
@@ -15,6 +16,7 @@ import type { Individual } from "@/types/entities";
 import { ExportActions } from "./ExportActions";
 
 const ALL_INDIVIDUALS = "all";
+const MAX_NAME_LINE_COUNT = 3;
 const LAYOUTS = [
   { value: "incidents", icon: "list" },
   { value: "days", icon: "calendar" },
@@ -27,6 +29,7 @@ interface ExportFormProps {
 
 export function ExportForm({ individuals, openIndividualId }: ExportFormProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const soleIndividualId = individuals.length === 1 ? individuals[0]?.id : undefined;
   const [selectedId, setSelectedId] = useState(openIndividualId ?? soleIndividualId);
   const [rangeSelection, setRangeSelection] = useState<DateRangeSelection>("all");
@@ -58,6 +61,7 @@ export function ExportForm({ individuals, openIndividualId }: ExportFormProps): 
           <ListRow
             key={individual.id}
             title={individual.name}
+            maxTitleLineCount={isLargeText ? undefined : MAX_NAME_LINE_COUNT}
             leading={<IndividualAvatar individual={individual} size={40} />}
             isSelected={individual.id === selectedId}
             onPress={() => setSelectedId(individual.id)}
@@ -73,8 +77,8 @@ export function ExportForm({ individuals, openIndividualId }: ExportFormProps): 
           />
         )}
       </Card>
-      <DateRangeField selection={rangeSelection} onChange={setRangeSelection} />
       <Card icon="file-text" title={t("csvExport.layout.title")}>
+        <DateRangeField selection={rangeSelection} onChange={setRangeSelection} />
         {LAYOUTS.map(({ value, icon }) => (
           <ListRow
             key={value}

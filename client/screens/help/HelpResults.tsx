@@ -31,14 +31,16 @@ export function HelpResults({ searchTerms, onClearSearch }: HelpResultsProps): R
 
   if (results.length === 0) {
     return (
-      <MessageView
-        isInline
-        icon="search"
-        title={t("help.noResultsTitle")}
-        message={t("help.noResultsMessage")}
-      >
-        <Button variant="text" label={t("help.showAll")} onPress={onClearSearch} />
-      </MessageView>
+      <View style={styles.noResults}>
+        <MessageView
+          isInline
+          icon="search"
+          title={t("help.noResultsTitle")}
+          message={t("help.noResultsMessage")}
+        >
+          <Button variant="tonal" label={t("help.showAll")} onPress={onClearSearch} />
+        </MessageView>
+      </View>
     );
   }
   return (
@@ -66,6 +68,7 @@ export function HelpResults({ searchTerms, onClearSearch }: HelpResultsProps): R
 }
 
 const styles = StyleSheet.create({
+  noResults: { paddingTop: SPACING.xxl },
   list: { gap: SPACING.sm },
   row: {
     flexDirection: "row",

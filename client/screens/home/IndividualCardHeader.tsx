@@ -54,7 +54,7 @@ export function IndividualCardHeader({
         <IndividualAvatar individual={individual} size={52} />
         <View style={styles.text}>
           <View style={styles.nameRow}>
-            <AppText variant="heading" numberOfLines={2}>
+            <AppText variant="heading" numberOfLines={2} style={styles.name}>
               {individual.name}
             </AppText>
             <Icon name="chevron-right" />
@@ -77,5 +77,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", marginRight: -SPACING.md },
   link: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACING.md },
   text: { flex: 1 },
-  nameRow: { flexDirection: "row", alignItems: "center", gap: 2 },
+  nameRow: { flexDirection: "row", alignItems: "center", gap: 2, paddingRight: SPACING.sm },
+  name: { minWidth: 0 },
 });

@@ -3,6 +3,7 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from "react-native";
 
+import { FieldError } from "@/components/FieldError";
 import { PickerField } from "@/components/PickerField";
 import { SPACING } from "@/constants/theme";
 import { useFormatter } from "@/contexts/LocaleContext";
@@ -41,26 +42,29 @@ export function TimingFields({
   const closeSheet = (): void => setOpenSheet(null);
 
   return (
-    <View onLayout={onLayout} style={styles.row}>
-      <PickerField
-        icon="calendar"
-        label={t("incidentEditor.start.label")}
-        value={formatter.formatStart(start)}
-        error={startError}
-        onPress={() => setOpenSheet("start")}
-        style={{ flexGrow: 1, flexBasis: MIN_START_WIDTH * fontScale, flexShrink: 1 }}
-      />
-      <PickerField
-        icon="clock"
-        label={t("incidentEditor.duration.label")}
-        value={
-          durationMin === null
-            ? t("incidentEditor.duration.unknown")
-            : formatter.formatDuration(durationMin)
-        }
-        onPress={() => setOpenSheet("duration")}
-        style={{ flexGrow: 1, flexBasis: MIN_DURATION_WIDTH * fontScale, flexShrink: 1 }}
-      />
+    <View onLayout={onLayout} style={styles.section}>
+      <View style={styles.row}>
+        <PickerField
+          icon="calendar"
+          label={t("incidentEditor.start.label")}
+          value={formatter.formatStart(start)}
+          isInvalid={startError !== undefined}
+          onPress={() => setOpenSheet("start")}
+          style={{ flexGrow: 1, flexBasis: MIN_START_WIDTH * fontScale, flexShrink: 1 }}
+        />
+        <PickerField
+          icon="clock"
+          label={t("incidentEditor.duration.label")}
+          value={
+            durationMin === null
+              ? t("incidentEditor.duration.unknown")
+              : formatter.formatDuration(durationMin)
+          }
+          onPress={() => setOpenSheet("duration")}
+          style={{ flexGrow: 1, flexBasis: MIN_DURATION_WIDTH * fontScale, flexShrink: 1 }}
+        />
+      </View>
+      <FieldError message={startError} />
       {openSheet === "start" && (
         <StartSheet
           start={start}
@@ -85,5 +89,6 @@ export function TimingFields({
 }
 
 const styles = StyleSheet.create({
+  section: { gap: 6 },
   row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
 });
