@@ -47,7 +47,8 @@ export function createIndividualRepository(connection: Connection): IndividualRe
           revisionIds: appendRevisionId(storedIndividual),
         };
         await upsertIndividuals(transaction, [individual]);
-        return individual;
+        const storedPhotoUri = storedIndividual?.photoUri;
+        return storedPhotoUri && storedPhotoUri !== individual.photoUri ? [storedPhotoUri] : [];
       }),
 
     countRecords: (id) =>

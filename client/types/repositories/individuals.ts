@@ -19,8 +19,8 @@ export interface IndividualRepository {
   /** Ordered by creation time, oldest first. */
   listIndividuals(): Promise<IndividualListItem[]>;
   getIndividual(id: string): Promise<Individual | null>;
-  /** Inserts or updates. Dequeues the new photo and enqueues a replaced one for deletion. */
-  saveIndividual(input: IndividualInput): Promise<Individual>;
+  /** Inserts or updates. Dequeues the new photo and returns the enqueued path of a replaced one. */
+  saveIndividual(input: IndividualInput): Promise<string[]>;
   countRecords(id: string): Promise<IndividualRecordCounts>;
   /** Earliest to latest logged day, of any individual when `id` is omitted; null without records. */
   getLoggedRange(id?: string): Promise<DateRange | null>;

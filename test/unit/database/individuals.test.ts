@@ -18,9 +18,13 @@ beforeEach(async () => {
 });
 
 it("trims the name", async () => {
-  const { id } = await repositories.individuals.saveIndividual(buildIndividual({ name: " Zoë " }));
+  const individual = buildIndividual({ name: " Zoë " });
 
-  expect(await repositories.individuals.getIndividual(id)).toMatchObject({ name: "Zoë" });
+  await repositories.individuals.saveIndividual(individual);
+
+  expect(await repositories.individuals.getIndividual(individual.id)).toMatchObject({
+    name: "Zoë",
+  });
 });
 
 it("appends a revision ID on update and keeps createdAt", async () => {
