@@ -1,7 +1,7 @@
 export const appLock = {
   title: "App lock",
   heading: "Keep records private",
-  introduction: "Ask for this phone’s face, fingerprint or passcode check each time Ebbnote opens.",
+  introduction: "Ask for your face, fingerprint or phone passcode each time Ebbnote opens.",
   switchLabel: "Lock Ebbnote",
   switchDescription: "Whenever you leave the app",
   factsTitle: "How it works",

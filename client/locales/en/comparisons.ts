@@ -83,7 +83,7 @@ export const comparisons = {
     allDays: "Every day with this filled in so far",
     group: "Days {{name}}",
     rate: "{{rate}} a day",
-    requirementsTitle: "Still needed",
+    requirementsTitle: "Progress so far",
     requirementsDescription:
       "A day counts here only when the same four weeks also have the other kind of day, weekday for weekday and weekend for weekend. So these numbers can be lower than what you have logged.",
     keepLogging: "Keep filling in the daily log, on calm days too.",

@@ -25,7 +25,7 @@ export const notes = {
     editTitle: "Note · {{name}}",
     label: "Note",
     placeholder: "What would you like to remember?",
-    draftRestored: "Your unsaved text is back. Save it to keep it.",
+    draftRestored: "Your unsaved text is back. Tap Save if you want to keep it.",
     missingTitle: "This note was deleted",
   },
   saved: "Note saved",

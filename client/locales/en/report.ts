@@ -1,10 +1,10 @@
 export const report = {
   screen: {
     title: "PDF report",
-    introduction: "Page one sums it all up for a short appointment. Charts and comparisons follow.",
+    introduction: "A one-page summary for an appointment, then charts and comparisons.",
     earlierIntervention: "This change started on {{date}}, so these dates leave it out.",
     includeIntervention: "Include this change",
-    extras: "Add to the end",
+    extras: "Also include",
     incidents: "List of incidents",
     incidentsDescription: "When, where and what happened",
     notes: "Notes",
@@ -13,7 +13,7 @@ export const report = {
     notLogged: "The report will have no figures for these dates. Try a longer date range.",
     tooLongTitle: "Too many incidents to list",
     tooLongMessage:
-      "A report can list up to {{maxCount, number}}. Choose fewer dates, or switch off the list and notes.",
+      "A report can list up to {{maxCount, number}}. Choose a shorter date range, or switch off the list and notes.",
     preparing: "Preparing the report",
     submit: "Share PDF",
   },

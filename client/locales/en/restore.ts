@@ -9,7 +9,7 @@ export const restore = {
   merging: "Adding the records",
   password: {
     title: "This file has a password",
-    message: "Enter the one that was chosen when the file was made.",
+    message: "Enter the password that was set when the file was made.",
     rejected: "That password doesn’t open this file. Check capitals and spaces.",
     submit: "Open file",
   },
@@ -19,7 +19,7 @@ export const restore = {
       message: "It may not have finished downloading. Nothing was changed. Try a fresh copy.",
     },
     foreignArchive: {
-      title: "This isn’t an Ebbnote file",
+      title: "Not an Ebbnote file",
       message: "Nothing was changed. Look for a .zip file whose name starts with “Ebbnote”.",
     },
     backupTooNew: {
@@ -89,7 +89,7 @@ export const restore = {
   },
   deleted: {
     title: "Deleted on this phone",
-    message: "These stay deleted unless you switch them on.",
+    message: "These stay deleted. Switch on any that you want to bring back.",
     restoreAll: "Bring all back",
   },
   missingMedia: {

@@ -26,8 +26,8 @@ export const stats = {
   filter: { open: "Filter", active: "Filter ({{count}})", clear: "Clear filters" },
   empty: {
     title: "No incidents in this period.",
-    message: "{{coverage}}. Charts appear here once there is an incident to show.",
-    filteredMessage: "Nothing matches the filters you chose.",
+    message: "{{coverage}}. Charts appear here once you add an incident.",
+    filteredMessage: "Nothing matches these filters.",
     showAllTime: "Show all time",
   },
   jumpTo: "Jump to",
@@ -64,42 +64,42 @@ export const stats = {
     title: "Incidents by severity",
     summary_one: "The one incident was severity {{level}}, {{name}}",
     summary_other:
-      "Severity {{level}}, {{name}}, in {{incidentCount, number}} of {{count, number}} incidents",
+      "{{incidentCount, number}} of {{count, number}} incidents had severity {{level}}, {{name}}",
   },
   categories: {
     precipitator: {
       title: "Precipitators by severity",
       summary: "{{label}} came before {{share}}",
-      empty: "None of these incidents says what happened just before.",
+      empty: "Nothing was logged about what happened just before.",
     },
     location: {
       title: "Locations by severity",
       summary: "{{label}} was the place for {{share}}",
-      empty: "None of these incidents says where it was.",
+      empty: "Nothing was logged about where incidents happened.",
     },
     behaviour: {
       title: "Behaviours by severity",
       summary: "{{label}} was seen in {{share}}",
-      empty: "None of these incidents says what you saw.",
+      empty: "Nothing was logged about what you saw.",
     },
     response: {
       title: "Responses",
       summary: "“{{label}}” was a response in {{share}}",
-      empty: "None of these incidents says what you did.",
+      empty: "Nothing was logged about what you did.",
     },
     mitigator: {
       title: "Mitigators",
       summary: "“{{label}}” was noted in {{share}}",
-      empty: "None of these incidents says what seemed to help.",
+      empty: "Nothing was logged about what seemed to help.",
     },
     resolution: {
       title: "Resolutions",
-      summary: "“{{label}}” was how {{share}} ended",
-      empty: "None of these incidents says how it ended.",
+      summary: "{{share}} ended with “{{label}}”",
+      empty: "Nothing was logged about how incidents ended.",
     },
   },
   durationCaveat:
-    "Listed by how often, not by how well. Harder incidents tend to get more responses.",
+    "Listed by how often each was tried, not by how well it worked. Harder incidents tend to get more responses.",
   heatMap: {
     title: "When they happen",
     summary: "Most often {{hours}}",

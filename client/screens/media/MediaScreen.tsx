@@ -42,7 +42,11 @@ export function MediaScreen({ navigation }: TabScreenProps<"Media">): ReactEleme
           title={t("media.gallery.noResultsTitle")}
           message={t("media.gallery.noResultsMessage")}
         >
-          <Button label={t("media.gallery.showAll")} onPress={() => filter.setSelection("all")} />
+          <Button
+            variant="tonal"
+            label={t("media.gallery.showAll")}
+            onPress={() => filter.setSelection("all")}
+          />
         </MessageView>
       );
     }

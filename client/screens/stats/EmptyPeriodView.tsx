@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -22,6 +23,8 @@ export function EmptyPeriodView({
   onSelectAllTime,
 }: EmptyPeriodViewProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { individualId } = filter;
   const isFiltered = countSelectedCategories(filter) > 0;
   return (
     <View style={styles.container}>
@@ -43,6 +46,13 @@ export function EmptyPeriodView({
             variant={isFiltered ? "text" : "tonal"}
             label={t("stats.empty.showAllTime")}
             onPress={onSelectAllTime}
+          />
+        )}
+        {isAllTime && !isFiltered && (
+          <Button
+            icon="plus"
+            label={t("table.empty.add")}
+            onPress={() => navigation.navigate("IncidentEditor", { individualId })}
           />
         )}
       </MessageView>

@@ -83,7 +83,7 @@ describe("Restore", () => {
 
   it.each([
     ["This file is damaged", () => "PK"],
-    ["This isn’t an Ebbnote file", () => "date,time"],
+    ["Not an Ebbnote file", () => "date,time"],
     [
       "Update Ebbnote first",
       (file) =>

@@ -85,7 +85,7 @@ const states: Omit<ScreenState, "scenario">[] = [
     name: "refused",
     async navigateToState(page) {
       await chooseLocalSnapshot(page, { format: "other" });
-      await page.getByText("This isn’t an Ebbnote file").waitFor();
+      await page.getByText("Not an Ebbnote file").waitFor();
     },
   },
   {

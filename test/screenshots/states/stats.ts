@@ -1,9 +1,10 @@
 import type { Page } from "@playwright/test";
 
-import { addIndividual, clickButtons, openIndividual } from "../../e2e/support";
+import { addIndividual, clickButtons, expect, openIndividual } from "../../e2e/support";
 import { LONG_NAME, type ScreenState } from "../screenState";
 
 const FULL_HEIGHT = 8200;
+const CARD_LOAD_TIMEOUT_MS = 45_000;
 
 async function openStats(page: Page, rangeName?: string) {
   await openIndividual(page, "Maya", "Stats");
@@ -13,8 +14,11 @@ async function openStats(page: Page, rangeName?: string) {
   await page.getByText(/came before/).waitFor();
 }
 
-function waitForLastCard(page: Page) {
-  return page.getByRole("button", { name: /^All changes/ }).waitFor();
+async function waitForAllCards(page: Page) {
+  await page.getByRole("button", { name: /^All changes/ }).waitFor();
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toHaveCount(0, {
+    timeout: CARD_LOAD_TIMEOUT_MS,
+  });
 }
 
 async function openNewIndividual(page: Page, hasIncident: boolean) {
@@ -44,7 +48,7 @@ export const screenStates: ScreenState[] = [
     viewportHeight: FULL_HEIGHT,
     async navigateToState(page) {
       await openStats(page);
-      await waitForLastCard(page);
+      await waitForAllCards(page);
     },
   },
   {
@@ -54,7 +58,7 @@ export const screenStates: ScreenState[] = [
     async navigateToState(page) {
       await openStats(page, "All");
       await page.getByText("Incidents per quarter").waitFor();
-      await waitForLastCard(page);
+      await waitForAllCards(page);
     },
   },
   {
@@ -81,6 +85,15 @@ export const screenStates: ScreenState[] = [
     async navigateToState(page) {
       await openNewIndividual(page, true);
       await page.getByText("Note a new medicine").waitFor();
+    },
+  },
+  {
+    name: "empty-all-time",
+    scenario: "empty",
+    async navigateToState(page) {
+      await openNewIndividual(page, false);
+      await clickButtons(page, "Show all time");
+      await page.getByRole("button", { name: "Add the first incident" }).waitFor();
     },
   },
   {
