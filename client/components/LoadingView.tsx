@@ -1,9 +1,10 @@
-import { type ReactElement, useEffect, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { RADII, SPACING } from "@/constants/theme";
 import { useInsetColor } from "@/contexts/ThemeContext";
+import { useHasDelayElapsed } from "@/hooks/useHasDelayElapsed";
 
 /** Reads that finish sooner show no skeleton. */
 const SKELETON_DELAY_MS = 300;
@@ -12,13 +13,7 @@ const BLOCK_HEIGHTS = [48, 180, 72, 72];
 export function LoadingView(): ReactElement {
   const { t } = useTranslation();
   const backgroundColor = useInsetColor();
-  const [isVisible, setIsVisible] = useState(false);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setIsVisible(true), SKELETON_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
-
+  const isVisible = useHasDelayElapsed(SKELETON_DELAY_MS);
   return (
     <View accessible role="progressbar" aria-label={t("common.loading")} style={styles.column}>
       {isVisible &&

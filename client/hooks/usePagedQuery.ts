@@ -18,6 +18,8 @@ export interface PagedQuery<Item> {
   /** The items of every loaded page. */
   data: Item[] | undefined;
   isError: boolean;
+  /** True while `data` belongs to the previous `queryKey`. */
+  isPlaceholderData: boolean;
   refetch: () => void;
   loadNextPage: () => void;
 }
@@ -32,20 +34,22 @@ export function usePagedQuery<Item>(
   readPage: (repositories: Repositories, page: PageRequest) => Promise<Item[]>,
 ): PagedQuery<Item> {
   const { repositories } = useServices();
-  const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey: [LIVE_QUERY_KEY, ...queryKey],
-    queryFn: ({ pageParam }) => readPage(repositories, { offset: pageParam, limit: PAGE_SIZE }),
-    initialPageParam: 0,
-    getNextPageParam: (lastPage, _, offset) =>
-      lastPage.length < PAGE_SIZE ? undefined : offset + PAGE_SIZE,
-    select: flattenPages<Item>,
-    placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
-  });
+  const { data, isError, isPlaceholderData, refetch, hasNextPage, fetchNextPage } =
+    useInfiniteQuery({
+      queryKey: [LIVE_QUERY_KEY, ...queryKey],
+      queryFn: ({ pageParam }) => readPage(repositories, { offset: pageParam, limit: PAGE_SIZE }),
+      initialPageParam: 0,
+      getNextPageParam: (lastPage, _, offset) =>
+        lastPage.length < PAGE_SIZE ? undefined : offset + PAGE_SIZE,
+      select: flattenPages<Item>,
+      placeholderData: keepPreviousData,
+      subscribed: useIsFocused(),
+    });
 
   return {
     data,
     isError,
+    isPlaceholderData,
     refetch,
     loadNextPage: () => {
       if (hasNextPage) {

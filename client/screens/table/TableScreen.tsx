@@ -17,6 +17,7 @@ import { TableFilterBar } from "./TableFilterBar";
 import { TableHeader } from "./TableHeader";
 import { useIsTableStacked } from "./tableLayout";
 import { TableRow } from "./TableRow";
+import { TableSpinner } from "./TableSpinner";
 
 export function TableScreen(): ReactElement {
   const { id: individualId } = useCurrentIndividual();
@@ -68,6 +69,7 @@ export function TableScreen(): ReactElement {
             onEndReached={incidentsQuery.loadNextPage}
             hasFloatingButton
           />
+          {incidentsQuery.isPlaceholderData && <TableSpinner />}
         </>
       )}
     </QueryView>

@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
 import { buildIncident, insertIncident } from "../../fixtures";
@@ -11,6 +11,7 @@ import {
   pressByRole,
 } from "../../support/interactions";
 import { createDeviceWithIndividual, getCategoryId } from "../../support/records";
+import { injectDelay } from "../../support/sqlFaults";
 import { setTimeZone } from "../../support/timeZone";
 
 let device;
@@ -82,6 +83,18 @@ describe("sorting", () => {
 
     await pressButton(new RegExp(`^Sort by ${column}`));
     expect(listRowIds()).toEqual([...expectedIds].reverse());
+  });
+
+  it("shows a spinner until a slow sort completes", async () => {
+    await openTable();
+    injectDelay(device.sqlDriver, /ORDER BY severity/, 60_000);
+
+    await pressButton("Sort by severity");
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    expect(screen.getByRole("progressbar")).toBeOnTheScreen();
+
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+    expect(screen.queryByRole("progressbar")).toBeNull();
   });
 });
 
