@@ -1,10 +1,36 @@
+import { forEachBatch } from "@/lib/batches";
+import { scaleProgress } from "@/lib/scaleProgress";
+import { yieldToEventLoop } from "@/lib/yieldToEventLoop";
 import type { FileSystemAdapter } from "@/types/adapters/files";
 import type { OpenedBackup } from "@/types/backup";
-import type { Media, RecordSet } from "@/types/entities";
+import type { RecordSet } from "@/types/entities";
+import type { ProgressOptions } from "@/types/progress";
 
 import { listFilePaths } from "./listFilePaths";
 import { isFreshRestore } from "./merge/context";
 import { indexById } from "./snapshot";
+
+const BATCH_SIZE = 100;
+
+/** Yields between batches, because a phone reads a file's size synchronously. */
+async function filterInBatches<Item>(
+  items: Item[],
+  options: ProgressOptions,
+  isIncluded: (item: Item) => Promise<boolean>,
+): Promise<Item[]> {
+  const includedItems: Item[] = [];
+
+  async function filterBatch(batch: Item[]): Promise<void> {
+    const results = await Promise.all(batch.map(isIncluded));
+    includedItems.push(...batch.filter((_, index) => results[index]));
+    if (items.length > BATCH_SIZE) {
+      await yieldToEventLoop();
+    }
+  }
+
+  await forEachBatch(items, options, filterBatch, BATCH_SIZE);
+  return includedItems;
+}
 
 /**
  * Returns the backup's paths whose file is available and that a merge can use. Media that is intact
@@ -15,24 +41,23 @@ export async function findIncomingFiles(
   fileSystem: FileSystemAdapter,
   { manifest, snapshot, fileUris }: OpenedBackup,
   local: Pick<RecordSet, "individuals" | "media">,
+  options: ProgressOptions,
 ): Promise<string[]> {
   const isStored = async (path: string): Promise<boolean> =>
     (await fileSystem.getFileSize(fileSystem.resolveDocumentUri(path))) !== null;
 
   const localMedia = indexById(local.media);
-  const requiredMedia: Media[] = [];
-  for (const media of snapshot.media) {
-    const localPath = localMedia.get(media.id)?.fileUri;
-    if (localPath === undefined || !(await isStored(localPath))) {
-      requiredMedia.push(media);
-    }
-  }
-
-  const paths: string[] = [];
-  for (const path of listFilePaths({ individuals: snapshot.individuals, media: requiredMedia })) {
-    if (fileUris.has(path) || (isFreshRestore(manifest, local) && (await isStored(path)))) {
-      paths.push(path);
-    }
-  }
-  return paths;
+  const requiredMedia = await filterInBatches(
+    snapshot.media,
+    scaleProgress(options, 0, 0.5),
+    async ({ id }) => {
+      const localPath = localMedia.get(id)?.fileUri;
+      return localPath === undefined || !(await isStored(localPath));
+    },
+  );
+  return filterInBatches(
+    listFilePaths({ individuals: snapshot.individuals, media: requiredMedia }),
+    scaleProgress(options, 0.5, 1),
+    async (path) => fileUris.has(path) || (isFreshRestore(manifest, local) && isStored(path)),
+  );
 }

@@ -1,5 +1,6 @@
 import { createId } from "@/lib/createId";
 import { throwIfAborted } from "@/lib/errors";
+import { scaleProgress } from "@/lib/scaleProgress";
 import type { OpenedBackup } from "@/types/backup";
 import type { ProgressOptions } from "@/types/progress";
 import type { Services } from "@/types/services";
@@ -29,7 +30,7 @@ function createUniquePath(path: string): string {
 export async function planFileMoves(
   { adapters: { fileSystem }, repositories }: Services,
   backup: OpenedBackup,
-  { onProgress, signal }: ProgressOptions,
+  options: ProgressOptions,
 ): Promise<FileMovePlan> {
   const local = {
     individuals: await repositories.individuals.listIndividuals(),
@@ -53,7 +54,8 @@ export async function planFileMoves(
   }
 
   const plan: FileMovePlan = { localPaths: new Map(), moves: [] };
-  const paths = await findIncomingFiles(fileSystem, backup, local);
+  const paths = await findIncomingFiles(fileSystem, backup, local, scaleProgress(options, 0, 0.5));
+  const { onProgress, signal } = scaleProgress(options, 0.5, 1);
   for (const [index, path] of paths.entries()) {
     throwIfAborted(signal);
     const sourceUri = backup.fileUris.get(path);

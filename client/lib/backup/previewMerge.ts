@@ -1,3 +1,4 @@
+import { scaleProgress } from "@/lib/scaleProgress";
 import type { FileSystemAdapter } from "@/types/adapters/files";
 import type { OpenedBackup, Snapshot } from "@/types/backup";
 import type { MergeDecisions, MergeSummary } from "@/types/merge";
@@ -10,10 +11,15 @@ import { planMerge } from "./merge/planMerge";
 export async function previewMerge(
   fileSystem: FileSystemAdapter,
   input: { backup: OpenedBackup; local: Snapshot; decisions: MergeDecisions },
-  options?: ProgressOptions,
+  options: ProgressOptions = {},
 ): Promise<MergeSummary> {
-  const paths = await findIncomingFiles(fileSystem, input.backup, input.local);
+  const paths = await findIncomingFiles(
+    fileSystem,
+    input.backup,
+    input.local,
+    scaleProgress(options, 0, 0.7),
+  );
   const localPaths = new Map(paths.map((path) => [path, path]));
-  const { summary } = await planMerge({ ...input, localPaths }, options);
+  const { summary } = await planMerge({ ...input, localPaths }, scaleProgress(options, 0.7, 1));
   return summary;
 }

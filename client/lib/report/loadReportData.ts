@@ -23,6 +23,8 @@ export const MAX_LISTED_INCIDENT_COUNT = 10_000;
 const SEVERITY_KINDS = ["behaviour", "precipitator", "location"] as const;
 const FOLLOW_UP_KINDS = ["response", "mitigator"] as const;
 const DURATION_KINDS = [...FOLLOW_UP_KINDS, "resolution"] as const;
+/** The breakdowns, plus the overview, sequences and follow-up. */
+const TRACKED_STEP_COUNT = SEVERITY_KINDS.length + DURATION_KINDS.length + 3;
 
 export function hasRecordPages(contents: ReportContents): boolean {
   return contents.shouldIncludeIncidents || contents.shouldIncludeNotes;
@@ -63,20 +65,23 @@ export async function loadReportData(
 ): Promise<ReportData> {
   const { individual, dateRange, today } = request;
   const filter = { individualId: individual.id, dateRange };
+  const { onProgress, signal } = scaleProgress(options, 0, 0.5);
+  let completedCount = 0;
 
-  function completeStep(fraction: number): void {
-    throwIfAborted(options.signal);
-    options.onProgress?.(fraction);
+  async function trackStep<Result>(step: Promise<Result>): Promise<Result> {
+    const result = await step;
+    throwIfAborted(signal);
+    completedCount += 1;
+    onProgress?.(completedCount / TRACKED_STEP_COUNT);
+    return result;
   }
 
   const severityBreakdowns = await Promise.all(
-    SEVERITY_KINDS.map((kind) => loadSeverityBreakdown(repositories, filter, kind)),
+    SEVERITY_KINDS.map((kind) => trackStep(loadSeverityBreakdown(repositories, filter, kind))),
   );
-  completeStep(0.15);
   const durationBreakdowns = await Promise.all(
-    DURATION_KINDS.map((kind) => loadDurationBreakdown(repositories, filter, kind)),
+    DURATION_KINDS.map((kind) => trackStep(loadDurationBreakdown(repositories, filter, kind))),
   );
-  completeStep(0.3);
   const interventionResults = await loadInterventionResults(repositories, individual.id, today);
   return {
     ...request,
@@ -85,11 +90,11 @@ export async function loadReportData(
     interventionResults: interventionResults
       .filter(({ comparison }) => isDateInRange(comparison.intervention.date, dateRange))
       .reverse(),
-    overview: await loadOverview(repositories, filter, today),
+    overview: await trackStep(loadOverview(repositories, filter, today)),
     severityCounts: await repositories.statistics.countBySeverity(filter),
     timeCounts: await repositories.statistics.countByTime(filter),
-    sequences: await loadSequences(repositories, filter),
-    followUp: await loadFollowUp(repositories, filter, severityBreakdowns),
+    sequences: await trackStep(loadSequences(repositories, filter)),
+    followUp: await trackStep(loadFollowUp(repositories, filter, severityBreakdowns)),
     factorComparisons: await loadFactorComparisons(repositories, individual.id, today),
     regimens: listRegimens(await repositories.dailyLogs.listDailyLogs(individual.id, dateRange)),
     notes: request.shouldIncludeNotes
