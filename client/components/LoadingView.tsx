@@ -9,15 +9,27 @@ import { useHasDelayElapsed } from "@/hooks/useHasDelayElapsed";
 /** Reads that finish sooner show no skeleton. */
 const SKELETON_DELAY_MS = 300;
 const BLOCK_HEIGHTS = [48, 180, 72, 72];
+const INLINE_BLOCK_HEIGHTS = [48, 180, 48];
 
-export function LoadingView(): ReactElement {
+interface LoadingViewProps {
+  /** Shorter and without a gutter, for use inside a card or a padded scroll view. */
+  isInline?: boolean;
+}
+
+export function LoadingView({ isInline = false }: LoadingViewProps): ReactElement {
   const { t } = useTranslation();
   const backgroundColor = useInsetColor();
   const isVisible = useHasDelayElapsed(SKELETON_DELAY_MS);
+  const blockHeights = isInline ? INLINE_BLOCK_HEIGHTS : BLOCK_HEIGHTS;
   return (
-    <View accessible role="progressbar" aria-label={t("common.loading")} style={styles.column}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t("common.loading")}
+      style={[styles.column, !isInline && styles.gutter]}
+    >
       {isVisible &&
-        BLOCK_HEIGHTS.map((height, index) => (
+        blockHeights.map((height, index) => (
           <View key={index} style={[styles.block, { height, backgroundColor }]} />
         ))}
     </View>
@@ -25,6 +37,7 @@ export function LoadingView(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  column: { flexGrow: 1, gap: SPACING.md },
+  gutter: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
   block: { borderRadius: RADII.row },
 });

@@ -51,7 +51,7 @@ export function QueryView<Data>({ query, isInline, children }: QueryViewProps<Da
       <Button icon="refresh-cw" label={t("common.retry")} onPress={retryQueries} />
     </MessageView>
   ) : (
-    <LoadingView />
+    <LoadingView isInline={isInline} />
   );
 }
 

@@ -111,5 +111,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
   },
   // In a 320-point window, the longest label is wider than its tab.
-  label: { minWidth: 56, fontSize: 11, letterSpacing: -0.2, textAlign: "center" },
+  label: { minWidth: 60, fontSize: 11, textAlign: "center" },
 });

@@ -17,13 +17,28 @@ async function openTabAfterFault(
   await page.getByRole("tab", { name: tabName }).click();
 }
 
+function waitForSkeleton(page: Page) {
+  return page.getByRole("progressbar").locator("div").first().waitFor();
+}
+
 export const screenStates: ScreenState[] = [
   {
     name: "loading",
     scenario: "sample",
     async navigateToState(page) {
       await openTabAfterFault(page, "Stats", suspendDatabase);
-      await page.getByRole("progressbar").locator("div").first().waitFor();
+      await waitForSkeleton(page);
+    },
+  },
+  {
+    name: "loading-cards",
+    scenario: "sample",
+    async navigateToState(page) {
+      await openIndividual(page, "Maya", "Stats");
+      await page.getByText(/came before/).waitFor();
+      await suspendDatabase(page);
+      await page.getByRole("radio", { name: "Patterns" }).click();
+      await waitForSkeleton(page);
     },
   },
   {
