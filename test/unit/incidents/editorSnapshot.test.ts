@@ -145,15 +145,17 @@ describe("a resumed draft", () => {
   });
 
   it("omits a category that has since been deleted", async () => {
-    const keptCategory = await insertCategory(repositories);
+    const existingCategory = await insertCategory(repositories);
     const deletedCategory = await insertCategory(repositories);
     const params = await saveEditorDraft(
       {},
-      { precipitatorIds: [keptCategory.id, deletedCategory.id] },
+      { precipitatorIds: [existingCategory.id, deletedCategory.id] },
     );
     await repositories.categories.removeCategory(deletedCategory.id);
 
-    expect((await readSnapshot(params)).initialValues.precipitatorIds).toEqual([keptCategory.id]);
+    expect((await readSnapshot(params)).initialValues.precipitatorIds).toEqual([
+      existingCategory.id,
+    ]);
   });
 
   it("keeps the categories that were copied from a template", async () => {
