@@ -15,6 +15,7 @@ test.use({ contextOptions: { reducedMotion: "reduce" } });
 
 for (const state of listScreenStates()) {
   test(`${state.name} is accessible`, async ({ page, expectedErrors }) => {
+    test.slow(state.scenario === "large");
     expectedErrors.push(...(state.expectedErrors ?? []));
     await openScreenState(page, state);
 

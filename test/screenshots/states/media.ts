@@ -12,6 +12,9 @@ import {
 } from "../../e2e/support/media";
 import type { ScreenState } from "../screenState";
 
+const THEO_MEDIA_COUNT = 3;
+const GENERAL_MEDIA_COUNT = 2;
+
 async function openViewer(page: Page, name: RegExp) {
   await openGallery(page);
   await getFirstButton(page, name).click();
@@ -25,8 +28,7 @@ async function openAttachmentMenu(page: Page) {
   await page.getByRole("dialog").waitFor();
 }
 
-async function deleteEveryItem(page: Page) {
-  const itemCount = await page.getByRole("button", { name: /^(Photo|Video),/ }).count();
+async function deleteEveryItem(page: Page, itemCount: number) {
   await getFirstButton(page, /^(Photo|Video),/).click();
   for (let remainingCount = itemCount; remainingCount > 0; remainingCount -= 1) {
     await page.getByRole("heading", { name: `of ${remainingCount}` }).waitFor();
@@ -49,7 +51,7 @@ const states: ScreenState[] = [
     name: "gallery-empty",
     async navigateToState(page) {
       await openGallery(page, "Theo");
-      await deleteEveryItem(page);
+      await deleteEveryItem(page, THEO_MEDIA_COUNT);
       await page.getByText("No photos or videos yet").waitFor();
     },
   },
@@ -68,7 +70,7 @@ const states: ScreenState[] = [
       await clickButtons(page, /^Filter by incident/);
       await page.getByRole("radio", { name: /^General/ }).click();
       await getFirstButton(page, /^Video,/).waitFor({ state: "detached" });
-      await deleteEveryItem(page);
+      await deleteEveryItem(page, GENERAL_MEDIA_COUNT);
       await page.getByText("Nothing to show").waitFor();
     },
   },

@@ -48,6 +48,17 @@ describe("generateSampleRecords", () => {
     expect(incidents.filter(({ startAt }) => startAt > NOW)).toEqual([]);
   });
 
+  // The Chromium tests expect an incident that they log for Maya to be her only one that day.
+  it.each(WEEK_DATES)("gives Maya no incident on the current date, %s", (today) => {
+    const now = toDeviceDate(today, "23:59").getTime();
+    const { individuals, incidents } = generateSampleRecords(categories, now);
+    const { id } = individuals.find(({ name }) => name === "Maya")!;
+
+    expect(incidents).not.toContainEqual(
+      expect.objectContaining({ individualId: id, localDate: today }),
+    );
+  });
+
   it.each(WEEK_DATES)("gives Maya only a sleep pattern on %s", (today) => {
     expect(listPatternFactors("Maya", today)).toEqual(["sleep"]);
   });
