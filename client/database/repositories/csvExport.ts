@@ -8,6 +8,11 @@ import { INCIDENT_COLUMNS, type IncidentRow, parseIncidentRow } from "../tables/
 // Longer than an excerpt, because collapsing line breaks shortens the text.
 const NOTE_PREFIX_LENGTH = 1000;
 
+interface NoteColumns {
+  noteText: string | null;
+  hasEditedNote: number;
+}
+
 export function createCsvExportRepository(connection: Connection): CsvExportRepository {
   return {
     async listIncidentIds(filter) {
@@ -21,14 +26,20 @@ export function createCsvExportRepository(connection: Connection): CsvExportRepo
     },
 
     async listIncidentsById(ids) {
-      const rows = await connection.executeStatement<IncidentRow & { noteText: string | null }>(
+      const rows = await connection.executeStatement<IncidentRow & NoteColumns>(
         `SELECT ${INCIDENT_COLUMNS},
            (SELECT group_concat(substr(body, 1, ${NOTE_PREFIX_LENGTH}), ' ' ORDER BY created_at, id)
-            FROM notes WHERE incident_id = incidents.id) AS noteText
+            FROM notes WHERE incident_id = incidents.id) AS noteText,
+           EXISTS (SELECT 1 FROM notes WHERE incident_id = incidents.id
+             AND json_array_length(notes.revision_ids) > 1) AS hasEditedNote
          FROM incidents WHERE id IN ${JSON_LIST} ORDER BY start_at, id`,
         [JSON.stringify(ids)],
       );
-      return rows.map((row) => ({ ...parseIncidentRow(row), noteText: row.noteText ?? "" }));
+      return rows.map((row) => ({
+        ...parseIncidentRow(row),
+        noteText: row.noteText ?? "",
+        hasEditedNote: row.hasEditedNote === 1,
+      }));
     },
   };
 }

@@ -4,6 +4,7 @@ import type { IncidentFilter } from "../incidentQuery";
 export interface IncidentWithNoteText extends Incident {
   /** The leading characters of each of its notes, oldest note first. */
   noteText: string;
+  hasEditedNote: boolean;
 }
 
 export interface CsvExportRepository {

@@ -75,12 +75,13 @@ describe("a sheet", () => {
 describe("this phone's export", () => {
   let incident;
   let category;
+  let note;
   let text;
 
   beforeEach(async () => {
     category = await findCategory(repositories, "Crying");
     incident = await insertIncident(repositories, { behaviourIds: [category.id] });
-    await insertNote(repositories, {
+    note = await insertNote(repositories, {
       incidentId: incident.id,
       body: "- long\u00A0day\n".repeat(50),
     });
@@ -108,6 +109,32 @@ describe("this phone's export", () => {
     await repositories.categories.updateCategory(category.id, { ...category, label: "Tears" });
 
     expect(await countNewRows(text)).toEqual({ newCount: 0, duplicateCount: 1 });
+  });
+
+  it("adds nothing after the note was edited", async () => {
+    await repositories.notes.saveNote({ ...note, body: "Rewritten" });
+
+    expect(await countNewRows(text)).toEqual({ newCount: 0, duplicateCount: 1 });
+  });
+
+  it("adds nothing after the note was deleted", async () => {
+    await repositories.notes.deleteNote(note.id);
+
+    expect(await countNewRows(text)).toEqual({ newCount: 0, duplicateCount: 1 });
+  });
+
+  it("adds nothing after both a note edit and a category rename", async () => {
+    await repositories.notes.saveNote({ ...note, body: "Rewritten" });
+    await repositories.categories.updateCategory(category.id, { ...category, label: "Tears" });
+
+    expect(await countNewRows(text)).toEqual({ newCount: 0, duplicateCount: 1 });
+  });
+
+  it("adds a row in the same minute whose note differs from an unedited one", async () => {
+    expect(await countNewRows(text.replace("long", "short"))).toEqual({
+      newCount: 1,
+      duplicateCount: 0,
+    });
   });
 
   it("adds nothing when two individuals have the same name", async () => {

@@ -55,6 +55,15 @@ function createRule(createRowKey: MatchRule["createRowKey"]): MatchRule {
   return { incidentIdsByKey: new Map(), createRowKey };
 }
 
+/** Matches a row to the incidents that `rule` indexes without a note. */
+function ignoreRowNote({ incidentIdsByKey, createRowKey }: MatchRule): MatchRule {
+  return {
+    incidentIdsByKey,
+    createRowKey: ({ row, ...assignment }) =>
+      createRowKey({ ...assignment, row: { ...row, note: "" } }),
+  };
+}
+
 function indexIncident({ incidentIdsByKey }: MatchRule, key: string, incidentId: string): void {
   const incidentIds = incidentIdsByKey.get(key) ?? [];
   incidentIds.push(incidentId);
@@ -133,17 +142,23 @@ export async function removeDuplicates(
       const values = { ...incident, localTime: getStartTime(incident), note: incident.noteText };
       const categoryIds = CATEGORY_KINDS.flatMap((kind) => getCategoryIds(incident, kind));
       const labelKeys = categoryIds.map((id) => labelKeysById.get(id) ?? id);
-      indexIncident(sameContentRule, createContentKey(ownerKey, values, labelKeys), incident.id);
-      if (isOwnExport && categoryIds.some((id) => customizedCategoryIds.has(id))) {
-        indexIncident(renamedCategoryRule, createContentKey(ownerKey, values, []), incident.id);
+      const isEdited = incident.revisionIds.length > 1;
+      const shouldIgnoreNote = isOwnExport && (isEdited || incident.hasEditedNote);
+      for (const variant of shouldIgnoreNote ? [values, { ...values, note: "" }] : [values]) {
+        indexIncident(sameContentRule, createContentKey(ownerKey, variant, labelKeys), incident.id);
+        if (isOwnExport && categoryIds.some((id) => customizedCategoryIds.has(id))) {
+          indexIncident(renamedCategoryRule, createContentKey(ownerKey, variant, []), incident.id);
+        }
       }
-      if (isOwnExport && incident.isTimeKnown && incident.revisionIds.length > 1) {
+      if (isOwnExport && incident.isTimeKnown && isEdited) {
         indexIncident(editedIncidentRule, createStartKey(ownerKey, values), incident.id);
       }
     }
   });
 
-  const rules = [sameSourceRule, sameContentRule, renamedCategoryRule, editedIncidentRule];
+  const contentRules = [sameContentRule, renamedCategoryRule];
+  const changedNoteRules = isOwnExport ? contentRules.map(ignoreRowNote) : [];
+  const rules = [sameSourceRule, ...contentRules, ...changedNoteRules, editedIncidentRule];
   const task = applyRules(
     rows,
     rules.filter(({ incidentIdsByKey }) => incidentIdsByKey.size > 0),
