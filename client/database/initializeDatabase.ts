@@ -2,12 +2,13 @@ import { AppError } from "@/lib/errors";
 
 import type { Connection, SqlExecutor } from "./connection";
 import { createInitialSchema } from "./migrations/createInitialSchema";
+import { migrateToVersion2 } from "./migrations/migrateToVersion2";
 import { selectRow, selectValues } from "./statements";
 
 type Migration = (transaction: SqlExecutor) => Promise<void>;
 
 /** Append-only: `user_version` is the number of migrations that a file has received. */
-export const MIGRATIONS: readonly Migration[] = [createInitialSchema];
+export const MIGRATIONS: readonly Migration[] = [createInitialSchema, migrateToVersion2];
 
 // temp_store keeps user text out of temporary files, which secure_delete does not overwrite.
 const PRAGMAS = `

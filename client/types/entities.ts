@@ -85,6 +85,8 @@ export interface DailyLog extends RevisionedRecord {
   gluten: IntakeLevel;
   casein: IntakeLevel;
   sleep: SleepQuality;
+  /** The revision in which each known value was entered. Unrecorded for imported and 1.0 values. */
+  factorRevisionIds?: { gluten?: string; casein?: string; sleep?: string };
   medicationDoses: StoredDose[];
   updatedAt: Timestamp;
 }

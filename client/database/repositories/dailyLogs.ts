@@ -1,6 +1,8 @@
 import { createId } from "@/lib/createId";
+import { FACTORS } from "@/lib/statistics/factors";
 import { normalizeLabel } from "@/lib/text";
 import { dailyLogSchema } from "@/lib/validation/dailyLog";
+import type { Factor } from "@/types/comparisons";
 import type { LocalDate } from "@/types/dates";
 import type { DailyLog, MedicationDose } from "@/types/entities";
 import type { DailyLogRepository } from "@/types/repositories/dailyLogs";
@@ -21,6 +23,19 @@ async function selectDailyLogByDate(
   return dailyLog ?? null;
 }
 
+/** A corrected value keeps its revision, so that a concurrent clearing conflicts with it. */
+function buildFactorRevisionIds(
+  storedLog: DailyLog | null,
+  values: Pick<DailyLog, Factor>,
+  revisionId: string,
+): DailyLog["factorRevisionIds"] {
+  const entries = FACTORS.filter((factor) => values[factor] !== "unknown").map((factor) => {
+    const isNewValue = storedLog === null || storedLog[factor] === "unknown";
+    return [factor, isNewValue ? revisionId : storedLog.factorRevisionIds?.[factor]];
+  });
+  return Object.fromEntries(entries);
+}
+
 export function createDailyLogRepository(connection: Connection): DailyLogRepository {
   return {
     getDailyLog: (individualId, date) => selectDailyLogByDate(connection, individualId, date),
@@ -37,13 +52,17 @@ export function createDailyLogRepository(connection: Connection): DailyLogReposi
         const storedLog = await selectDailyLogByDate(transaction, individualId, date);
         const storedDoses = storedLog?.medicationDoses ?? [];
         const revisionId = createId();
+        const factorValues = {
+          gluten: changes.gluten ?? storedLog?.gluten ?? "unknown",
+          casein: changes.casein ?? storedLog?.casein ?? "unknown",
+          sleep: changes.sleep ?? storedLog?.sleep ?? "unknown",
+        };
         const dailyLog = dailyLogSchema.parse({
           id: storedLog?.id ?? createId(),
           individualId,
           date,
-          gluten: changes.gluten ?? storedLog?.gluten ?? "unknown",
-          casein: changes.casein ?? storedLog?.casein ?? "unknown",
-          sleep: changes.sleep ?? storedLog?.sleep ?? "unknown",
+          ...factorValues,
+          factorRevisionIds: buildFactorRevisionIds(storedLog, factorValues, revisionId),
           medicationDoses: (changes.medicationDoses ?? storedDoses).map((dose) => ({
             ...dose,
             revisionId: storedDoses.find(({ id }) => id === dose.id)?.revisionId ?? revisionId,

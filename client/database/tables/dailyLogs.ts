@@ -15,6 +15,7 @@ export async function selectDailyLogs(
   const rows = await executor.executeStatement<StoredRow<DailyLog>>(
     `SELECT id, individual_id AS individualId, date, gluten, casein, sleep,
        updated_at AS updatedAt, revision_ids AS revisionIds,
+       factor_revision_ids AS factorRevisionIds,
        (SELECT json_group_array(
           json_object('id', id, 'name', name, 'dose', dose, 'time', time, 'revisionId', revision_id)
           ORDER BY sort_order
@@ -24,6 +25,7 @@ export async function selectDailyLogs(
   );
   return rows.map((row) => ({
     ...row,
+    factorRevisionIds: row.factorRevisionIds ? JSON.parse(row.factorRevisionIds) : undefined,
     medicationDoses: JSON.parse(row.medicationDoses),
     revisionIds: JSON.parse(row.revisionIds),
   }));
@@ -62,6 +64,7 @@ export async function upsertDailyLogs(
     gluten: dailyLog.gluten,
     casein: dailyLog.casein,
     sleep: dailyLog.sleep,
+    factor_revision_ids: dailyLog.factorRevisionIds ?? null,
     updated_at: dailyLog.updatedAt,
     revision_ids: dailyLog.revisionIds,
   }));

@@ -34,6 +34,10 @@ export const dailyLogSchema = revisionedRecordSchema.extend({
   gluten: intakeLevelSchema,
   casein: intakeLevelSchema,
   sleep: z.enum(["poor", "ok", "good", "unknown"]),
+  factorRevisionIds: z
+    .object({ gluten: idSchema, casein: idSchema, sleep: idSchema })
+    .partial()
+    .optional(),
   medicationDoses: z.array(medicationDoseSchema.extend({ revisionId: idSchema })),
   updatedAt: timestampSchema,
 }) satisfies z.ZodType<DailyLog>;

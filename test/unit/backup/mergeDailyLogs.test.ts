@@ -49,6 +49,69 @@ it("lets a decision affect only the values that disagree", async () => {
   expect(await listLogs(parent)).toMatchObject([{ gluten: "none", casein: "some" }]);
 });
 
+describe.each([
+  ["gluten", "some", "high"],
+  ["casein", "none", "some"],
+  ["sleep", "poor", "good"],
+])("%s that one caregiver cleared", (factor, value, correctedValue) => {
+  beforeEach(async () => {
+    await saveLog(parent, { [factor]: value });
+    await sendRecords(parent, teacher);
+    await saveLog(parent, { [factor]: "unknown" });
+  });
+
+  it("conflicts with a concurrent edit of another field", async () => {
+    await saveDoses(teacher, { name: "Iron" });
+
+    const { conflicts } = await sendRecords(teacher, parent, { side: "local" });
+
+    expect(conflicts).toMatchObject([
+      { local: { record: { [factor]: "unknown" } }, incoming: { record: { [factor]: value } } },
+    ]);
+  });
+
+  it("conflicts with a concurrent correction", async () => {
+    await saveLog(teacher, { [factor]: correctedValue });
+
+    const { conflicts } = await sendRecords(teacher, parent, { side: "local" });
+
+    expect(conflicts).toHaveLength(1);
+  });
+
+  it("is cleared on the other device when its user agrees", async () => {
+    await saveDoses(teacher, { name: "Iron" });
+
+    await sendRecords(parent, teacher, { side: "incoming" });
+
+    expect(await listLogs(teacher)).toMatchObject([
+      { [factor]: "unknown", medicationDoses: [{ name: "Iron" }] },
+    ]);
+  });
+});
+
+it("combines the values that two caregivers added to a shared log", async () => {
+  await saveLog(parent, { sleep: "poor" });
+  await sendRecords(parent, teacher);
+  await saveLog(parent, { gluten: "some" });
+  await saveLog(teacher, { casein: "none" });
+
+  await sendRecords(teacher, parent);
+
+  expect(await listLogs(parent)).toMatchObject([{ gluten: "some", casein: "none", sleep: "poor" }]);
+});
+
+it("does not restore a cleared value whose revision is unrecorded", async () => {
+  await saveLog(parent, { gluten: "some" });
+  await sendRecords(parent, teacher);
+  await saveLog(parent, { gluten: "unknown" });
+  await teacher.sqlDriver.executeScript("UPDATE daily_logs SET factor_revision_ids = NULL");
+  await saveLog(teacher, { sleep: "poor" });
+
+  await sendRecords(teacher, parent, { side: "local" });
+
+  expect(await listLogs(parent)).toMatchObject([{ gluten: "unknown", sleep: "poor" }]);
+});
+
 it("lists a dose that both caregivers entered once", async () => {
   await saveDoses(parent, { name: "Ritalin", dose: "10 mg", time: "08:00" });
   await saveDoses(

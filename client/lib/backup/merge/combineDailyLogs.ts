@@ -1,6 +1,9 @@
 import { getDoseKey } from "@/lib/dailyLogs/medicationDoses";
 import { normalizeLabel } from "@/lib/text";
+import type { Factor } from "@/types/comparisons";
 import type { DailyLog, MedicationDose, StoredDose } from "@/types/entities";
+
+import { hasCommonRevision } from "./revisions";
 
 type DoseMatcher = (first: MedicationDose, second: MedicationDose) => boolean;
 
@@ -30,17 +33,40 @@ function listUnpairedDoses(preferred: StoredDose[], other: StoredDose[]): Stored
   return [...unpairedOther];
 }
 
-/** Keeps every known value of both logs; `preferred` decides only those that disagree. */
+/** Returns the log whose value of `factor` is kept. */
+function selectFactorSource(preferred: DailyLog, other: DailyLog, factor: Factor): DailyLog {
+  if (preferred[factor] !== "unknown") {
+    return preferred;
+  }
+  // A log that has the revision of a value, but not the value, has cleared it. When that revision
+  // is unrecorded, it can be any revision of `other`.
+  const revisionId = other.factorRevisionIds?.[factor];
+  const isCleared =
+    revisionId === undefined
+      ? hasCommonRevision(preferred, other)
+      : preferred.revisionIds.includes(revisionId);
+  return isCleared ? preferred : other;
+}
+
+/** Adds the values of `other` that `preferred` never had; `preferred` decides the rest. */
 export function combineDailyLogs(preferred: DailyLog, other: DailyLog): DailyLog {
   // A log that has the revision of a dose, but not the dose, has removed it.
   const addedDoses = listUnpairedDoses(preferred.medicationDoses, other.medicationDoses).filter(
     ({ revisionId }) => !preferred.revisionIds.includes(revisionId),
   );
+  const glutenSource = selectFactorSource(preferred, other, "gluten");
+  const caseinSource = selectFactorSource(preferred, other, "casein");
+  const sleepSource = selectFactorSource(preferred, other, "sleep");
   return {
     ...preferred,
-    gluten: preferred.gluten === "unknown" ? other.gluten : preferred.gluten,
-    casein: preferred.casein === "unknown" ? other.casein : preferred.casein,
-    sleep: preferred.sleep === "unknown" ? other.sleep : preferred.sleep,
+    gluten: glutenSource.gluten,
+    casein: caseinSource.casein,
+    sleep: sleepSource.sleep,
+    factorRevisionIds: {
+      gluten: glutenSource.factorRevisionIds?.gluten,
+      casein: caseinSource.factorRevisionIds?.casein,
+      sleep: sleepSource.factorRevisionIds?.sleep,
+    },
     medicationDoses: [...preferred.medicationDoses, ...addedDoses],
   };
 }
