@@ -1,3 +1,4 @@
+import { parseISO } from "date-fns/parseISO";
 import {
   getPendingResultAsync,
   launchImageLibraryAsync,
@@ -5,16 +6,23 @@ import {
 } from "expo-image-picker";
 
 import type { MediaLibraryAdapter, MediaSource } from "@/types/adapters/media";
+import type { Timestamp } from "@/types/dates";
 
 import { loadMediaLibrary } from "./lazyModules";
 import { mapStorageErrors } from "./nativeErrors";
 
-function toMediaSource({ uri, type, mimeType, duration }: ImagePickerAsset): MediaSource {
+/** Interprets `YYYY:MM:DD HH:mm:ss` in the device time zone, because Android omits its offset. */
+function parseExifTime(value: unknown): Timestamp | undefined {
+  const timestamp = parseISO(String(value).replace(/^(\d{4}):(\d{2}):/, "$1-$2-")).getTime();
+  return Number.isNaN(timestamp) ? undefined : timestamp;
+}
+
+function toMediaSource({ uri, type, mimeType, duration, exif }: ImagePickerAsset): MediaSource {
   // Some Android content providers yield a null type.
   const isVideo = type ? type === "video" : mimeType?.startsWith("video/");
   return isVideo
     ? { uri, type: "video", durationMs: duration ?? null }
-    : { uri, type: "photo", durationMs: null };
+    : { uri, type: "photo", durationMs: null, capturedAt: parseExifTime(exif?.DateTimeOriginal) };
 }
 
 export const mediaLibraryAdapter: MediaLibraryAdapter = {
@@ -23,6 +31,7 @@ export const mediaLibraryAdapter: MediaLibraryAdapter = {
       launchImageLibraryAsync({
         mediaTypes: types.map((type) => (type === "photo" ? "images" : "videos")),
         allowsMultipleSelection: allowsMultiple,
+        exif: true,
         // Otherwise iOS rejects a video whose original is in iCloud Photos.
         shouldDownloadFromNetwork: true,
       }),

@@ -24,12 +24,13 @@ beforeEach(() => {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });
 });
 
-it("requests the media types, multiple selection and iCloud originals", async () => {
+it("requests the media types, multiple selection, EXIF and iCloud originals", async () => {
   await pickMedia();
 
   expect(launchImageLibraryAsync).toHaveBeenLastCalledWith({
     mediaTypes: ["images", "videos"],
     allowsMultipleSelection: true,
+    exif: true,
     shouldDownloadFromNetwork: true,
   });
 });
@@ -50,6 +51,17 @@ it("returns a photo without a duration", async () => {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue(createResult({ type: "image" }));
 
   expect(await pickMedia()).toEqual([{ uri, type: "photo", durationMs: null }]);
+});
+
+it.each([
+  ["2025:07:04 09:30:15", Date.UTC(2025, 6, 4, 8, 30, 15)],
+  ["0000:00:00 00:00:00", undefined],
+])("returns the EXIF time %s as capturedAt %p", async (DateTimeOriginal, capturedAt) => {
+  jest
+    .mocked(launchImageLibraryAsync)
+    .mockResolvedValue(createResult({ type: "image", exif: { DateTimeOriginal } }));
+
+  expect(await pickMedia()).toEqual([{ uri, type: "photo", durationMs: null, capturedAt }]);
 });
 
 it("uses the MIME type when the asset type is null", async () => {

@@ -2,7 +2,7 @@ import type { TFunction } from "i18next";
 
 import type { ImportOutcome } from "./importMedia";
 
-const FAILURES = ["tooLong", "storageFull", "unreadable"] as const;
+const FAILURES = ["tooLong", "unknownDuration", "storageFull", "unreadable"] as const;
 
 /** States how many items were added and each cause of failure. Null when there is neither. */
 export function describeImport(

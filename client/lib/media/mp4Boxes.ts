@@ -1,11 +1,15 @@
 import type { RandomAccessFile } from "@/types/adapters/files";
 
+import { writeZeros } from "./writeZeros";
+
 // Box layout per ISO/IEC 14496-12, which MP4 and QuickTime files share.
 const HEADER_BYTES = 8;
 const LARGE_HEADER_BYTES = 16;
-export const TYPE_OFFSET = 4;
+const TYPE_OFFSET = 4;
 const SIZE_TO_END = 0;
 const SIZE_IS_64_BIT = 1;
+const FREE_TYPE = Uint8Array.from("free", (character) => character.charCodeAt(0));
+const MAX_PAYLOAD_BYTES = 16_000_000;
 
 export interface Box {
   type: string;
@@ -14,8 +18,21 @@ export interface Box {
   endOffset: number;
 }
 
+export function getUint64(view: DataView, offset: number): number {
+  return view.getUint32(offset) * 2 ** 32 + view.getUint32(offset + 4);
+}
+
+export function getFourCharacterCode(view: DataView, offset: number): string {
+  return String.fromCharCode(...[0, 1, 2, 3].map((index) => view.getUint8(offset + index)));
+}
+
+async function readView(file: RandomAccessFile, offset: number, length: number): Promise<DataView> {
+  const bytes = await file.readBytes(offset, length);
+  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+}
+
 /** Null when no valid header starts at `offset`. A truncated box ends at `limitOffset`. */
-async function readBox(
+export async function readBox(
   file: RandomAccessFile,
   offset: number,
   limitOffset: number,
@@ -24,21 +41,20 @@ async function readBox(
   if (remainingBytes < HEADER_BYTES) {
     return null;
   }
-  const header = await file.readBytes(offset, Math.min(LARGE_HEADER_BYTES, remainingBytes));
-  const view = new DataView(header.buffer, header.byteOffset, header.byteLength);
+  const view = await readView(file, offset, Math.min(LARGE_HEADER_BYTES, remainingBytes));
   let headerBytes = HEADER_BYTES;
   let sizeBytes = view.getUint32(0);
   if (sizeBytes === SIZE_TO_END) {
     sizeBytes = remainingBytes;
-  } else if (sizeBytes === SIZE_IS_64_BIT && header.length === LARGE_HEADER_BYTES) {
+  } else if (sizeBytes === SIZE_IS_64_BIT && view.byteLength === LARGE_HEADER_BYTES) {
     headerBytes = LARGE_HEADER_BYTES;
-    sizeBytes = view.getUint32(8) * 2 ** 32 + view.getUint32(12);
+    sizeBytes = getUint64(view, HEADER_BYTES);
   }
   if (sizeBytes < headerBytes) {
     return null;
   }
   return {
-    type: String.fromCharCode(...header.subarray(TYPE_OFFSET, HEADER_BYTES)),
+    type: getFourCharacterCode(view, TYPE_OFFSET),
     offset,
     payloadOffset: offset + headerBytes,
     endOffset: offset + Math.min(sizeBytes, remainingBytes),
@@ -55,4 +71,48 @@ export async function listBoxes(file: RandomAccessFile, parent?: Box): Promise<B
     box = await readBox(file, box.endOffset, endOffset);
   }
   return boxes;
+}
+
+/** Lists the descendants of `parent` at a path of box types, such as `moov/trak`. */
+export async function findBoxes(
+  file: RandomAccessFile,
+  path: string,
+  parent?: Box,
+): Promise<Box[]> {
+  const [type, ...childTypes] = path.split("/");
+  const boxes = (await listBoxes(file, parent)).filter((box) => box.type === type);
+  if (childTypes.length === 0) {
+    return boxes;
+  }
+  const descendants: Box[] = [];
+  for (const box of boxes) {
+    descendants.push(...(await findBoxes(file, childTypes.join("/"), box)));
+  }
+  return descendants;
+}
+
+export async function readPayload(file: RandomAccessFile, box: Box): Promise<DataView> {
+  const sizeBytes = box.endOffset - box.payloadOffset;
+  if (sizeBytes > MAX_PAYLOAD_BYTES) {
+    throw new RangeError(
+      `Payload of ${box.type} must be at most ${MAX_PAYLOAD_BYTES} bytes, received ${sizeBytes}`,
+    );
+  }
+  return readView(file, box.payloadOffset, sizeBytes);
+}
+
+/** Reads the first box at `path`. Without one the view is empty, so its getters throw. */
+export async function findPayload(
+  file: RandomAccessFile,
+  path: string,
+  parent?: Box,
+): Promise<DataView> {
+  const [box] = await findBoxes(file, path, parent);
+  return box ? readPayload(file, box) : new DataView(new ArrayBuffer(0));
+}
+
+/** The box keeps its size, because the sample tables address media data by absolute offset. */
+export async function eraseBox(file: RandomAccessFile, box: Box): Promise<void> {
+  await file.writeBytes(box.offset + TYPE_OFFSET, FREE_TYPE);
+  await writeZeros(file, box.payloadOffset, box.endOffset);
 }

@@ -71,7 +71,7 @@ export async function storeMedia(
       id,
       type: source.type,
       durationSec: getDurationSec(source),
-      capturedAt: Date.now(),
+      capturedAt: source.capturedAt ?? Date.now(),
       isCompressionPending: isVideo && shouldCompress,
     }),
   );

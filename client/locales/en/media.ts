@@ -20,6 +20,8 @@ export const media = {
     added_other: "{{count, number}} added from your library",
     partlyAdded: "Added {{addedCount, number}} of {{totalCount, number}}.",
     tooLong: "Videos must be 10 minutes or less.",
+    unknownDuration:
+      "A video’s length couldn’t be read. Save a trimmed copy in your library, then add that.",
     storageFull: "Your phone is out of space. Free up some space and try again.",
     unreadable: "A file couldn’t be read. Check that it opens in your library.",
   },

@@ -1,3 +1,4 @@
+import type { Timestamp } from "../dates";
 import type { MediaType } from "../entities";
 import type { ProgressOptions } from "../progress";
 
@@ -5,8 +6,10 @@ import type { ProgressOptions } from "../progress";
 export interface MediaSource {
   uri: string;
   type: MediaType;
-  /** Null for a photo. */
+  /** Null for a photo, or when the picker does not report it. */
   durationMs: number | null;
+  /** Undefined for a new capture, or when unknown. */
+  capturedAt?: Timestamp;
 }
 
 export interface MediaLibraryAdapter {

@@ -80,7 +80,7 @@ const media: HelpPage = {
       heading: "Add a photo or video",
       keywords: "picture film record clip attach",
       paragraphs: [
-        "In an incident, tap the camera button beside **Save**. For anything else, open **Media** and tap **Camera** or **Import**.",
+        "In an incident, tap the camera button beside **Save**. For anything else, open **Media** and tap **Camera** or **Import**. What you import is listed under the date it was taken.",
         "A video can last up to 10 minutes, and recording stops by itself at that point. Film only when everyone is safe, and think about how the child would feel about who sees it.",
       ],
     },
