@@ -1,14 +1,15 @@
 import { forEachBatch } from "@/lib/batches";
+import { removeVideoMetadata } from "@/lib/media/removeVideoMetadata";
 import { scaleProgress } from "@/lib/scaleProgress";
 import { readSettings } from "@/lib/settings/settingsStorage";
 import type { BackupManifest, BackupScope, SnapshotRow, SnapshotTable } from "@/types/backup";
-import type { Individual } from "@/types/entities";
+import type { Individual, Media } from "@/types/entities";
 import type { ProgressOptions } from "@/types/progress";
 import type { BatchConsumer } from "@/types/repositories/backup";
 import type { Services } from "@/types/services";
 
 import { copyMediaFiles, type EntryUriResolver } from "./copyMediaFiles";
-import { formatRecordFileName, MANIFEST_NAME } from "./format/entryNames";
+import { formatMediaFileName, formatRecordFileName, MANIFEST_NAME } from "./format/entryNames";
 import { FORMAT_VERSION } from "./format/limits";
 import { appendRows, createEmptySnapshot } from "./snapshot";
 
@@ -23,6 +24,20 @@ function redactIndividual(individual: Individual, scope: BackupScope): Individua
   return scope.kind === "exchange"
     ? { ...individual, contactId: null, photoUri: scope.hasMedia ? individual.photoUri : null }
     : individual;
+}
+
+/** A video that release 1.0 stored can still have a data track with GPS. */
+async function redactVideos(
+  { adapters: { fileSystem } }: Services,
+  media: Media[],
+  resolveEntryUri: EntryUriResolver,
+): Promise<void> {
+  for (const { fileUri } of media.filter(({ type }) => type === "video")) {
+    const entryUri = resolveEntryUri(formatMediaFileName(fileUri));
+    if ((await fileSystem.getFileSize(entryUri)) !== null) {
+      await removeVideoMetadata(fileSystem, entryUri);
+    }
+  }
 }
 
 /** Writes every entry of the archive as an unencrypted file. */
@@ -59,6 +74,9 @@ export async function writeBackupEntries(
   const { media, missingMediaCount } = scope.hasMedia
     ? await copyMediaFiles(services, fileOwners, resolveEntryUri, scaleProgress(options, 0.5, 1))
     : { media: fileOwners.media, missingMediaCount: 0 };
+  if (scope.kind === "exchange") {
+    await redactVideos(services, media, resolveEntryUri);
+  }
   await writeRows("media", media);
   await writeRows(
     "individuals",

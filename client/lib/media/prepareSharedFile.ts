@@ -3,6 +3,7 @@ import type { FileSystemAdapter } from "@/types/adapters/files";
 import type { Media } from "@/types/entities";
 
 import { getVideoFormat } from "./fileTypes";
+import { removeVideoMetadata } from "./removeVideoMetadata";
 
 /**
  * Returns an absolute URI that stays valid while another app reads it. A video that awaits
@@ -10,9 +11,13 @@ import { getVideoFormat } from "./fileTypes";
  */
 export async function prepareSharedFile(
   fileSystem: FileSystemAdapter,
-  { id, fileUri, isCompressionPending }: Media,
+  { id, type, fileUri, isCompressionPending }: Media,
 ): Promise<string> {
   const storedUri = fileSystem.resolveDocumentUri(fileUri);
+  if (type === "video") {
+    // A video that release 1.0 stored can still have a data track.
+    await removeVideoMetadata(fileSystem, storedUri);
+  }
   if (!isCompressionPending) {
     return storedUri;
   }

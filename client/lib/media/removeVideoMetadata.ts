@@ -1,11 +1,14 @@
 import type { FileSystemAdapter } from "@/types/adapters/files";
 
-import { eraseMatroskaTags, isMatroskaFile } from "./eraseMatroskaTags";
+import { eraseMatroskaDataTracks } from "./eraseMatroskaDataTracks";
+import { eraseMatroskaTags } from "./eraseMatroskaTags";
+import { eraseMp4DataTracks } from "./eraseMp4DataTracks";
 import { eraseMp4Tags } from "./eraseMp4Tags";
+import { isMatroskaFile } from "./matroskaElements";
 
 /**
- * Erases the location and other tags of an MP4, QuickTime, WebM or Matroska file in place. It reads
- * only headers, and changes neither the file's size nor its streams.
+ * Erases the tags and data tracks of an MP4, QuickTime, WebM or Matroska file in place. It reads
+ * only headers and indexes, and changes neither the file's size nor its video and audio streams.
  */
 export async function removeVideoMetadata(
   fileSystem: FileSystemAdapter,
@@ -13,8 +16,13 @@ export async function removeVideoMetadata(
 ): Promise<void> {
   const file = await fileSystem.openFile(uri);
   try {
-    const eraseTags = (await isMatroskaFile(file)) ? eraseMatroskaTags : eraseMp4Tags;
-    await eraseTags(file);
+    if (await isMatroskaFile(file)) {
+      await eraseMatroskaTags(file);
+      await eraseMatroskaDataTracks(file);
+    } else {
+      await eraseMp4Tags(file);
+      await eraseMp4DataTracks(file);
+    }
   } finally {
     await file.closeFile();
   }

@@ -17,6 +17,7 @@ import {
   storeMedia,
   writeDocument,
 } from "../../fixtures/backup";
+import { buildVideoFile, LOCATION } from "../../fixtures/mediaFiles";
 
 let teacher;
 let repositories;
@@ -66,6 +67,13 @@ it("contains only the categories that the individual's incidents use", async () 
   const [, json] = entries.find(([name]) => name.startsWith("categories"));
 
   expect(JSON.parse(json)).toMatchObject([{ label: "Classroom" }]);
+});
+
+it("contains no location of a video that was stored with one", async () => {
+  const media = await storeMedia(teacher, { individualId, type: "video" });
+  writeDocument(teacher, media.fileUri, buildVideoFile());
+
+  expect(await readContent({ hasMedia: true })).not.toContain(LOCATION);
 });
 
 it("contains no contact ID and no settings", async () => {
