@@ -1,3 +1,4 @@
+import { scaleProgress } from "@/lib/scaleProgress";
 import { individualInputSchema } from "@/lib/validation/individual";
 import type { DateRange } from "@/types/dates";
 import type {
@@ -7,11 +8,11 @@ import type {
 } from "@/types/repositories/individuals";
 
 import type { Connection } from "../connection";
+import { deleteIndividual } from "./deleteIndividual";
 import { purgeDeletedText } from "../purgeDeletedText";
 import { INCIDENT_START_JSON_FIELDS } from "../queries/fragments";
 import { appendRevisionId } from "../revisions";
 import { selectRow } from "../statements";
-import { executeDeletion } from "../tables/fileDeletions";
 import {
   INDIVIDUAL_COLUMNS,
   parseIndividualRow,
@@ -80,11 +81,13 @@ export function createIndividualRepository(connection: Connection): IndividualRe
       return dateRange ?? null;
     },
 
-    async deleteIndividual(id) {
+    async deleteIndividual(id, options = {}) {
       const filePaths = await connection.runTransaction((transaction) =>
-        executeDeletion(transaction, "DELETE FROM individuals WHERE id = ?", [id]),
+        deleteIndividual(transaction, id, scaleProgress(options, 0, 0.9)),
       );
+      options.onProgress?.(0.95);
       await purgeDeletedText(connection);
+      options.onProgress?.(1);
       return filePaths;
     },
   };

@@ -1,6 +1,5 @@
-import { forEachBatch } from "@/lib/batches";
+import { forEachFileBatch } from "@/lib/files/forEachFileBatch";
 import { scaleProgress } from "@/lib/scaleProgress";
-import { yieldToEventLoop } from "@/lib/yieldToEventLoop";
 import type { FileSystemAdapter } from "@/types/adapters/files";
 import type { OpenedBackup } from "@/types/backup";
 import type { RecordSet } from "@/types/entities";
@@ -10,25 +9,16 @@ import { listFilePaths } from "./listFilePaths";
 import { isFreshRestore } from "./merge/context";
 import { indexById } from "./snapshot";
 
-const BATCH_SIZE = 100;
-
-/** Yields between batches, because a phone reads a file's size synchronously. */
 async function filterInBatches<Item>(
   items: Item[],
   options: ProgressOptions,
   isIncluded: (item: Item) => Promise<boolean>,
 ): Promise<Item[]> {
   const includedItems: Item[] = [];
-
-  async function filterBatch(batch: Item[]): Promise<void> {
+  await forEachFileBatch(items, options, async (batch) => {
     const results = await Promise.all(batch.map(isIncluded));
     includedItems.push(...batch.filter((_, index) => results[index]));
-    if (items.length > BATCH_SIZE) {
-      await yieldToEventLoop();
-    }
-  }
-
-  await forEachBatch(items, options, filterBatch, BATCH_SIZE);
+  });
   return includedItems;
 }
 

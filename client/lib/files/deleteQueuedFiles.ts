@@ -1,4 +1,7 @@
+import type { ProgressOptions } from "@/types/progress";
 import type { Services } from "@/types/services";
+
+import { forEachFileBatch } from "./forEachFileBatch";
 
 /**
  * Deletes the files of those `paths` that are still in the deletion queue, then dequeues them. Never
@@ -7,6 +10,7 @@ import type { Services } from "@/types/services";
 export async function deleteQueuedFiles(
   { adapters: { fileSystem }, repositories: { fileDeletions } }: Services,
   paths: string[],
+  onProgress?: ProgressOptions["onProgress"],
 ): Promise<void> {
   if (paths.length === 0) {
     return;
@@ -14,12 +18,14 @@ export async function deleteQueuedFiles(
   try {
     const queuedPaths = new Set(await fileDeletions.listQueuedPaths());
     const targetPaths = paths.filter((path) => queuedPaths.has(path));
-    const results = await Promise.allSettled(
-      targetPaths.map((path) => fileSystem.deleteFile(fileSystem.resolveDocumentUri(path))),
-    );
-    await fileDeletions.dequeuePaths(
-      targetPaths.filter((_, index) => results[index]?.status === "fulfilled"),
-    );
+    const deletedPaths: string[] = [];
+    await forEachFileBatch(targetPaths, { onProgress }, async (batch) => {
+      const results = await Promise.allSettled(
+        batch.map((path) => fileSystem.deleteFile(fileSystem.resolveDocumentUri(path))),
+      );
+      deletedPaths.push(...batch.filter((_, index) => results[index]?.status === "fulfilled"));
+    });
+    await fileDeletions.dequeuePaths(deletedPaths);
   } catch (error) {
     console.warn(`Deletion queue update failed for ${paths.length} paths`, error);
   }

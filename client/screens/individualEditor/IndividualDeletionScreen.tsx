@@ -1,14 +1,17 @@
 import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { BottomBar } from "@/components/BottomBar";
 import { Button } from "@/components/Button";
 import { MessageView } from "@/components/MessageView";
+import { ProgressBar } from "@/components/ProgressBar";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
+import { SIZES } from "@/constants/theme";
 import { useFormatter } from "@/contexts/LocaleContext";
-import { useServiceMutation } from "@/hooks/useServiceMutation";
+import { useProgressMutation } from "@/hooks/useProgressMutation";
 import { useSnapshotQuery } from "@/hooks/useSnapshotQuery";
 import { deleteIndividual } from "@/lib/individuals/deleteIndividual";
 import { showToast } from "@/stores/toastStore";
@@ -41,13 +44,11 @@ export function IndividualDeletionScreen({
     name: (await individuals.getIndividual(individualId))?.name ?? "",
     recordCounts: listRecordCounts(t, await individuals.countRecords(individualId)),
   }));
-  const deleteMutation = useServiceMutation(deleteIndividual, {
-    onSuccess: () => {
-      navigation.popTo("Home");
-      showToast({
-        message: t("individualEditor.deletion.deleted", { name: summaryQuery.data?.name ?? "" }),
-      });
-    },
+  const deleteMutation = useProgressMutation(deleteIndividual, () => {
+    navigation.popTo("Home");
+    showToast({
+      message: t("individualEditor.deletion.deleted", { name: summaryQuery.data?.name ?? "" }),
+    });
   });
 
   return (
@@ -77,21 +78,26 @@ export function IndividualDeletionScreen({
               )}
             </MessageView>
             <BottomBar>
-              <Button
-                variant="destructive"
-                label={t(
-                  deleteMutation.isPending
-                    ? "individualEditor.deletion.inProgress"
-                    : "common.delete",
-                )}
-                isBusy={deleteMutation.isPending}
-                onPress={() => deleteMutation.mutateIfIdle(individualId)}
-              />
+              {deleteMutation.isPending ? (
+                <View style={styles.progress}>
+                  <ProgressBar
+                    label={t("individualEditor.deletion.inProgress")}
+                    fraction={deleteMutation.fraction}
+                  />
+                </View>
+              ) : (
+                <Button
+                  variant="destructive"
+                  label={t("common.delete")}
+                  onPress={() => deleteMutation.mutateIfIdle(individualId)}
+                />
+              )}
               <Button
                 variant="tonal"
                 label={t("common.cancel")}
-                disabled={deleteMutation.isPending}
-                onPress={navigation.goBack}
+                onPress={
+                  deleteMutation.isPending ? deleteMutation.abortOperation : navigation.goBack
+                }
               />
             </BottomBar>
           </>
@@ -100,3 +106,7 @@ export function IndividualDeletionScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { minHeight: SIZES.primaryButton, justifyContent: "center" },
+});

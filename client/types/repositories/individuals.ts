@@ -1,5 +1,6 @@
 import type { DateRange } from "../dates";
 import type { IncidentStart, Individual } from "../entities";
+import type { ProgressOptions } from "../progress";
 
 export type IndividualInput = Omit<Individual, "createdAt" | "revisionIds">;
 
@@ -24,6 +25,9 @@ export interface IndividualRepository {
   countRecords(id: string): Promise<IndividualRecordCounts>;
   /** Earliest to latest logged day, of any individual when `id` is omitted; null without records. */
   getLoggedRange(id?: string): Promise<DateRange | null>;
-  /** Cascades, then purges deleted text from the file. Returns the paths enqueued for deletion. */
-  deleteIndividual(id: string): Promise<string[]>;
+  /**
+   * Cascades in one transaction, then purges deleted text from the file. An abort after the commit
+   * is ignored. Returns the paths enqueued for deletion.
+   */
+  deleteIndividual(id: string, options?: ProgressOptions): Promise<string[]>;
 }

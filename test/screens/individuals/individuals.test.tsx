@@ -2,13 +2,14 @@ import { screen } from "@testing-library/react-native";
 
 import { createFakeDevice } from "../../fakes/device";
 import { insertDailyLog, insertIncident, insertIndividual, insertNote } from "../../fixtures";
-import { launchApp, TODAY } from "../../support/app";
+import { advanceTime, launchApp, TODAY } from "../../support/app";
 import {
   confirmDatePicker,
   enterText,
   pressButton,
   setLifecycleState,
 } from "../../support/interactions";
+import { injectDelay } from "../../support/sqlFaults";
 
 let device;
 
@@ -120,6 +121,31 @@ describe("individual menu", () => {
     await pressButton("Delete");
 
     expect(screen.getByText("Add the first person you track")).toBeOnTheScreen();
+  });
+
+  it("keeps the individual when a running deletion is cancelled", async () => {
+    injectDelay(device.sqlDriver, /DELETE FROM incidents/, 5000);
+    await pressButton("Delete person");
+    await pressButton("Delete");
+    expect(screen.getByRole("progressbar", { name: "Deleting…" })).toBeOnTheScreen();
+
+    await pressButton("Cancel");
+    await advanceTime(5000);
+
+    expect(screen.getByRole("button", { name: "Delete" })).toBeOnTheScreen();
+    expect(await listIndividuals()).toHaveLength(1);
+  });
+
+  it("shows a spinner while the progress of a deletion does not change", async () => {
+    injectDelay(device.sqlDriver, /VACUUM/, 5000);
+    await pressButton("Delete person");
+    await pressButton("Delete");
+
+    await advanceTime(1000);
+
+    expect(
+      screen.getByTestId("progress-spinner", { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
   });
 
   it("shows a custom severity description while logging", async () => {

@@ -2,6 +2,7 @@ import { selectValues } from "@/database/statements";
 
 import { openTestDatabase, readDatabaseFiles, setUpDatabaseFile } from "./support";
 import {
+  buildIncident,
   buildMedicationDose,
   findCategory,
   insertDailyLog,
@@ -100,4 +101,43 @@ it("retries a failed purge at the next launch", async () => {
   ({ driver } = await openTestDatabase(file.path));
 
   expect(await listPopulatedTables()).not.toContain("purge_requests");
+});
+
+it("keeps the tombstones of another individual", async () => {
+  const note = await insertNote(repositories);
+  await repositories.notes.deleteNote(note.id);
+
+  await repositories.individuals.deleteIndividual(individualId);
+
+  expect(await selectValues(driver, "SELECT id FROM tombstones", [])).toEqual([note.id]);
+});
+
+describe("with several batches of incidents", () => {
+  beforeEach(() =>
+    repositories.records.writeRecords({
+      incidents: Array.from({ length: 999 }, () => buildIncident({ individualId })),
+    }),
+  );
+
+  it("reports progress between the batches", async () => {
+    const onProgress = jest.fn();
+
+    await repositories.individuals.deleteIndividual(individualId, { onProgress });
+
+    expect(onProgress.mock.calls.flat()).toEqual([0, 0.45, 0.9, 0.95, 1]);
+  });
+
+  it("restores the deleted batches after an abort", async () => {
+    const expectedSnapshot = await repositories.backup.readSnapshot();
+    const controller = new AbortController();
+
+    const result = repositories.individuals.deleteIndividual(individualId, {
+      signal: controller.signal,
+      onProgress: (fraction) => fraction > 0 && controller.abort(),
+    });
+
+    await expect(result).rejects.toMatchObject({ code: "cancelled" });
+    expect(await repositories.backup.readSnapshot()).toEqual(expectedSnapshot);
+    expect(await repositories.fileDeletions.listQueuedPaths()).toEqual([]);
+  });
 });
