@@ -11,10 +11,14 @@ type Migration = (transaction: SqlExecutor) => Promise<void>;
 export const MIGRATIONS: readonly Migration[] = [createInitialSchema, migrateToVersion2];
 
 // temp_store keeps user text out of temporary files, which secure_delete does not overwrite.
+// With the default cache of 2,000 KiB, a bulk write evicts and rewrites index pages in each batch.
+// Without journal_size_limit, the WAL keeps the size of the largest transaction.
 const PRAGMAS = `
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
   PRAGMA temp_store = MEMORY;
+  PRAGMA cache_size = -16000;
+  PRAGMA journal_size_limit = 8000000;
   PRAGMA journal_mode = WAL;`;
 
 const FULL_CHECK = "PRAGMA quick_check";

@@ -4,6 +4,8 @@ import { throwIfAborted } from "./errors";
 import { yieldToEventLoop } from "./yieldToEventLoop";
 
 const BATCH_SIZE = 1000;
+// Time is checked only between slices, so a slice must take well under MAX_BLOCKING_MS.
+const SLICE_SIZE = 100;
 const MAX_BLOCKING_MS = 40;
 
 /** A synchronous computation that yields its completed fraction between batches. */
@@ -13,9 +15,9 @@ export function* visitItems<Item>(
   items: readonly Item[],
   visitItem: (item: Item) => void,
 ): BatchedTask<void> {
-  for (let offset = 0; offset < items.length; offset += BATCH_SIZE) {
+  for (let offset = 0; offset < items.length; offset += SLICE_SIZE) {
     yield offset / items.length;
-    items.slice(offset, offset + BATCH_SIZE).forEach(visitItem);
+    items.slice(offset, offset + SLICE_SIZE).forEach(visitItem);
   }
 }
 

@@ -85,8 +85,14 @@ export function selectSequences(
 ): Promise<CategorySequence[]> {
   const { sql, parameters } = buildIncidentCondition(filter);
   const joinKind = (kind: CategoryKind): string =>
-    `CROSS JOIN incident_categories AS ${kind}
-      ON ${kind}.incident_id = incidents.id AND +${kind}.category_id IN ${buildKindList(kind)}`;
+    `CROSS JOIN json_each(category_ids) AS ${kind} ON ${kind}.value IN ${buildKindList(kind)}`;
+  // Incidents with equal categories are grouped first, so that each group is expanded only once.
+  const groups = `
+    SELECT count(*) AS incident_count,
+      (SELECT json_group_array(category_id) FROM incident_categories
+       WHERE incident_id = incidents.id AND category_id NOT IN ${buildKindList("mitigator")}
+      ) AS category_ids
+    FROM incidents WHERE ${sql} GROUP BY category_ids`;
   return selectJsonRows(executor, {
     sql: `SELECT json_object(
         'precipitator', ${buildCategoryJson("precipitator_id")},
@@ -95,10 +101,9 @@ export function selectSequences(
         'incidentCount', count
       ) AS json
       FROM (
-        SELECT precipitator.category_id AS precipitator_id, behaviour.category_id AS behaviour_id,
-          response.category_id AS response_id, count(*) AS count
-        FROM incidents ${joinKind("precipitator")} ${joinKind("behaviour")} ${joinKind("response")}
-        WHERE ${sql}
+        SELECT precipitator.value AS precipitator_id, behaviour.value AS behaviour_id,
+          response.value AS response_id, sum(incident_count) AS count
+        FROM (${groups}) ${joinKind("precipitator")} ${joinKind("behaviour")} ${joinKind("response")}
         GROUP BY precipitator_id, behaviour_id, response_id
       )
       ORDER BY count DESC, precipitator_id, behaviour_id, response_id LIMIT ?`,

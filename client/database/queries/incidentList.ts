@@ -23,10 +23,12 @@ const SORT_KEYS: Record<IncidentSortColumn, string> = {
   duration: "duration_min",
   location: "(SELECT normalized_label FROM categories WHERE id = incidents.location_id)",
   // CROSS JOIN fixes the join order: one range scan per incident, not one seek per precipitator.
+  // The IN list rejects the links of other kinds before they are joined.
   precipitators: `(
     SELECT group_concat(normalized_label, ', ' ORDER BY ${CATEGORY_DISPLAY_ORDER})
     FROM incident_categories CROSS JOIN categories ON categories.id = category_id
-    WHERE incident_id = incidents.id AND kind = 'precipitator')`,
+    WHERE incident_id = incidents.id
+      AND +category_id IN (SELECT id FROM categories WHERE kind = 'precipitator'))`,
 };
 
 function buildOrderClause({ column, direction }: IncidentSort): string {

@@ -15,12 +15,10 @@ import { selectIncidents } from "../tables/incidents";
 import { selectIndividuals } from "../tables/individuals";
 import { selectInterventions } from "../tables/interventions";
 import { selectMedia } from "../tables/media";
-import { selectNotes } from "../tables/notes";
+import { getNoteBatchSize, selectNotes } from "../tables/notes";
 import { selectTombstones } from "../tables/tombstones";
 
 const BATCH_SIZE = 1000;
-// Keeps a batch of maximum-length notes under MAX_JSON_FILE_BYTES.
-const NOTE_BATCH_SIZE = 100;
 
 /** Condition on a row of `categories`: an incident of the individual `?1` references it. */
 export const IS_CATEGORY_USED = `(
@@ -76,6 +74,15 @@ function isTableOmitted(scope: BackupScope, table: SnapshotTable): boolean {
   );
 }
 
+async function selectNoteBatchSize(executor: SqlExecutor): Promise<number> {
+  // octet_length is an upper bound of the length that loads no overflow page.
+  const { maxBodyBytes } = await selectRow<{ maxBodyBytes: number }>(
+    executor,
+    "SELECT coalesce(max(octet_length(body)), 1) AS maxBodyBytes FROM notes",
+  );
+  return getNoteBatchSize(maxBodyBytes);
+}
+
 export async function streamSnapshot(
   transaction: SqlExecutor,
   scope: BackupScope,
@@ -88,7 +95,7 @@ export async function streamSnapshot(
 
   for (const table of SNAPSHOT_TABLES.filter((name) => !isTableOmitted(scope, name))) {
     const { selectRows, condition } = TABLE_SOURCES[table];
-    const batchSize = table === "notes" ? NOTE_BATCH_SIZE : BATCH_SIZE;
+    const batchSize = table === "notes" ? await selectNoteBatchSize(transaction) : BATCH_SIZE;
     let cursorId: string | undefined = "";
     while (cursorId !== undefined) {
       throwIfAborted(signal);

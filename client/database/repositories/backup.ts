@@ -1,3 +1,5 @@
+import { countRows, RECORD_TABLES } from "@/lib/backup/snapshot";
+import { forEachBatch } from "@/lib/batches";
 import { scaleProgress } from "@/lib/scaleProgress";
 import type { MergeChanges } from "@/types/merge";
 import type { ProgressOptions } from "@/types/progress";
@@ -28,10 +30,16 @@ async function writeChanges(
       JSON.stringify(changes.replacedCategoryIds),
     ]);
   }
-  await upsertRecordSet(transaction, changes, options);
+  const recordFraction = countRows(changes, RECORD_TABLES) / Math.max(countRows(changes), 1);
+  await upsertRecordSet(transaction, changes, scaleProgress(options, 0, recordFraction));
   await insertAliases(transaction, changes.aliases);
-  await upsertTombstones(transaction, changes.tombstones);
-  await insertImportFingerprints(transaction, changes.importFingerprints);
+  const historyOptions = scaleProgress(options, recordFraction, 1);
+  await forEachBatch(changes.tombstones, scaleProgress(historyOptions, 0, 0.5), (batch) =>
+    upsertTombstones(transaction, batch),
+  );
+  await forEachBatch(changes.importFingerprints, scaleProgress(historyOptions, 0.5, 1), (batch) =>
+    insertImportFingerprints(transaction, batch),
+  );
 }
 
 export function createBackupRepository(connection: Connection): BackupRepository {
@@ -76,9 +84,10 @@ export function createBackupRepository(connection: Connection): BackupRepository
 
     mergeSnapshot: (createPlan, options = {}) =>
       connection.runTransaction(async (transaction) => {
-        const local = await readSnapshot(transaction, scaleProgress(options, 0, 0.2));
-        const plan = await createPlan(local, scaleProgress(options, 0.2, 0.3));
-        await writeChanges(transaction, plan.changes, scaleProgress(options, 0.3, 1));
+        const local = await readSnapshot(transaction, scaleProgress(options, 0, 0.1));
+        const plan = await createPlan(local, scaleProgress(options, 0.1, 0.2));
+        // The rest of the progress is the commit.
+        await writeChanges(transaction, plan.changes, scaleProgress(options, 0.2, 0.98));
         return plan;
       }),
   };

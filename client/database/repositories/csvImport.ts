@@ -55,7 +55,8 @@ export function createCsvImportRepository(connection: Connection): CsvImportRepo
     insertRecords: ({ fingerprints, ...recordSet }, options = {}) =>
       connection.runTransaction(async (transaction) => {
         await upsertRecordSet(transaction, recordSet, scaleProgress(options, 0, 0.9));
-        await forEachBatch(fingerprints, scaleProgress(options, 0.9, 1), (batch) =>
+        // The rest of the progress is the commit.
+        await forEachBatch(fingerprints, scaleProgress(options, 0.9, 0.98), (batch) =>
           insertImportFingerprints(transaction, batch),
         );
       }),

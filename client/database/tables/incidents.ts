@@ -14,8 +14,8 @@ import type { StoredRow } from "./storedRow";
 const MULTI_SELECT_KINDS = CATEGORY_KINDS.filter((kind) => !isSingleSelectKind(kind));
 
 export interface IncidentRow extends StoredRow<Omit<Incident, `${CategoryKind}Ids`>> {
-  /** JSON `[kind, id]` pairs of the multi-select categories, in display order. */
-  categoryPairs: string;
+  /** JSON `{ kind, id }` objects of the multi-select categories, in display order. */
+  categories: string;
 }
 
 export const INCIDENT_COLUMNS = `
@@ -24,21 +24,41 @@ export const INCIDENT_COLUMNS = `
   severity, location_id AS locationId, resolution_id AS resolutionId,
   received_from AS receivedFrom, created_at AS createdAt, updated_at AS updatedAt,
   revision_ids AS revisionIds,
-  (SELECT json_group_array(json_array(kind, category_id) ORDER BY ${CATEGORY_DISPLAY_ORDER})
+  (SELECT json_group_array(
+     json_object('kind', kind, 'id', category_id) ORDER BY ${CATEGORY_DISPLAY_ORDER})
    FROM incident_categories JOIN categories ON categories.id = category_id
-   WHERE incident_id = incidents.id) AS categoryPairs`;
+   WHERE incident_id = incidents.id) AS categories`;
 
-export function parseIncidentRow({ categoryPairs, ...row }: IncidentRow): Incident {
-  const pairs: [CategoryKind, string][] = JSON.parse(categoryPairs);
-  const listIds = (kind: CategoryKind): string[] =>
-    pairs.filter(([pairKind]) => pairKind === kind).map(([, id]) => id);
+/** Names each field, because object rest and spread dominate the cost of a bulk read. */
+export function parseIncidentRow(row: IncidentRow): Incident {
+  const idsByKind: Record<CategoryKind, string[]> = {
+    behaviour: [],
+    precipitator: [],
+    location: [],
+    response: [],
+    mitigator: [],
+    resolution: [],
+  };
+  const categories: { kind: CategoryKind; id: string }[] = JSON.parse(row.categories);
+  categories.forEach(({ kind, id }) => idsByKind[kind].push(id));
   return {
-    ...row,
+    id: row.id,
+    individualId: row.individualId,
+    startAt: row.startAt,
+    utcOffsetMin: row.utcOffsetMin,
     isTimeKnown: row.isTimeKnown === 1,
-    behaviourIds: listIds("behaviour"),
-    precipitatorIds: listIds("precipitator"),
-    responseIds: listIds("response"),
-    mitigatorIds: listIds("mitigator"),
+    localDate: row.localDate,
+    durationMin: row.durationMin,
+    severity: row.severity,
+    behaviourIds: idsByKind.behaviour,
+    precipitatorIds: idsByKind.precipitator,
+    locationId: row.locationId,
+    responseIds: idsByKind.response,
+    mitigatorIds: idsByKind.mitigator,
+    resolutionId: row.resolutionId,
+    receivedFrom: row.receivedFrom,
+    createdAt: row.createdAt,
+    updatedAt: row.updatedAt,
     revisionIds: JSON.parse(row.revisionIds),
   };
 }

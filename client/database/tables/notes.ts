@@ -6,6 +6,16 @@ import type { SqlExecutor } from "../connection";
 import { upsertRows } from "../statements";
 import type { StoredRow } from "./storedRow";
 
+const MIN_BATCH_SIZE = 100;
+const MAX_BATCH_SIZE = 1000;
+const BATCH_TEXT_LENGTH = 2_500_000;
+
+/** Keeps the JSON of a batch under MAX_JSON_FILE_BYTES, even when every character is escaped. */
+export function getNoteBatchSize(maxBodyLength: number): number {
+  const batchSize = Math.floor(BATCH_TEXT_LENGTH / maxBodyLength);
+  return Math.min(Math.max(batchSize, MIN_BATCH_SIZE), MAX_BATCH_SIZE);
+}
+
 /** `clauses` is the SQL that follows `FROM notes`. */
 export async function selectNotes(
   executor: SqlExecutor,

@@ -11,10 +11,7 @@ import { upsertIncidents } from "./incidents";
 import { upsertIndividuals } from "./individuals";
 import { upsertInterventions } from "./interventions";
 import { upsertMedia } from "./media";
-import { upsertNotes } from "./notes";
-
-// Bounds the JSON parameter when every note has the maximum length.
-const NOTE_BATCH_SIZE = 100;
+import { getNoteBatchSize, upsertNotes } from "./notes";
 
 /** Upserts in batches, parents before children. Progress and abort apply between batches. */
 export async function upsertRecordSet(
@@ -33,6 +30,7 @@ export async function upsertRecordSet(
   } = recordSet;
   const recordLists = [individuals, categories, incidents, dailyLogs, notes, media, interventions];
   const totalCount = sumBy(recordLists, (records) => records.length);
+  const maxBodyLength = notes.reduce((length, { body }) => Math.max(length, body.length), 1);
   let writtenCount = 0;
 
   async function upsertBatches<Entity>(
@@ -52,7 +50,7 @@ export async function upsertRecordSet(
   await upsertBatches(categories, upsertCategories);
   await upsertBatches(incidents, upsertIncidents);
   await upsertBatches(dailyLogs, upsertDailyLogs);
-  await upsertBatches(notes, upsertNotes, NOTE_BATCH_SIZE);
+  await upsertBatches(notes, upsertNotes, getNoteBatchSize(maxBodyLength));
   await upsertBatches(media, upsertMedia);
   await upsertBatches(interventions, upsertInterventions);
   throwIfAborted(signal);

@@ -1,16 +1,15 @@
 import { runTask, visitItems } from "@/lib/batches";
 import { scaleProgress } from "@/lib/scaleProgress";
-import { sumBy } from "@/lib/sumBy";
 import type { Snapshot } from "@/types/backup";
 import type { ProgressOptions } from "@/types/progress";
 
-import { SNAPSHOT_TABLES } from "./snapshot";
+import { countRows } from "./snapshot";
 
 export type RowIterator = <Row>(rows: Row[], visitRow: (row: Row) => void) => Promise<void>;
 
 /** Visits rows in time slices. Progress spans one pass over the tables of `snapshot`. */
 export function createRowIterator(snapshot: Snapshot, options: ProgressOptions): RowIterator {
-  const totalCount = sumBy(SNAPSHOT_TABLES, (table) => snapshot[table].length);
+  const totalCount = countRows(snapshot);
   let visitedCount = 0;
 
   return (rows, visitRow) => {

@@ -46,11 +46,12 @@ export async function mergeBackup(
   const { localPaths, moves } = await planFileMoves(
     services,
     backup,
-    scaleProgress(options, 0, 0.1),
+    scaleProgress(options, 0, 0.05),
   );
   const queuedPaths = moves.map(({ localPath }) => localPath);
   const completedMoves: FileMove[] = [];
-  const { onProgress, signal } = scaleProgress(options, 0.1, 0.25);
+  const fileFraction = moves.length > 0 ? 0.25 : 0.05;
+  const { onProgress, signal } = scaleProgress(options, 0.05, fileFraction);
 
   await repositories.fileDeletions.enqueuePaths(queuedPaths);
   try {
@@ -66,7 +67,7 @@ export async function mergeBackup(
         requireCurrentPreview(plan.summary, request);
         return plan;
       },
-      scaleProgress(options, 0.25, 1),
+      scaleProgress(options, fileFraction, 1),
     );
     return summary;
   } catch (error) {

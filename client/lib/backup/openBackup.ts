@@ -33,10 +33,12 @@ async function readContent(
   }
   const snapshot = createEmptySnapshot();
   const { onProgress, signal } = scaleProgress(options, 0, 0.9);
-  for (const [index, file] of recordFiles.entries()) {
+  let readCount = 0;
+  for (const file of recordFiles) {
     throwIfAborted(signal);
     appendRows(snapshot, file.table, parseRecordFile(file, await readEntry(file.name)));
-    onProgress?.((index + 1) / recordFiles.length);
+    readCount += file.recordCount;
+    onProgress?.(readCount / Math.max(recordCount, 1));
   }
   await checkSnapshotIntegrity(snapshot, scaleProgress(options, 0.9, 1));
   return { manifest, snapshot };
@@ -56,16 +58,18 @@ export async function openBackup(
   const directoryUri = fileSystem.resolveTemporaryUri(directoryName);
   const resolveEntryUri = (entryName: string): string =>
     fileSystem.resolveTemporaryUri(`${directoryName}/${layout.pathPrefix}${entryName}`);
+  // Extraction takes less time than validation, unless media dominates the archive.
+  const extractionFraction = 0.8 - (0.55 * layout.jsonBytes) / Math.max(layout.totalBytes, 1);
 
   try {
     await archive.extractArchive(archiveUri, directoryUri, {
-      ...scaleProgress(options, 0, 0.5),
+      ...scaleProgress(options, 0, extractionFraction),
       password: normalizePassword(options.password),
     });
     const content = await readContent(
       layout,
       (entryName) => fileSystem.readText(resolveEntryUri(entryName)),
-      scaleProgress(options, 0.5, 1),
+      scaleProgress(options, extractionFraction, 1),
     );
     const fileUris = new Map(
       listFilePaths(content.snapshot)

@@ -17,9 +17,9 @@ export async function previewMerge(
     fileSystem,
     input.backup,
     input.local,
-    scaleProgress(options, 0, 0.7),
+    scaleProgress(options, 0, 0.4),
   );
   const localPaths = new Map(paths.map((path) => [path, path]));
-  const { summary } = await planMerge({ ...input, localPaths }, scaleProgress(options, 0.7, 1));
+  const { summary } = await planMerge({ ...input, localPaths }, scaleProgress(options, 0.4, 1));
   return summary;
 }

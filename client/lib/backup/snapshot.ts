@@ -1,3 +1,4 @@
+import { sumBy } from "@/lib/sumBy";
 import type { Snapshot, SnapshotRow, SnapshotTable } from "@/types/backup";
 import type { RecordTable } from "@/types/merge";
 
@@ -31,6 +32,13 @@ export function createEmptySnapshot(): Snapshot {
     tombstones: [],
     importFingerprints: [],
   };
+}
+
+export function countRows(
+  snapshot: Snapshot,
+  tables: readonly SnapshotTable[] = SNAPSHOT_TABLES,
+): number {
+  return sumBy(tables, (table) => snapshot[table].length);
 }
 
 /** `rows` must belong to `table`. */

@@ -1,5 +1,15 @@
 import type { CategoryKind, IncidentCategoryIds } from "@/types/entities";
 
+// A property name built at run time is interned on each access, which is slow in bulk loops.
+const FIELD_NAMES = {
+  behaviour: "behaviourIds",
+  precipitator: "precipitatorIds",
+  location: "locationId",
+  response: "responseIds",
+  mitigator: "mitigatorIds",
+  resolution: "resolutionId",
+} as const;
+
 export function isSingleSelectKind(kind: CategoryKind): kind is "location" | "resolution" {
   return kind === "location" || kind === "resolution";
 }
@@ -7,10 +17,10 @@ export function isSingleSelectKind(kind: CategoryKind): kind is "location" | "re
 /** IDs of one kind as a list, for single-select and multi-select kinds alike. */
 export function getCategoryIds(categoryIds: IncidentCategoryIds, kind: CategoryKind): string[] {
   if (isSingleSelectKind(kind)) {
-    const id = categoryIds[`${kind}Id`];
+    const id = categoryIds[FIELD_NAMES[kind]];
     return id === null ? [] : [id];
   }
-  return categoryIds[`${kind}Ids`];
+  return categoryIds[FIELD_NAMES[kind]];
 }
 
 /** Inverse of `getCategoryIds`. A single-select kind takes the first ID of its list. */

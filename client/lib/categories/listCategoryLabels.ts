@@ -8,5 +8,7 @@ export function listCategoryLabels(
   kind: CategoryKind,
   labelsById: ReadonlyMap<string, string>,
 ): string[] {
-  return getCategoryIds(categoryIds, kind).flatMap((id) => labelsById.get(id) ?? []);
+  return getCategoryIds(categoryIds, kind)
+    .map((id) => labelsById.get(id))
+    .filter((label) => label !== undefined);
 }

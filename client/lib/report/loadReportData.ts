@@ -9,10 +9,10 @@ import {
   loadSequences,
   loadSeverityBreakdown,
 } from "@/lib/statistics/loadFigures";
-import type { Incident } from "@/types/entities";
+import type { CategoryKind, Incident } from "@/types/entities";
 import type { ProgressOptions } from "@/types/progress";
 import type { Repositories } from "@/types/repositories";
-import type { CategoryBreakdown, StatisticsFilter } from "@/types/statistics";
+import type { StatisticsFilter } from "@/types/statistics";
 
 import { listRegimens } from "./medicationRegimens";
 import type { FollowUp, ReportContents, ReportData, ReportRequest } from "./types";
@@ -23,27 +23,18 @@ export const MAX_LISTED_INCIDENT_COUNT = 10_000;
 const SEVERITY_KINDS = ["behaviour", "precipitator", "location"] as const;
 const FOLLOW_UP_KINDS = ["response", "mitigator"] as const;
 const DURATION_KINDS = [...FOLLOW_UP_KINDS, "resolution"] as const;
-/** The breakdowns, plus the overview, sequences and follow-up. */
-const TRACKED_STEP_COUNT = SEVERITY_KINDS.length + DURATION_KINDS.length + 3;
+/** The breakdowns and the seven other calls of `trackStep`. */
+const TRACKED_STEP_COUNT =
+  SEVERITY_KINDS.length + DURATION_KINDS.length + FOLLOW_UP_KINDS.length + 7;
+
+type BreakdownLoader<Breakdown> = (
+  repositories: Repositories,
+  filter: StatisticsFilter,
+  kind: CategoryKind,
+) => Promise<Breakdown>;
 
 export function hasRecordPages(contents: ReportContents): boolean {
   return contents.shouldIncludeIncidents || contents.shouldIncludeNotes;
-}
-
-async function loadFollowUp(
-  repositories: Repositories,
-  filter: StatisticsFilter,
-  severityBreakdowns: CategoryBreakdown[],
-): Promise<FollowUp | null> {
-  const precipitator = severityBreakdowns.find(({ kind }) => kind === "precipitator")?.rows[0];
-  if (!precipitator) return null;
-  const requiredCategoryIds = { precipitator: precipitator.category.id };
-  const breakdowns = await Promise.all(
-    FOLLOW_UP_KINDS.map((kind) =>
-      loadDurationBreakdown(repositories, { ...filter, requiredCategoryIds }, kind),
-    ),
-  );
-  return { precipitator, breakdowns };
 }
 
 async function loadIncidents(
@@ -58,14 +49,14 @@ async function loadIncidents(
   return incidents;
 }
 
-export async function loadReportData(
+/** Runs one step at a time, because queued statements can neither report progress nor be aborted. */
+async function loadFigures(
   repositories: Repositories,
-  request: ReportRequest,
-  options: ProgressOptions = {},
-): Promise<ReportData> {
-  const { individual, dateRange, today } = request;
+  { individual, dateRange, today }: ReportRequest,
+  { onProgress, signal }: ProgressOptions,
+): Promise<Omit<ReportData, keyof ReportRequest | "notes" | "incidents">> {
+  const { dailyLogs, statistics } = repositories;
   const filter = { individualId: individual.id, dateRange };
-  const { onProgress, signal } = scaleProgress(options, 0, 0.5);
   let completedCount = 0;
 
   async function trackStep<Result>(step: Promise<Result>): Promise<Result> {
@@ -76,32 +67,64 @@ export async function loadReportData(
     return result;
   }
 
-  const severityBreakdowns = await Promise.all(
-    SEVERITY_KINDS.map((kind) => trackStep(loadSeverityBreakdown(repositories, filter, kind))),
+  async function loadBreakdowns<Breakdown>(
+    loadBreakdown: BreakdownLoader<Breakdown>,
+    kinds: readonly CategoryKind[],
+    breakdownFilter: StatisticsFilter = filter,
+  ): Promise<Breakdown[]> {
+    const breakdowns: Breakdown[] = [];
+    for (const kind of kinds) {
+      breakdowns.push(await trackStep(loadBreakdown(repositories, breakdownFilter, kind)));
+    }
+    return breakdowns;
+  }
+
+  async function loadFollowUp(precipitator: FollowUp["precipitator"]): Promise<FollowUp> {
+    const breakdowns = await loadBreakdowns(loadDurationBreakdown, FOLLOW_UP_KINDS, {
+      ...filter,
+      requiredCategoryIds: { precipitator: precipitator.category.id },
+    });
+    return { precipitator, breakdowns };
+  }
+
+  const severityBreakdowns = await loadBreakdowns(loadSeverityBreakdown, SEVERITY_KINDS);
+  const precipitator = severityBreakdowns.find(({ kind }) => kind === "precipitator")?.rows[0];
+  const interventionResults = await trackStep(
+    loadInterventionResults(repositories, individual.id, today),
   );
-  const durationBreakdowns = await Promise.all(
-    DURATION_KINDS.map((kind) => trackStep(loadDurationBreakdown(repositories, filter, kind))),
-  );
-  const interventionResults = await loadInterventionResults(repositories, individual.id, today);
   return {
-    ...request,
     severityBreakdowns,
-    durationBreakdowns,
+    durationBreakdowns: await loadBreakdowns(loadDurationBreakdown, DURATION_KINDS),
     interventionResults: interventionResults
       .filter(({ comparison }) => isDateInRange(comparison.intervention.date, dateRange))
       .reverse(),
     overview: await trackStep(loadOverview(repositories, filter, today)),
-    severityCounts: await repositories.statistics.countBySeverity(filter),
-    timeCounts: await repositories.statistics.countByTime(filter),
+    severityCounts: await trackStep(statistics.countBySeverity(filter)),
+    timeCounts: await trackStep(statistics.countByTime(filter)),
     sequences: await trackStep(loadSequences(repositories, filter)),
-    followUp: await trackStep(loadFollowUp(repositories, filter, severityBreakdowns)),
-    factorComparisons: await loadFactorComparisons(repositories, individual.id, today),
-    regimens: listRegimens(await repositories.dailyLogs.listDailyLogs(individual.id, dateRange)),
-    notes: request.shouldIncludeNotes
+    followUp: precipitator ? await loadFollowUp(precipitator) : null,
+    factorComparisons: await trackStep(loadFactorComparisons(repositories, individual.id, today)),
+    regimens: listRegimens(await trackStep(dailyLogs.listDailyLogs(individual.id, dateRange))),
+  };
+}
+
+export async function loadReportData(
+  repositories: Repositories,
+  request: ReportRequest,
+  options: ProgressOptions = {},
+): Promise<ReportData> {
+  if (!hasRecordPages(request)) {
+    const figures = await loadFigures(repositories, request, options);
+    return { ...request, ...figures, notes: [], incidents: [] };
+  }
+  const { individual, dateRange, shouldIncludeNotes } = request;
+  const filter = { individualId: individual.id, dateRange };
+  return {
+    ...request,
+    ...(await loadFigures(repositories, request, scaleProgress(options, 0, 0.5))),
+    notes: shouldIncludeNotes
       ? await repositories.notes.listNotesInRange(individual.id, dateRange)
       : [],
-    incidents: hasRecordPages(request)
-      ? await loadIncidents(repositories, filter, scaleProgress(options, 0.5, 1))
-      : [],
+    incidents: await loadIncidents(repositories, filter, scaleProgress(options, 0.5, 1)),
   };
 }

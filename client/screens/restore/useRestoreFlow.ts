@@ -54,11 +54,11 @@ export function useRestoreFlow(target: RestoreTarget): RestoreFlowState {
     decisions: MergeDecisions,
     options: ProgressOptions,
   ): Promise<void> {
-    const local = await target.readSnapshot(scaleProgress(options, 0, 0.7));
+    const local = await target.readSnapshot(scaleProgress(options, 0, 0.4));
     const preview = await previewMerge(
       adapters.fileSystem,
       { backup, local, decisions },
-      scaleProgress(options, 0.7, 1),
+      scaleProgress(options, 0.4, 1),
     );
     const name = hasUndecidedIndividuals(preview, decisions) ? "match" : "preview";
     setStep({ name, request: { backup, preview, decisions } });
@@ -70,12 +70,12 @@ export function useRestoreFlow(target: RestoreTarget): RestoreFlowState {
     options: ProgressOptions,
   ): Promise<void> {
     const backup = await openBackup(adapters, file, {
-      ...scaleProgress(options, 0, 0.7),
+      ...scaleProgress(options, 0, 0.8),
       password,
     });
     filesRef.current = { ...filesRef.current, directoryUri: backup.directoryUri };
     await deleteRestoreFiles(adapters, { archiveUri: file.archiveUri });
-    await showPreview(backup, NO_DECISIONS, scaleProgress(options, 0.7, 1));
+    await showPreview(backup, NO_DECISIONS, scaleProgress(options, 0.8, 1));
   }
 
   async function discardFile(): Promise<void> {

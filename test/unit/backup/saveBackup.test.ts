@@ -2,7 +2,7 @@ import { isBackupDue } from "@/lib/backup/isBackupDue";
 import { saveBackup } from "@/lib/backup/saveBackup";
 
 import { createFakeDevice } from "../../fakes/device";
-import { buildIncident, insertDraft, insertIncident, insertNote } from "../../fixtures";
+import { buildIncident, buildNote, insertDraft, insertIncident, insertNote } from "../../fixtures";
 import {
   createBackupFile,
   createCaregiverDevice,
@@ -177,4 +177,17 @@ it.each([
   };
 
   expect(isBackupDue(settings, "2026-06-30")).toBe(expected);
+});
+
+it.each([
+  [2500, ["notes-0002-101.json"]],
+  [50_000, ["notes-0002-100.json", "notes-0003-1.json"]],
+])("sizes the note entries for a longest note of %i characters", async (length, expectedNames) => {
+  const bodies = ["a".repeat(length), ...Array(100).fill("a")];
+  const notes = bodies.map((body) => buildNote({ individualId: device.individualId, body }));
+  await device.repositories.records.writeRecords({ notes });
+
+  const entryNames = Object.keys(readEntries(await createBackupFile(device)));
+
+  expect(entryNames.filter((name) => name.startsWith("notes"))).toEqual(expectedNames);
 });

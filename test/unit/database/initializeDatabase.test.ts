@@ -16,6 +16,8 @@ const file = setUpDatabaseFile();
 it.each([
   ["foreign_keys", 1],
   ["secure_delete", 1],
+  ["cache_size", -16000],
+  ["journal_size_limit", 8_000_000],
   ["journal_mode", "wal"],
   ["user_version", MIGRATIONS.length],
 ])("sets %s to %s", async (pragma, expected) => {

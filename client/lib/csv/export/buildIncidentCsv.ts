@@ -2,6 +2,7 @@ import { forEachBatch } from "@/lib/batches";
 import { listCategoryLabels } from "@/lib/categories/listCategoryLabels";
 import { getDailyLogKey } from "@/lib/dailyLogs/getDailyLogKey";
 import { getStartTime } from "@/lib/dates/incidentStart";
+import { scaleProgress } from "@/lib/scaleProgress";
 import type { CategoryKind } from "@/types/entities";
 import type { ProgressOptions } from "@/types/progress";
 import type { Repositories } from "@/types/repositories";
@@ -40,15 +41,19 @@ export async function buildIncidentCsv(
   const dailyLogs = await readDailyLogs(repositories, [...names.keys()], scope.dateRange);
   const categories = await repositories.categories.listCategories();
   const labels = new Map(categories.map(({ id, label }) => [id, label]));
+  const medicationCells = new Map(
+    [...dailyLogs].map(([key, { medicationDoses }]) => [key, formatMedications(medicationDoses)]),
+  );
   const userTexts = new Set<string>();
 
   function buildRow(incident: IncidentWithNoteText): ExportCell[] {
     const { individualId, localDate: date } = incident;
-    const dailyLog = dailyLogs.get(getDailyLogKey({ individualId, date }));
+    const dailyLogKey = getDailyLogKey({ individualId, date });
+    const dailyLog = dailyLogs.get(dailyLogKey);
     const categoryCells = COLUMN_KINDS.map((kind) =>
       joinValues(listCategoryLabels(incident, kind, labels)),
     );
-    const medications = formatMedications(dailyLog?.medicationDoses ?? []);
+    const medications = medicationCells.get(dailyLogKey) ?? "";
     const excerpt = createExcerpt(incident.noteText);
     [...categoryCells, medications, excerpt].forEach((text) => userTexts.add(text));
     return [
@@ -66,7 +71,10 @@ export async function buildIncidentCsv(
   }
 
   const chunks: string[] = [];
-  await forEachBatch(await repositories.csvExport.listIncidentIds(scope), options, async (ids) => {
+  options.onProgress?.(0.02);
+  const incidentIds = await repositories.csvExport.listIncidentIds(scope);
+  options.onProgress?.(0.04);
+  await forEachBatch(incidentIds, scaleProgress(options, 0.04, 1), async (ids) => {
     const incidents = await repositories.csvExport.listIncidentsById(ids);
     chunks.push(serializeRows(incidents.map(buildRow)));
   });

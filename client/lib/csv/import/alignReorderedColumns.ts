@@ -1,3 +1,5 @@
+import { type BatchedTask, visitItems } from "@/lib/batches";
+
 import type { CsvRecord, CsvTable } from "./types";
 
 /** The index in `cells` of each header, or null unless `cells` holds exactly the headers. */
@@ -14,21 +16,21 @@ function findHeaderIndexes(cells: string[], headerKeys: string[]): number[] | nu
 }
 
 /** A sheet pasted below another can repeat the headers in a different order. */
-export function alignReorderedColumns(table: CsvTable): CsvTable {
+export function* alignReorderedColumns(table: CsvTable): BatchedTask<CsvTable> {
   const headerKeys = table.headers.map((header) => header.toLowerCase());
   const records: CsvRecord[] = [];
   let columnIndexes: number[] | null = null;
-  for (const { lineNumber, cells } of table.records) {
+  yield* visitItems(table.records, (record) => {
+    const { lineNumber, cells } = record;
     const headerIndexes = findHeaderIndexes(cells, headerKeys);
     if (headerIndexes) {
       columnIndexes = headerIndexes;
+    } else if (columnIndexes) {
+      records.push({ lineNumber, cells: columnIndexes.map((index) => cells[index] ?? "") });
     } else {
-      records.push({
-        lineNumber,
-        cells: columnIndexes?.map((index) => cells[index] ?? "") ?? cells,
-      });
+      records.push(record);
     }
-  }
+  });
   const skippedRowCount = table.skippedRowCount + table.records.length - records.length;
   return { ...table, records, skippedRowCount };
 }

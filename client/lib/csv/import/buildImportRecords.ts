@@ -1,4 +1,4 @@
-import { FALLBACK_CATEGORY_ICON } from "@/constants/categoryKinds";
+import { CATEGORY_KINDS, FALLBACK_CATEGORY_ICON } from "@/constants/categoryKinds";
 import { MAX_NOTE_LENGTH } from "@/constants/limits";
 import { type BatchedTask, visitItems } from "@/lib/batches";
 import { buildCategoryIds } from "@/lib/categories/incidentCategoryIds";
@@ -51,12 +51,13 @@ function buildDailyLog(values: PlannedDailyLog, updatedAt: Timestamp): DailyLog 
 function createCategoryLookup(
   categories: Category[],
 ): (kind: CategoryKind, label: string) => string | undefined {
-  const idsByLabel = new Map(categories.map(({ id, kind, label }) => [`${kind} ${label}`, id]));
+  const idsByLabel = new Map(CATEGORY_KINDS.map((kind) => [kind, new Map<string, string>()]));
+  categories.forEach(({ id, kind, label }) => idsByLabel.get(kind)?.set(label, id));
   const idsByKey = new Map(
     categories.map(({ id, kind, label }) => [createLabelKey(kind, label), id]),
   );
   return (kind, label) =>
-    idsByLabel.get(`${kind} ${label}`) ?? idsByKey.get(createLabelKey(kind, label));
+    idsByLabel.get(kind)?.get(label) ?? idsByKey.get(createLabelKey(kind, label));
 }
 
 /** Text beyond the note limit continues in a further note. */

@@ -85,9 +85,9 @@ export function parseRecord(
     mitigatorLabels: [],
     resolutionLabels: [],
   };
-  for (const { kind, columnIndex, parseLabels } of context.labelColumns) {
+  for (const { kind, fieldName, columnIndex, parseLabels } of context.labelColumns) {
     const { labels, overflowTexts } = parseLabels(cells[columnIndex] ?? "");
-    labelLists[`${kind}Labels`] = labelLists[`${kind}Labels`].concat(labels);
+    labelLists[fieldName] = labelLists[fieldName].concat(labels);
     if (overflowTexts.length > 0) {
       noteTexts[columnIndex] = overflowTexts.join("; ");
       overflowFields.push(kind);

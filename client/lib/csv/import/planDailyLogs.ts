@@ -1,3 +1,4 @@
+import { type BatchedTask, visitItems } from "@/lib/batches";
 import { getDailyLogKey } from "@/lib/dailyLogs/getDailyLogKey";
 import { getDoseKey } from "@/lib/dailyLogs/medicationDoses";
 import type { LocalDate } from "@/types/dates";
@@ -5,6 +6,7 @@ import type { DailyLog, IntakeLevel } from "@/types/entities";
 
 import type { AssignedRow } from "./removeDuplicates";
 import type { DailyValues } from "./types";
+import type { DoseValues } from "../cells/medications";
 
 const ASCENDING_LEVELS: IntakeLevel[] = ["unknown", "none", "some", "high"];
 
@@ -23,27 +25,34 @@ function getHigherLevel(first: IntakeLevel, second: IntakeLevel): IntakeLevel {
   return ASCENDING_LEVELS.indexOf(first) > ASCENDING_LEVELS.indexOf(second) ? first : second;
 }
 
+function mergeDoses(doses: DoseValues[], rowDoses: DoseValues[]): DoseValues[] {
+  // The memoized parser returns one array for equal cells, which most rows of a day have.
+  if (doses === rowDoses) {
+    return doses;
+  }
+  const doseKeys = doses.map(getDoseKey);
+  return [...doses, ...rowDoses.filter((dose) => !doseKeys.includes(getDoseKey(dose)))];
+}
+
 /** The rows of one day combine into one log with the highest intake and every distinct dose. */
-export function planDailyLogs(
+export function* planDailyLogs(
   rows: AssignedRow[],
   storedLogs: ReadonlyMap<string, DailyLog>,
-): DailyLogPlan {
+): BatchedTask<DailyLogPlan> {
   const logs = new Map<string, PlannedDailyLog>();
-  for (const { individualId, row } of rows) {
+  yield* visitItems(rows, ({ individualId, row }) => {
     if (row.gluten !== "unknown" || row.casein !== "unknown" || row.medicationDoses.length > 0) {
       const key = getDailyLogKey({ individualId, date: row.localDate });
       const { gluten, casein, medicationDoses } = logs.get(key) ?? row;
-      const doseKeys = medicationDoses.map(getDoseKey);
-      const addedDoses = row.medicationDoses.filter((dose) => !doseKeys.includes(getDoseKey(dose)));
       logs.set(key, {
         individualId,
         date: row.localDate,
         gluten: getHigherLevel(gluten, row.gluten),
         casein: getHigherLevel(casein, row.casein),
-        medicationDoses: [...medicationDoses, ...addedDoses],
+        medicationDoses: mergeDoses(medicationDoses, row.medicationDoses),
       });
     }
-  }
+  });
   const newDailyLogs = [...logs].filter(([key]) => !storedLogs.has(key)).map(([, log]) => log);
   return { newDailyLogs, keptDailyLogCount: logs.size - newDailyLogs.length };
 }

@@ -72,6 +72,7 @@ function* assignRows(
   const getNameKey = memoizeParser(normalizeCell);
   const keyParsers = CATEGORY_KINDS.map((kind) => ({
     kind,
+    fieldName: `${kind}Labels` as const,
     getLabelKey: memoizeParser((label) => createLabelKey(kind, label)),
   }));
 
@@ -88,8 +89,8 @@ function* assignRows(
       return;
     }
     const labelKeys = new Set<string>();
-    for (const { kind, getLabelKey } of keyParsers) {
-      for (const label of row[`${kind}Labels`]) {
+    for (const { kind, fieldName, getLabelKey } of keyParsers) {
+      for (const label of row[fieldName]) {
         const key = getLabelKey(label);
         labels.set(key, labels.get(key) ?? { key, kind, label });
         labelKeys.add(key);
@@ -106,15 +107,15 @@ function computeDateRange(rows: AssignedRow[]): DateRange {
 }
 
 /** Most frequent first. */
-function listUnknownLabels(
+function* listUnknownLabels(
   rows: AssignedRow[],
   labels: Assignment["labels"],
   categories: Category[],
-): NewLabel[] {
+): BatchedTask<NewLabel[]> {
   const rowCounts = new Map<string, number>();
-  for (const { labelKeys } of rows) {
+  yield* visitItems(rows, ({ labelKeys }) => {
     labelKeys.forEach((key) => rowCounts.set(key, (rowCounts.get(key) ?? 0) + 1));
-  }
+  });
   categories.forEach(({ kind, label }) => rowCounts.delete(createLabelKey(kind, label)));
   return [...labels.values()]
     .map((label) => ({ ...label, rowCount: rowCounts.get(label.key) ?? 0 }))
@@ -131,22 +132,29 @@ export async function planImport(
   const categories = await repositories.categories.listCategories();
   const parseResult = await runTask(
     parseTable(table, survey, { ...parseOptions, categories }),
-    scaleProgress(options, 0, 0.3),
+    scaleProgress(options, 0, 0.45),
   );
   const { rows, individuals, labels } = await runTask(
     assignRows(parseResult.rows, nameTargets),
-    scaleProgress(options, 0.3, 0.5),
+    scaleProgress(options, 0.45, 0.55),
   );
   const newRows = await removeDuplicates(
     repositories,
     { rows, dateRange: computeDateRange(rows), isOwnExport },
-    scaleProgress(options, 0.5, 1),
+    scaleProgress(options, 0.55, 0.9),
   );
 
   const dateRange = computeDateRange(newRows);
   const individualIds = new Set(newRows.map(({ individualId }) => individualId));
   const storedLogs = await readDailyLogs(repositories, [...individualIds], dateRange);
-  const unknownLabels = listUnknownLabels(newRows, labels, categories);
+  const dailyLogPlan = await runTask(
+    planDailyLogs(newRows, storedLogs),
+    scaleProgress(options, 0.9, 0.97),
+  );
+  const unknownLabels = await runTask(
+    listUnknownLabels(newRows, labels, categories),
+    scaleProgress(options, 0.97, 1),
+  );
   const newLabels = CATEGORY_KINDS.flatMap((kind) =>
     unknownLabels
       .filter((label) => label.kind === kind)
@@ -159,7 +167,7 @@ export async function planImport(
     newIndividuals: individuals.filter(({ id }) => individualIds.has(id)),
     newLabels,
     overflowLabelCount: unknownLabels.length - newLabels.length,
-    ...planDailyLogs(newRows, storedLogs),
+    ...dailyLogPlan,
     duplicateCount: rows.length - newRows.length,
     excludedRowCount: parseResult.rows.length - rows.length,
     errors: parseResult.errors,

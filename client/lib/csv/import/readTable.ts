@@ -1,4 +1,4 @@
-import type { BatchedTask } from "@/lib/batches";
+import { type BatchedTask, scaleTask } from "@/lib/batches";
 
 import { alignReorderedColumns } from "./alignReorderedColumns";
 import { CsvFileError } from "./CsvFileError";
@@ -40,6 +40,7 @@ function addDateField(fields: ColumnField[], firstRecord: CsvRecord | undefined)
 /** Finds the header and the data rows. Throws a `CsvFileError`. */
 export function* readTable(bytes: Uint8Array): BatchedTask<CsvTable> {
   const text = decodeFile(bytes);
+  yield 0.05;
   const { delimiter, header } = detectLayout(text);
   let headers = header?.cells ?? [];
   if (includesHeaders(headers, DAY_HEADERS)) {
@@ -79,7 +80,7 @@ export function* readTable(bytes: Uint8Array): BatchedTask<CsvTable> {
       throw new CsvFileError("tooManyRows", `rowCount must be at most ${MAX_ROW_COUNT}`);
     }
     if (rowCount % PROGRESS_INTERVAL === 0) {
-      yield fraction;
+      yield 0.1 + 0.8 * fraction;
     }
   }
   if (records.length + errors.length === 0) {
@@ -89,5 +90,6 @@ export function* readTable(bytes: Uint8Array): BatchedTask<CsvTable> {
   const isOwnExport = includesHeaders(headers, OWN_EXPORT_HEADERS);
   const fields = addDateField(detectFields(headers, isOwnExport), records[0]);
   const table = { headers, fields, records, errors, skippedRowCount, isOwnExport };
-  return addSectionColumn(joinSplitColumns(alignReorderedColumns(table)), titles);
+  const alignedTable = yield* scaleTask(alignReorderedColumns(table), 0.9, 1);
+  return addSectionColumn(joinSplitColumns(alignedTable), titles);
 }

@@ -11,7 +11,7 @@ import { matchHeader } from "./detectFields";
 import { memoizeParser } from "./memoizeParser";
 import { createSeverityKey, getSuggestedScale } from "./severityQuestions";
 import type { TableSurvey } from "./surveyTable";
-import type { ColumnField, CsvTable, ParseOptions } from "./types";
+import type { ColumnField, CsvTable, LabelLists, ParseOptions } from "./types";
 import { detectDurationFormat, detectDurationUnit, parseDuration } from "../cells/duration";
 import {
   createLabelKey,
@@ -32,6 +32,7 @@ export interface RowContext extends Omit<TableSurvey, "questions"> {
   notePrefixes: string[];
   labelColumns: {
     kind: CategoryKind;
+    fieldName: keyof LabelLists;
     columnIndex: number;
     parseLabels: (cell: string) => LabelCell;
   }[];
@@ -57,6 +58,7 @@ function listLabelColumns(
   return fields.flatMap((field, columnIndex) =>
     CATEGORY_KINDS.filter((kind) => kind === field).map((kind) => ({
       kind,
+      fieldName: `${kind}Labels` as const,
       columnIndex,
       parseLabels: memoizeParser((cell) =>
         isOwnExport

@@ -93,6 +93,7 @@ function listDurationQuestions(table: CsvTable): ImportQuestion[] {
 export function* surveyTable(table: CsvTable, region: Region): BatchedTask<TableSurvey> {
   const dateCells = new Map<string, DateCell>();
   const timeTexts = new Set(listTexts(table, "time"));
+  yield 0.2;
   const dateTask = visitItems(listTexts(table, "date"), (text) => {
     const cell = parseDateCell(text);
     if (cell) {
@@ -100,7 +101,7 @@ export function* surveyTable(table: CsvTable, region: Region): BatchedTask<Table
       timeTexts.add(cell.timeText);
     }
   });
-  yield* scaleTask(dateTask, 0, 0.8);
+  yield* scaleTask(dateTask, 0.4, 0.55);
 
   const timeCells = new Map<string, TimeCell>();
   const timeTask = visitItems([...timeTexts], (text) => {
@@ -110,7 +111,7 @@ export function* surveyTable(table: CsvTable, region: Region): BatchedTask<Table
       timeCells.set(text, cell);
     }
   });
-  yield* scaleTask(timeTask, 0.8, 1);
+  yield* scaleTask(timeTask, 0.55, 0.6);
 
   // A date column in a date-and-time format shows midnight for every row, which is not a time.
   if (
@@ -122,6 +123,8 @@ export function* surveyTable(table: CsvTable, region: Region): BatchedTask<Table
   }
 
   const { dateOrder, questions } = surveyDateOrder(dateCells, region);
+  const durationQuestions = listDurationQuestions(table);
+  yield 0.8;
   return {
     dateCells,
     timeCells,
@@ -129,7 +132,7 @@ export function* surveyTable(table: CsvTable, region: Region): BatchedTask<Table
     questions: [
       ...questions,
       ...(table.isOwnExport ? [] : listPeriodQuestions(timeCells)),
-      ...listDurationQuestions(table),
+      ...durationQuestions,
       ...listSeverityQuestions(table),
     ],
   };
