@@ -45,6 +45,27 @@ describe("during a slow save", () => {
     await flushUpdates();
   }
 
+  it("also saves a note that is typed before the commit", async () => {
+    await enterText("Note", "Calm by 16:00");
+
+    await finishWrite();
+    await finishWrite();
+
+    const [{ id }] = await listIncidents(device);
+    expect(await device.repositories.notes.listIncidentNotes(id)).toMatchObject([
+      { body: "Calm by 16:00" },
+    ]);
+  });
+
+  it("also saves a severity that is changed before the commit", async () => {
+    await selectSeverity(2);
+
+    await finishWrite();
+    await finishWrite();
+
+    expect(await listIncidents(device)).toMatchObject([{ severity: 2 }]);
+  });
+
   it("closes the editor rather than a screen that opened above it", async () => {
     await tapReminder();
 

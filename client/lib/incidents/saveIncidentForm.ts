@@ -25,7 +25,7 @@ async function rebaseValues(
 }
 
 /** Saves the incident, its changed notes and its draft's media in one transaction. */
-export async function saveIncidentForm(
+async function writeValues(
   repositories: Repositories,
   snapshot: EditorSnapshot,
   formValues: ValidIncidentFormValues,
@@ -53,4 +53,19 @@ export async function saveIncidentForm(
     },
     { draftId, notes: Object.entries(noteBodies).map(([id, body]) => ({ id, body })) },
   );
+}
+
+/** Writes again when the form, which stays editable, has changed during the write. */
+export async function saveIncidentForm(
+  repositories: Repositories,
+  snapshot: EditorSnapshot,
+  getValues: () => ValidIncidentFormValues,
+): Promise<void> {
+  const values = getValues();
+  await writeValues(repositories, snapshot, values);
+  if (hasChangedValues(getValues(), values)) {
+    const savedIncident = await repositories.incidents.getIncident(snapshot.incidentId);
+    const savedSnapshot = { ...snapshot, savedIncident, baselineValues: values };
+    await saveIncidentForm(repositories, savedSnapshot, getValues);
+  }
 }

@@ -51,7 +51,7 @@ export function IncidentForm({ snapshot, categories }: IncidentFormProps): React
   const { control, handleSubmit, setFocus, setValue, trigger } = form;
   const individualId = useWatch({ control, name: "individualId" });
   const draft = useIncidentDraft(snapshot, form);
-  const saveMutation = useSaveIncident(snapshot, draft);
+  const saveMutation = useSaveIncident(snapshot, form, draft);
   const deleteIncident = useDeleteIncident(snapshot, draft);
   const { scrollViewRef, recordLayout, scrollToField } = useFieldScroll();
   const { openMenu: openMediaMenu } = useAddMedia(async () => {
@@ -74,9 +74,9 @@ export function IncidentForm({ snapshot, categories }: IncidentFormProps): React
 
   function submitForm({ targetIndividualId, shouldLogAnother = false }: SubmitOptions = {}): void {
     void handleSubmit(
-      (values) =>
+      () =>
         saveMutation.mutateIfIdle({
-          values: { ...values, individualId: targetIndividualId ?? individualId },
+          individualId: targetIndividualId ?? individualId,
           shouldLogAnother,
         }),
       revealError,

@@ -4,19 +4,22 @@ import { useTranslation } from "react-i18next";
 import type { DraftAutosave } from "@/hooks/useDraftAutosave";
 import { type ServiceMutation, useServiceMutation } from "@/hooks/useServiceMutation";
 import type { EditorSnapshot } from "@/lib/incidents/editorSnapshot";
-import type { ValidIncidentFormValues } from "@/lib/incidents/incidentForm";
+import { incidentFormSchema, type ValidIncidentFormValues } from "@/lib/incidents/incidentForm";
 import { saveIncidentForm } from "@/lib/incidents/saveIncidentForm";
 import { showToast } from "@/stores/toastStore";
 import type { Services } from "@/types/services";
 
+import type { IncidentFormApi } from "./formTypes";
+
 interface SaveRequest {
-  values: ValidIncidentFormValues;
+  individualId: string;
   /** Afterwards, opens a new incident with the same categories. */
   shouldLogAnother: boolean;
 }
 
 export function useSaveIncident(
   snapshot: EditorSnapshot,
+  { getValues }: IncidentFormApi,
   { commitDraft, closeScreen }: DraftAutosave,
 ): ServiceMutation<SaveRequest> {
   const { t } = useTranslation();
@@ -25,26 +28,28 @@ export function useSaveIncident(
   /** Resolves with the confirmation message. */
   async function saveIncident(
     { repositories }: Services,
-    { values }: SaveRequest,
+    { individualId }: SaveRequest,
   ): Promise<string> {
-    const isMoved = values.individualId !== snapshot.initialValues.individualId;
+    const isMoved = individualId !== snapshot.initialValues.individualId;
     const targetIndividual = isMoved
-      ? await repositories.individuals.getIndividual(values.individualId)
+      ? await repositories.individuals.getIndividual(individualId)
       : null;
-    await commitDraft(() => saveIncidentForm(repositories, snapshot, values));
+    const getValidValues = (): ValidIncidentFormValues =>
+      incidentFormSchema.parse({ ...getValues(), individualId });
+    await commitDraft(() => saveIncidentForm(repositories, snapshot, getValidValues));
     return targetIndividual
       ? t("incidentEditor.moved", { name: targetIndividual.name })
       : t("incidentEditor.saved");
   }
 
   return useServiceMutation(saveIncident, {
-    onSuccess: (message, { values, shouldLogAnother }) => {
+    onSuccess: (message, { individualId, shouldLogAnother }) => {
       closeScreen();
       showToast({ message });
       if (shouldLogAnother) {
         navigation.dispatch(
           StackActions.push("IncidentEditor", {
-            individualId: values.individualId,
+            individualId,
             templateIncidentId: snapshot.incidentId,
           }),
         );

@@ -10,6 +10,7 @@ import type { NoteEditorData } from "@/lib/notes/readNoteEditorData";
 import { noteBodySchema } from "@/lib/validation/note";
 import { requestConfirmation } from "@/stores/dialogStore";
 import { showToast } from "@/stores/toastStore";
+import type { Services } from "@/types/services";
 
 const formSchema = z.object({ body: noteBodySchema });
 
@@ -52,18 +53,22 @@ export function useNoteForm({
     }),
   });
 
-  const saveMutation = useServiceMutation(
-    ({ repositories }, { body }: NoteFormValues) => {
-      const input = { id: noteId, individualId, incidentId: incident?.id ?? null, body };
-      return commitDraft(() => repositories.notes.saveNote(input, { draftId }));
+  /** Writes again when the text, which stays editable, has changed during the write. */
+  async function writeNote({ repositories }: Services): Promise<void> {
+    const note = { id: noteId, individualId, incidentId: incident?.id ?? null };
+    let body: string;
+    do {
+      body = getValues("body");
+      await repositories.notes.saveNote({ ...note, body }, { draftId });
+    } while (body !== getValues("body"));
+  }
+
+  const saveMutation = useServiceMutation((services) => commitDraft(() => writeNote(services)), {
+    onSuccess: () => {
+      showToast({ message: t("notes.saved") });
+      closeScreen();
     },
-    {
-      onSuccess: () => {
-        showToast({ message: t("notes.saved") });
-        closeScreen();
-      },
-    },
-  );
+  });
   const createUndoAction = useUndoAction(t("notes.restored"));
   const deleteMutation = useServiceMutation(
     ({ repositories }) => commitDraft(() => repositories.notes.deleteNote(noteId)),
@@ -98,7 +103,7 @@ export function useNoteForm({
     isSaving: saveMutation.isPending,
     getBody: () => getValues("body"),
     scheduleDraftSave: scheduleSave,
-    saveNote: () => void handleSubmit((values) => saveMutation.mutateIfIdle(values))(),
+    saveNote: () => void handleSubmit(() => saveMutation.mutateIfIdle())(),
     deleteNote,
   };
 }

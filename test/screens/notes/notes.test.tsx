@@ -10,6 +10,7 @@ import { insertIncident, insertIndividual, insertNote } from "../../fixtures";
 import { advanceTime, flushUpdates, launchApp, restartApp } from "../../support/app";
 import { enterText, openIndividual, pressButton, pressByRole } from "../../support/interactions";
 import { createDeviceWithIndividual } from "../../support/records";
+import { delayWrites, WRITE_DELAY_MS } from "../dailyLog/support";
 
 let device;
 let individualId;
@@ -47,6 +48,17 @@ async function typeNewNote(body) {
   await pressButton("Add a note");
   await enterText("Note", body);
 }
+
+it("saves text that is typed between Save and the commit", async () => {
+  await typeNewNote("School rang.");
+  delayWrites(device);
+  await pressButton("Save");
+
+  await enterText("Note", "School rang. Call back.");
+  await advanceTime(3 * WRITE_DELAY_MS);
+
+  expect(await listStoredBodies()).toEqual(["School rang. Call back."]);
+});
 
 describe("list", () => {
   it("shows a new note as general", async () => {

@@ -31,7 +31,7 @@ it("saves an incident with a category, a note and a photo atomically", () =>
       behaviourIds: [(await findCategory(repositories, "Crying")).id],
       noteBodies: { [noteId]: "Fire alarm" },
     };
-    return () => saveIncidentForm(repositories, snapshot, values);
+    return () => saveIncidentForm(repositories, snapshot, () => values);
   }));
 
 it("saves a timed incident and deletes its timer atomically", () =>
@@ -48,7 +48,7 @@ it("moves an incident with its note and photo atomically", () =>
     const snapshot = await readEditorSnapshot(repositories, params);
     const { id: individualId } = await insertIndividual(repositories);
     return () =>
-      saveIncidentForm(repositories, snapshot, { ...snapshot.initialValues, individualId });
+      saveIncidentForm(repositories, snapshot, () => ({ ...snapshot.initialValues, individualId }));
   }));
 
 it("deletes an incident and its files atomically", () =>

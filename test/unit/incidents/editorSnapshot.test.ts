@@ -90,7 +90,10 @@ describe("a saved incident", () => {
     const snapshot = await readSnapshot({ incidentId: incident.id });
     await repositories.notes.saveNote({ ...note, body: "Edited elsewhere" });
 
-    await saveIncidentForm(repositories, snapshot, { ...snapshot.initialValues, severity: 5 });
+    await saveIncidentForm(repositories, snapshot, () => ({
+      ...snapshot.initialValues,
+      severity: 5,
+    }));
 
     expect((await repositories.notes.getNote(note.id)).body).toBe("Edited elsewhere");
   });
@@ -100,7 +103,10 @@ describe("a saved incident", () => {
     const snapshot = await readSnapshot({ incidentId: incident.id });
     await repositories.incidents.saveIncident({ ...incident, durationMin: 30 });
 
-    await saveIncidentForm(repositories, snapshot, { ...snapshot.initialValues, severity: 5 });
+    await saveIncidentForm(repositories, snapshot, () => ({
+      ...snapshot.initialValues,
+      severity: 5,
+    }));
 
     expect(await repositories.incidents.getIncident(incident.id)).toMatchObject({
       severity: 5,
@@ -114,7 +120,7 @@ describe("a saved incident", () => {
     const media = await insertMedia(repositories, { draftId: params.draftId });
     const snapshot = await readSnapshot(params);
 
-    await saveIncidentForm(repositories, snapshot, snapshot.initialValues);
+    await saveIncidentForm(repositories, snapshot, () => snapshot.initialValues);
 
     expect(await repositories.media.getMedia(media.id)).toMatchObject({ incidentId });
   });
@@ -138,7 +144,7 @@ describe("a resumed draft", () => {
     const snapshots = [await readSnapshot(params), await readSnapshot(params)];
 
     for (const snapshot of snapshots) {
-      await saveIncidentForm(repositories, snapshot, snapshot.initialValues);
+      await saveIncidentForm(repositories, snapshot, () => snapshot.initialValues);
     }
 
     expect(await repositories.incidents.countIncidents({})).toBe(1);
