@@ -4,6 +4,8 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/Button";
 import { FileOperationView } from "@/components/FileOperationView";
 import { FormContent } from "@/components/FormContent";
+import { MessageView } from "@/components/MessageView";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 import { FILE_STEP } from "./importSteps";
 import { NewLabelsCard } from "./NewLabelsCard";
@@ -12,6 +14,13 @@ import { SampleRowsCard } from "./SampleRowsCard";
 import { StepHeader } from "./StepHeader";
 import { SummaryCard } from "./SummaryCard";
 import type { StepProps } from "./useImportFlow";
+
+function EmptyImportView({ fileName }: { fileName: string }): ReactElement {
+  const { t } = useTranslation();
+  const title = t("csvImport.preview.emptyTitle");
+  useAnnouncement(title);
+  return <MessageView isInline icon="inbox" title={title} message={fileName} />;
+}
 
 export function PreviewStep({
   step: { name, fileName, plan },
@@ -48,11 +57,11 @@ export function PreviewStep({
   }
   return (
     <FormContent footer={button}>
-      <StepHeader
-        stepName={name}
-        title={t(count > 0 ? "csvImport.preview.title" : "csvImport.preview.emptyTitle")}
-        description={fileName}
-      />
+      {count > 0 ? (
+        <StepHeader stepName={name} title={t("csvImport.preview.title")} description={fileName} />
+      ) : (
+        <EmptyImportView fileName={fileName} />
+      )}
       <SummaryCard plan={plan} />
       {plan.errors.length > 0 && <RowErrorsCard errors={plan.errors} />}
       {plan.newLabels.length > 0 && (
