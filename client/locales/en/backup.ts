@@ -28,6 +28,12 @@ export const backup = {
     unprotected: "Anyone who gets the file can see everything in it.",
   },
   progress: { label: "Progress", message: "Please keep Ebbnote open." },
+  leave: {
+    title: "Stop before it finishes?",
+    message: "If you leave now, you’ll need to start again.",
+    confirm: "Stop and leave",
+    cancel: "Keep going",
+  },
   errors: {
     storageFull: {
       title: "Not enough space",

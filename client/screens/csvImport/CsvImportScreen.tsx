@@ -38,22 +38,18 @@ export function CsvImportScreen({ navigation }: StackScreenProps<"CsvImport">): 
   const { t } = useTranslation();
   const flow = useImportFlow();
   const previousStep = getPreviousStep(flow.step);
-  const pendingMutation = [flow.advanceMutation, flow.importMutation, flow.undoMutation].find(
-    ({ isPending }) => isPending,
-  );
+  // FileOperationView handles Back during the import.
+  const shouldStepBack = previousStep !== null && !flow.importMutation.isPending;
 
-  usePreventRemove(
-    previousStep !== null || pendingMutation !== undefined,
-    ({ data: { action } }) => {
-      if (!BACK_ACTION_TYPES.includes(action.type)) {
-        navigation.dispatch(action);
-      } else if (pendingMutation) {
-        pendingMutation.abortOperation();
-      } else if (previousStep) {
-        flow.setStep(previousStep);
-      }
-    },
-  );
+  usePreventRemove(shouldStepBack, ({ data: { action } }) => {
+    if (!BACK_ACTION_TYPES.includes(action.type)) {
+      navigation.dispatch(action);
+    } else if (flow.advanceMutation.isPending) {
+      flow.advanceMutation.abortOperation();
+    } else if (previousStep) {
+      flow.setStep(previousStep);
+    }
+  });
 
   return (
     <Screen title={t("csvImport.title")}>

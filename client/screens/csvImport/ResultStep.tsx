@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/Button";
-import { CancellableProgress } from "@/components/CancellableProgress";
+import { FileOperationView } from "@/components/FileOperationView";
 import { FormContent } from "@/components/FormContent";
 import { IndividualAvatar } from "@/components/IndividualAvatar";
 import { ListRow } from "@/components/ListRow";
@@ -44,9 +44,17 @@ export function ResultStep({ step: { records }, flow }: StepProps<"result">): Re
     }
   }
 
-  const footer = flow.undoMutation.isPending ? (
-    <CancellableProgress label={t("csvImport.progress.undoing")} mutation={flow.undoMutation} />
-  ) : (
+  if (flow.undoMutation.isPending) {
+    return (
+      <FileOperationView
+        icon="rotate-ccw"
+        title={t("csvImport.progress.undoing")}
+        operation={flow.undoMutation}
+      />
+    );
+  }
+
+  const footer = (
     <>
       <Button label={t("common.done")} onPress={() => navigation.goBack()} />
       <Button

@@ -105,14 +105,39 @@ describe("Back up", () => {
     expect(screen.getByText("The saved copy was incomplete")).toBeOnTheScreen();
     expect(await getLastBackupAt()).toBeNull();
   });
+});
 
-  it("returns to the form without leaving a file after Cancel", async () => {
+describe("a running backup", () => {
+  let archiveSignal;
+
+  beforeEach(async () => {
     device.adapters.archive.createArchive = (_directoryUri, _archiveUri, { signal }) =>
       new Promise((_, reject) => {
+        archiveSignal = signal;
         signal.onabort = () => reject(new AppError("cancelled", "signal was aborted"));
       });
     await submitBackup();
+  });
 
+  it("continues after Back when the user keeps it going", async () => {
+    await pressButton("Back");
+
+    await pressButton("Keep going");
+
+    expect(archiveSignal.aborted).toBe(false);
+    expect(screen.getByRole("button", { name: "Cancel" })).toBeOnTheScreen();
+  });
+
+  it("stops after Back when the user confirms", async () => {
+    await pressButton("Back");
+
+    await pressButton("Stop and leave");
+
+    expect(archiveSignal.aborted).toBe(true);
+    expect(screen.getByText(PROMPT_TITLE)).toBeOnTheScreen();
+  });
+
+  it("returns to the form without leaving a file after Cancel", async () => {
     await pressButton("Cancel");
 
     expect(screen.getByText("No backup yet")).toBeOnTheScreen();

@@ -209,6 +209,18 @@ describe("a database that cannot be opened", () => {
     expect(quarantineDatabaseFiles).not.toHaveBeenCalled();
   });
 
+  it("asks before Back stops its restore", async () => {
+    quarantineDatabaseFiles.mockImplementation(() => new Promise(() => undefined));
+    await launchApp(device);
+    await pressButton("Restore a backup");
+    await chooseFile(await createBackupFile(sender));
+    await pressButton("Add to this phone");
+
+    await pressButton("Back");
+
+    expect(screen.getByText("Stop before it finishes?")).toBeOnTheScreen();
+  });
+
   it("is quarantined and replaced by a confirmed backup", async () => {
     await launchApp(device);
     await pressButton("Restore a backup");

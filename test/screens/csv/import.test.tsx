@@ -4,9 +4,10 @@ import { INCIDENT_HEADERS } from "@/lib/csv/exportFormat";
 
 import { createFakeDevice } from "../../fakes/device";
 import { insertIncident, insertIndividual } from "../../fixtures";
-import { launchApp } from "../../support/app";
+import { advanceTime, launchApp } from "../../support/app";
 import { pressButton, pressByRole } from "../../support/interactions";
 import { exportRecords, exportText } from "../../unit/csv/support";
+import { delayWrites, WRITE_DELAY_MS } from "../dailyLog/support";
 
 const OWN_EXPORT = `${INCIDENT_HEADERS}\nMaya,2026-06-03,15:20,5,3,Library`;
 const PICKED_URI = "file:///cache/picked";
@@ -160,6 +161,28 @@ it("goes back one step at a time", async () => {
   await pressButton("Back");
 
   expect(screen.getByText("Check the columns")).toBeOnTheScreen();
+});
+
+describe("Back during the write", () => {
+  beforeEach(async () => {
+    await openFile(OWN_EXPORT);
+    delayWrites(device);
+    await pressButton("Import 1 incident");
+    await pressButton("Back");
+  });
+
+  it("lets the import finish when the user keeps it going", async () => {
+    await pressButton("Keep going");
+    await advanceTime(WRITE_DELAY_MS);
+
+    expect(await screen.findByText("1 incident imported")).toBeOnTheScreen();
+  });
+
+  it("leaves the screen when the user confirms", async () => {
+    await pressButton("Stop and leave");
+
+    expect(screen.getByRole("button", { name: "Import a spreadsheet" })).toBeOnTheScreen();
+  });
 });
 
 it("says how to save a file that is in another encoding", async () => {
