@@ -1,9 +1,10 @@
-import { type ReactElement, type ReactNode, useContext } from "react";
+import { type ReactElement, type ReactNode, type Ref, useContext, useRef } from "react";
 import {
   Pressable,
   type PressableProps,
   type StyleProp,
   StyleSheet,
+  type View,
   type ViewStyle,
 } from "react-native";
 import Animated, {
@@ -15,6 +16,7 @@ import Animated, {
 
 import { IsLockedContext } from "@/contexts/AppLockContext";
 import { useAdapters } from "@/contexts/ServicesContext";
+import { recordPress } from "@/stores/sheetStore";
 
 const PRESSED_SCALE = 0.97;
 const PRESS_SPRING = { duration: 180, dampingRatio: 0.8 };
@@ -25,12 +27,13 @@ interface BaseProps extends Omit<
   PressableProps,
   "style" | "children" | "onPressIn" | "onPressOut"
 > {
+  ref?: Ref<View>;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-export interface TouchableProps extends BaseProps {
+export interface TouchableProps extends Omit<BaseProps, "ref"> {
   /** `dim` mounts no animation, which suits rows and cells that repeat many times. */
   feedback?: "spring" | "dim";
 }
@@ -65,12 +68,14 @@ export function Touchable({
   const { haptics } = useAdapters();
   const isLocked = useContext(IsLockedContext);
   const isMotionReduced = useReducedMotion();
+  const pressableRef = useRef<View>(null);
   const FeedbackPressable =
     feedback === "spring" && !isMotionReduced ? SpringPressable : DimPressable;
 
   function handlePress(): void {
     if (!isLocked) {
       haptics.playEffect("selection");
+      recordPress(pressableRef);
       onPress();
     }
   }
@@ -79,6 +84,7 @@ export function Touchable({
     <FeedbackPressable
       {...pressableProps}
       {...(isLocked && { tabIndex: -1 })}
+      ref={pressableRef}
       role={role}
       onPress={handlePress}
       style={[style, pressableProps.disabled && styles.disabled]}

@@ -13,11 +13,13 @@ import { useTheme } from "@/contexts/ThemeContext";
 import { useSheetStore } from "@/stores/sheetStore";
 
 import { AppStack } from "./AppStack";
+import { useFocusReturn } from "./useFocusReturn";
 import { useModulePreloading } from "./useModulePreloading";
 
 /** Hides the screens from screen readers while a sheet covers them. */
 function ScreenLayer({ children }: PropsWithChildren): ReactElement {
   const isCovered = useSheetStore(({ sheetIds }) => sheetIds.length > 0);
+  useFocusReturn();
   return (
     <View aria-hidden={isCovered} collapsable={false} style={styles.layer}>
       {children}

@@ -31,6 +31,30 @@ it("moves the screen reader's focus to the title of a sheet", async () => {
   expect(element.props).toMatchObject({ role: "heading", children: "Maya" });
 });
 
+describe("after a sheet closes", () => {
+  async function listFocusedLabels({ adapters: { screenReader } }) {
+    screenReader.moveFocus.mockClear();
+    await advanceTime(1000);
+    return screenReader.moveFocus.mock.calls.map(([{ props }]) => props.accessibilityLabel);
+  }
+
+  it("returns the screen reader's focus to its opener", async () => {
+    const device = await openMenuSheet();
+
+    act(() => device.adapters.backButton.emitPress());
+
+    expect(await listFocusedLabels(device)).toEqual(["More options"]);
+  });
+
+  it("leaves the focus on a screen that the sheet opened", async () => {
+    const device = await openMenuSheet();
+
+    await pressButton("Edit person");
+
+    expect(await listFocusedLabels(device)).toEqual([]);
+  });
+});
+
 it("closes a sheet on Android Back", async () => {
   const device = await openMenuSheet();
 
