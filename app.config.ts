@@ -97,6 +97,8 @@ const config: ExpoConfig = {
     // Otherwise Android mirrors the English screens when the system language is right-to-left.
     ["expo-localization", { supportsRTL: false }],
     ["expo-media-library", { granularPermissions: [], preventAutomaticLimitedAccessAlert: true }],
+    // The NavigationBar component's style requires this option.
+    ["expo-navigation-bar", { enforceContrast: false }],
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: COLORS.primary }],
     [
       "expo-splash-screen",

@@ -1,3 +1,4 @@
+import { NavigationBar } from "expo-navigation-bar";
 import { StatusBar } from "expo-status-bar";
 import { type PropsWithChildren, type ReactElement, useEffect } from "react";
 import { useColorScheme } from "react-native";
@@ -18,6 +19,7 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement {
   const scheme = themeSetting === "system" ? systemScheme : themeSetting;
   const theme = scheme === "dark" ? DARK_THEME : LIGHT_THEME;
   const backgroundColor = theme.colors.background;
+  const systemBarStyle = theme.isDark ? "light" : "dark";
 
   useEffect(() => screen.setColorScheme(themeSetting), [screen, themeSetting]);
   useEffect(() => {
@@ -29,7 +31,8 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement {
   }, [screen, backgroundColor]);
   return (
     <ThemeContext value={theme}>
-      <StatusBar style={theme.isDark ? "light" : "dark"} />
+      <StatusBar style={systemBarStyle} />
+      <NavigationBar style={systemBarStyle} />
       <GestureHandlerRootView style={{ flex: 1, backgroundColor }}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>{children}</KeyboardProvider>

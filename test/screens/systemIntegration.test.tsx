@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { NavigationBar } from "expo-navigation-bar";
 import { Platform } from "react-native";
 
 import { DARK_THEME } from "@/constants/theme";
@@ -21,6 +22,10 @@ describe("the chosen theme", () => {
 
   it("applies to system dialogs", () => {
     expect(device.adapters.screen.setColorScheme).toHaveBeenLastCalledWith("dark");
+  });
+
+  it("applies to Android's navigation buttons", () => {
+    expect(screen.UNSAFE_getByType(NavigationBar).props.style).toBe("light");
   });
 
   it("colours the native window", () => {

@@ -1,4 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
+import { NavigationBar } from "expo-navigation-bar";
 import { StatusBar } from "expo-status-bar";
 import type { PropsWithChildren, ReactElement } from "react";
 
@@ -11,6 +12,7 @@ export function DarkThemeScope({ children }: PropsWithChildren): ReactElement {
   return (
     <ThemeContext value={DARK_THEME}>
       {isFocused && <StatusBar style="light" />}
+      {isFocused && <NavigationBar style="light" />}
       {children}
     </ThemeContext>
   );
