@@ -1,10 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { countSelectedCategories } from "@/components/CategoryFilterSheet";
+import { FirstIncidentButton } from "@/components/FirstIncidentButton";
 import { MessageView } from "@/components/MessageView";
 import { describeCoverage } from "@/lib/statistics/describeFigures";
 import type { Overview } from "@/types/statistics";
@@ -23,8 +23,6 @@ export function EmptyPeriodView({
   onSelectAllTime,
 }: EmptyPeriodViewProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { individualId } = filter;
   const isFiltered = countSelectedCategories(filter) > 0;
   return (
     <View style={styles.container}>
@@ -48,13 +46,7 @@ export function EmptyPeriodView({
             onPress={onSelectAllTime}
           />
         )}
-        {isAllTime && !isFiltered && (
-          <Button
-            icon="plus"
-            label={t("table.empty.add")}
-            onPress={() => navigation.navigate("IncidentEditor", { individualId })}
-          />
-        )}
+        {isAllTime && !isFiltered && <FirstIncidentButton />}
       </MessageView>
     </View>
   );

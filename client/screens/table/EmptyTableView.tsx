@@ -1,9 +1,9 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
+import { FirstIncidentButton } from "@/components/FirstIncidentButton";
 import { MessageView } from "@/components/MessageView";
 import { SPACING } from "@/constants/theme";
 import { useCurrentIndividual } from "@/contexts/IndividualContext";
@@ -17,7 +17,6 @@ interface EmptyTableViewProps {
 
 export function EmptyTableView({ onChangeFilter }: EmptyTableViewProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { id: individualId } = useCurrentIndividual();
   const hasIncidents = Boolean(useIndividual(individualId)?.lastIncident);
   return (
@@ -42,11 +41,7 @@ export function EmptyTableView({ onChangeFilter }: EmptyTableViewProps): ReactEl
           title={t("table.empty.title")}
           message={t("table.empty.message")}
         >
-          <Button
-            icon="plus"
-            label={t("table.empty.add")}
-            onPress={() => navigation.navigate("IncidentEditor", { individualId })}
-          />
+          <FirstIncidentButton />
         </MessageView>
       )}
     </View>
