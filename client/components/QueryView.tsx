@@ -1,5 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
-import type { ReactNode } from "react";
+import { createContext, type ReactNode, useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -10,6 +10,9 @@ import { Button } from "./Button";
 import { LoadingView } from "./LoadingView";
 import { MessageView } from "./MessageView";
 import { Notice } from "./Notice";
+
+/** True below a failed-refresh notice, whose Retry also refetches the nested queries. */
+const HasRefreshNoticeContext = createContext(false);
 
 interface QueryViewProps<Data> {
   query: { data: Data | undefined; isError: boolean; refetch: () => unknown };
@@ -22,6 +25,7 @@ interface QueryViewProps<Data> {
 export function QueryView<Data>({ query, isInline, children }: QueryViewProps<Data>): ReactNode {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
+  const hasOuterNotice = useContext(HasRefreshNoticeContext);
 
   // The screen's other queries, such as its labels and counts, may have failed with `query`.
   async function retryQueries(): Promise<void> {
@@ -29,25 +33,32 @@ export function QueryView<Data>({ query, isInline, children }: QueryViewProps<Da
     await refreshQueries(queryClient);
   }
 
-  const errorText = { title: t("errors.readFailedTitle"), message: t("errors.readFailedMessage") };
-
   if (query.data !== undefined) {
     // A failed refetch must not unmount `children`, which can hold typed input.
     return (
-      <>
-        {query.isError && (
+      <HasRefreshNoticeContext value={hasOuterNotice || query.isError}>
+        {query.isError && !hasOuterNotice && (
           <View style={!isInline && styles.notice}>
-            <Notice tone="error" {...errorText}>
+            <Notice
+              tone="error"
+              title={t("errors.refreshFailedTitle")}
+              message={t("errors.readFailedMessage")}
+            >
               <Button isCompact variant="tonal" label={t("common.retry")} onPress={retryQueries} />
             </Notice>
           </View>
         )}
         {children(query.data)}
-      </>
+      </HasRefreshNoticeContext>
     );
   }
   return query.isError ? (
-    <MessageView icon="alert-triangle" {...errorText} isInline={isInline}>
+    <MessageView
+      icon="alert-triangle"
+      title={t("errors.readFailedTitle")}
+      message={t("errors.readFailedMessage")}
+      isInline={isInline}
+    >
       <Button icon="refresh-cw" label={t("common.retry")} onPress={retryQueries} />
     </MessageView>
   ) : (

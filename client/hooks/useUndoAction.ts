@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
+import { hasErrorCode } from "@/lib/errors";
 import { showToast, type ToastAction } from "@/stores/toastStore";
 import type { Services } from "@/types/services";
 
-import { describeError } from "./useErrorToast";
 import { useServiceMutation } from "./useServiceMutation";
 
 type RestoreTask = (services: Services) => Promise<void>;
@@ -26,7 +26,9 @@ export function useUndoAction(successMessage: string): (restoreRecord: RestoreTa
       onError: (error, { retryUndo }) =>
         showToast({
           tone: "error",
-          message: describeError(t, error),
+          message: t(
+            hasErrorCode(error, "storageFull") ? "errors.undoStorageFull" : "errors.undoFailed",
+          ),
           actions: [{ label: t("common.retry"), onPress: retryUndo }],
           isPersistent: true,
         }),

@@ -118,6 +118,32 @@ it("keeps a typed dose when both its write and the following read fail", async (
   expect(screen.getByLabelText("Medication name")).toHaveDisplayValue("Melatonin");
 });
 
+describe("after a failed refresh", () => {
+  async function failRefresh(tabName) {
+    await insertIncident(device.repositories, { individualId: device.individualId });
+    await launchApp(device);
+    await openIndividual("Maya", tabName);
+    await selectMenuAction("Edit person");
+    await enterText("Name", "Maya B");
+    rejectStatements("disk I/O error");
+    await pressButton("Save");
+    await pressButton("Close");
+    await pressButton("Discard");
+  }
+
+  it("shows one notice for all the queries of a screen", async () => {
+    await failRefresh("Calendar");
+
+    expect(screen.getAllByRole("button", { name: "Retry" })).toHaveLength(1);
+  });
+
+  it("does not claim that a Stats period has no incidents", async () => {
+    await failRefresh("Stats");
+
+    expect(screen.queryByText("No incidents in this period.")).toBeNull();
+  });
+});
+
 describe("Undo", () => {
   it("can be retried after a full disk, without a time limit", async () => {
     const { id } = await insertIncident(device.repositories, { individualId: device.individualId });

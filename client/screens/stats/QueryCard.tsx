@@ -26,7 +26,7 @@ export function QueryCard<Data>({
     <Card
       icon={icon}
       title={title}
-      description={query.isSuccess ? describeData(query.data) : undefined}
+      description={query.data === undefined ? undefined : describeData(query.data)}
       style={query.isPending && styles.pending}
     >
       <QueryView query={query} isInline>

@@ -27,7 +27,7 @@ export function StatsScreen({ route }: TabScreenProps<"Stats">): ReactElement {
   useScrollToTop(scrollRef);
   const overviewQuery = useOverview(rangeSelection, categoryFilter);
   const cards =
-    overviewQuery.isSuccess && overviewQuery.data.period.incidentCount > 0
+    overviewQuery.data && overviewQuery.data.period.incidentCount > 0
       ? listCards(t, overviewQuery.data, firstSection)
       : [];
   const { mountedCount, scrollProps, mountAll } = useIncrementalMount(

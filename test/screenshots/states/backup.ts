@@ -42,6 +42,16 @@ export const screenStates: ScreenState[] = [
     },
   },
   {
+    name: "leave",
+    scenario: "sample",
+    async navigateToState(page) {
+      await suspendArchiveOperations(page);
+      await submitBackup(page);
+      await page.getByText("72%").waitFor();
+      await clickButtons(page, "Back");
+    },
+  },
+  {
     name: "storage-full",
     scenario: "sample",
     async navigateToState(page) {

@@ -3,12 +3,16 @@ import type { Page } from "@playwright/test";
 import {
   chooseFiles,
   clickButtons,
+  openIndividual,
   pickDateTime,
   reloadApp,
   setDeviceSwitches,
+  tapReminder,
 } from "../../e2e/support";
 import { openNewIncident, waitForAutosave } from "../../e2e/support/incidentEditor";
 import { SAMPLE_PHOTO_PATH } from "../../e2e/support/media";
+import { buildIncident, buildIndividual, buildNote } from "../../fixtures/builders";
+import { chooseBackupFile } from "../backupFiles";
 import { LONG_NAME, type ScreenState } from "../screenState";
 
 async function fillIncident(page: Page) {
@@ -106,6 +110,17 @@ const editorStates: ScreenState[] = [
     },
   })),
   {
+    name: "undo-retry",
+    async navigateToState(page) {
+      await reopenSavedIncident(page);
+      await clickButtons(page, "Delete incident", "Delete");
+      await page.getByRole("button", { name: "Undo" }).waitFor();
+      await setDeviceSwitches(page, { isDiskFull: true });
+      await clickButtons(page, "Undo");
+      await page.getByRole("button", { name: "Retry" }).waitFor();
+    },
+  },
+  {
     name: "long-name",
     async navigateToState(page) {
       await clickButtons(page, "Close", "More options", "Edit person");
@@ -116,11 +131,69 @@ const editorStates: ScreenState[] = [
   },
 ];
 
-export const screenStates: ScreenState[] = editorStates.map((state) => ({
-  ...state,
-  scenario: "sample",
-  async navigateToState(page) {
-    await openNewIncident(page);
-    await state.navigateToState(page);
+/** Each state starts from a restored incident that has a sender and two notes. */
+const receivedStates: ScreenState[] = [
+  {
+    name: "received",
+    navigateToState: (page) => clickButtons(page, /^Open Maya/, /^Severity 2/),
   },
-}));
+  {
+    name: "several-notes",
+    async navigateToState(page) {
+      await clickButtons(page, /^Open Maya/, /^Severity 2/);
+      await page.getByRole("heading", { name: "How did it end?" }).waitFor();
+      await page.getByRole("textbox", { name: "Note 2 of 2" }).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: "deleted",
+    async navigateToState(page) {
+      // A reminder opens the tabs above a note, whose link then outlives its incident.
+      await openIndividual(page, "Maya", "Notes");
+      await clickButtons(page, /^Incident note.*assembly/);
+      await page.getByRole("textbox", { name: "Note", exact: true }).waitFor();
+      await tapReminder(page, "");
+      await page.getByRole("tab", { name: "Calendar" }).click();
+      await clickButtons(page, /^Severity 2/, "More options", "Delete incident", "Delete");
+      await clickButtons(page, "Dismiss", "Back", /incident/i);
+      await page.getByText("It is no longer on this phone.").waitFor();
+    },
+  },
+];
+
+async function restoreReceivedIncident(page: Page) {
+  const individual = buildIndividual({ name: "Maya" });
+  const individualId = individual.id;
+  const incident = buildIncident({ individualId, time: "09:40", severity: 2 });
+  const notes = [
+    "Upset when assembly ran late.",
+    "She told me later that the hall was too loud.",
+  ].map((body) => buildNote({ individualId, incidentId: incident.id, body }));
+  await clickButtons(page, "Restore from a file");
+  await chooseBackupFile(
+    page,
+    { individuals: [individual], incidents: [incident], notes },
+    { kind: "exchange", senderName: "Ms Lee" },
+  );
+  await clickButtons(page, "Add to this phone", "Done");
+}
+
+function prependSetup(
+  states: ScreenState[],
+  scenario: ScreenState["scenario"],
+  runSetup: (page: Page) => Promise<void>,
+): ScreenState[] {
+  return states.map((state) => ({
+    ...state,
+    scenario,
+    async navigateToState(page) {
+      await runSetup(page);
+      await state.navigateToState(page);
+    },
+  }));
+}
+
+export const screenStates: ScreenState[] = [
+  ...prependSetup(editorStates, "sample", openNewIncident),
+  ...prependSetup(receivedStates, "empty", restoreReceivedIncident),
+];

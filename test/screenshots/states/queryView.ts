@@ -1,6 +1,11 @@
 import type { Page } from "@playwright/test";
 
-import { disconnectDatabase, openIndividual, suspendDatabase } from "../../e2e/support";
+import {
+  clickButtons,
+  disconnectDatabase,
+  openIndividual,
+  suspendDatabase,
+} from "../../e2e/support";
 import type { ScreenState } from "../screenState";
 
 async function openTabAfterFault(
@@ -41,6 +46,28 @@ export const screenStates: ScreenState[] = [
       await waitForSkeleton(page);
     },
   },
+  {
+    name: "refresh-error",
+    scenario: "sample",
+    async navigateToState(page) {
+      await clickButtons(page, "Log now for Maya");
+      await disconnectDatabase(page);
+      await clickButtons(page, /^Severity 4/, "Dismiss", "Close");
+      await page.getByRole("button", { name: "Retry" }).waitFor();
+    },
+  },
+  ...["Calendar", "Stats"].map((tabName) => ({
+    name: `refresh-error-${tabName.toLowerCase()}`,
+    scenario: "sample",
+    async navigateToState(page: Page) {
+      await openIndividual(page, "Maya", tabName);
+      await clickButtons(page, "More options", "Edit person");
+      await page.getByRole("textbox", { name: "Name" }).fill("Maya B");
+      await disconnectDatabase(page);
+      await clickButtons(page, "Save", "Dismiss", "Close", "Discard");
+      await page.getByRole("button", { name: "Retry" }).first().waitFor();
+    },
+  })),
   {
     name: "read-error",
     scenario: "sample",
