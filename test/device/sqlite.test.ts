@@ -1,6 +1,6 @@
 import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from "expo-sqlite";
 
-import { openSqlDriver } from "@/device/sqlite";
+import { MAX_CACHED_STATEMENT_COUNT, openSqlDriver } from "@/device/sqlite";
 
 jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
 
@@ -37,10 +37,49 @@ it("returns the rows for the bound parameters", async () => {
   expect(statement.executeAsync).toHaveBeenCalledWith([1, null]);
 });
 
-it("finalizes each statement", async () => {
+it("prepares a repeated statement once", async () => {
   const driver = await openSqlDriver();
 
+  await driver.executeStatement("SELECT ?", [1]);
+  await driver.executeStatement("SELECT ?", [2]);
+
+  expect(database.prepareAsync).toHaveBeenCalledTimes(1);
+});
+
+it("prepares a separate statement for a concurrent call", async () => {
+  const driver = await openSqlDriver();
+  await driver.executeStatement("SELECT ?", [0]);
+
+  await Promise.all([1, 2].map((value) => driver.executeStatement("SELECT ?", [value])));
+
+  expect(database.prepareAsync).toHaveBeenCalledTimes(2);
+});
+
+it("prepares a statement again after it fails", async () => {
+  statement.executeAsync.mockRejectedValueOnce(new Error("database or disk is full"));
+  const driver = await openSqlDriver();
+  await driver.executeStatement("SELECT 1", []).catch(() => undefined);
+
   await driver.executeStatement("SELECT 1", []);
+
+  expect(database.prepareAsync).toHaveBeenCalledTimes(2);
+});
+
+it("finalizes a statement that exceeds the cache size", async () => {
+  const driver = await openSqlDriver();
+
+  for (let index = 0; index <= MAX_CACHED_STATEMENT_COUNT; index += 1) {
+    await driver.executeStatement(`SELECT ${index}`, []);
+  }
+
+  expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
+});
+
+it("finalizes the cached statements when it closes", async () => {
+  const driver = await openSqlDriver();
+  await driver.executeStatement("SELECT 1", []);
+
+  await driver.closeConnection();
 
   expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
 });
