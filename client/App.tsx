@@ -1,4 +1,4 @@
-import { QueryClientProvider, useQueryClient } from "@tanstack/react-query";
+import { type QueryClient, QueryClientProvider, useQueryClient } from "@tanstack/react-query";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
@@ -8,7 +8,7 @@ import { LocaleProvider } from "@/contexts/LocaleContext";
 import { AdaptersContext, ServicesContext } from "@/contexts/ServicesContext";
 import { createQueryClient, refreshQueries } from "@/hooks/createQueryClient";
 import { useForegroundEffect } from "@/hooks/useForegroundEffect";
-import { useStartup } from "@/hooks/useStartup";
+import { createServicesQuery, useStartup } from "@/hooks/useStartup";
 import { AppNavigation } from "@/navigation/AppNavigation";
 import { StartupFailureNavigation } from "@/navigation/StartupFailureNavigation";
 import { AppLockGate } from "@/screens/appLock/AppLockGate";
@@ -48,9 +48,16 @@ function StartupGate({ services }: AppProps): ReactNode {
   );
 }
 
+/** Starts opening the database, so that it overlaps the first render. */
+function startServices(services: RootServices): QueryClient {
+  const queryClient = createQueryClient();
+  void queryClient.prefetchQuery(createServicesQuery(services));
+  return queryClient;
+}
+
 /** The root component. Each entry point supplies its own adapters and database through `services`. */
 export function App({ services }: AppProps): ReactElement {
-  const [queryClient] = useState(createQueryClient);
+  const [queryClient] = useState(() => startServices(services));
   return (
     <AdaptersContext value={services.adapters}>
       <QueryClientProvider client={queryClient}>

@@ -3,7 +3,7 @@ import { Montserrat_400Regular } from "@expo-google-fonts/montserrat/400Regular"
 import { Montserrat_500Medium } from "@expo-google-fonts/montserrat/500Medium";
 import { Montserrat_600SemiBold } from "@expo-google-fonts/montserrat/600SemiBold";
 import { Montserrat_700Bold } from "@expo-google-fonts/montserrat/700Bold";
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { type FetchQueryOptions, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect } from "react";
@@ -30,20 +30,27 @@ interface Startup {
   servicesQuery: UseQueryResult<Services>;
 }
 
-/** Loads fonts, settings and the database behind the splash screen. */
-export function useStartup(rootServices: RootServices): Startup {
-  const [areFontsLoaded, fontError] = useFonts(FONTS);
-  const servicesQuery = useQuery({
+export function createServicesQuery(rootServices: RootServices): FetchQueryOptions<Services> {
+  return {
     queryKey: [SERVICES_QUERY_KEY],
-    queryFn: async ({ client }) => {
+    queryFn: ({ client }) => {
       // After a recovery, cached results and a pending Undo belong to the previous database.
       client.removeQueries({ queryKey: [LIVE_QUERY_KEY] });
       expireToast();
-      useSettingsStore.setState(await readSettings(rootServices.adapters));
-      return openServices(rootServices);
+      const settingsPromise = readSettings(rootServices.adapters);
+      // The failure screen needs the settings too, because the app lock covers it.
+      return openServices(rootServices).finally(async () =>
+        useSettingsStore.setState(await settingsPromise),
+      );
     },
     structuralSharing: false,
-  });
+  };
+}
+
+/** Loads fonts, settings and the database behind the splash screen. */
+export function useStartup(rootServices: RootServices): Startup {
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
+  const servicesQuery = useQuery({ ...createServicesQuery(rootServices), retryOnMount: false });
   const isSettled = (areFontsLoaded || fontError !== null) && !servicesQuery.isPending;
 
   useEffect(() => {

@@ -43,6 +43,6 @@ export async function clearTemporaryFiles(): Promise<void> {
       console.warn(`Deletion failed for temporary entry ${entry.name}`, error);
     }
   }
-  // expo-image's disk cache can retain a copy of a deleted photo.
-  await Image.clearDiskCache();
+  // expo-image's disk cache can retain a copy of a deleted photo. The launch does not wait for it.
+  Image.clearDiskCache().catch((error: unknown) => console.warn("clearDiskCache failed", error));
 }

@@ -4,6 +4,7 @@ import { translation } from "@/locales/en";
 import type { Spelling } from "@/types/settings";
 
 import { applySpelling } from "./applySpelling";
+import { formatNumber } from "./formatNumber";
 
 export function createI18n(spelling: Spelling): i18n {
   const instance = createInstance();
@@ -14,11 +15,6 @@ export function createI18n(spelling: Spelling): i18n {
     // React Native renders strings as text; the HTML report escapes its own output.
     interpolation: { escapeValue: false },
   });
-  // The built-in format constructs an Intl.NumberFormat for each distinct set of values.
-  let numberFormat: Intl.NumberFormat | undefined;
-  instance.services.formatter?.add("number", (value) => {
-    numberFormat ??= new Intl.NumberFormat(spelling);
-    return numberFormat.format(value);
-  });
+  instance.services.formatter?.add("number", (value) => formatNumber(value));
   return instance;
 }

@@ -6,7 +6,6 @@ import {
   MAX_MEDICATION_DOSE_LENGTH,
   MAX_MEDICATION_NAME_LENGTH,
   MAX_NAME_LENGTH,
-  MAX_NOTE_LENGTH,
   MAX_SEVERITY_DESCRIPTION_LENGTH,
   MIN_PASSWORD_LENGTH,
 } from "@/constants/limits";
@@ -30,7 +29,7 @@ export const validation = {
   medicationNameTooLong: `Keep the name to ${MAX_MEDICATION_NAME_LENGTH} characters or fewer.`,
   medicationDoseTooLong: `Keep the dose to ${MAX_MEDICATION_DOSE_LENGTH} characters or fewer.`,
   noteRequired: "Write something before saving.",
-  noteTooLong: `Keep the note to ${MAX_NOTE_LENGTH.toLocaleString("en")} characters or fewer.`,
+  noteTooLong: "Keep the note to 50,000 characters or fewer.",
   interventionKindRequired: "Choose what kind of change it was.",
   interventionLabelRequired: "Say what changed.",
   interventionLabelTooLong: `Keep it to ${MAX_INTERVENTION_LABEL_LENGTH} characters or fewer.`,

@@ -6,7 +6,7 @@ import { clearTemporaryFiles, resolveTemporaryUri } from "@/device/files/tempora
 
 import { createCacheFile, createDocumentFile, createFile, resetFileSystem } from "./fixtures";
 
-jest.mock("expo-image", () => ({ Image: { clearDiskCache: jest.fn() } }));
+jest.mock("expo-image", () => ({ Image: { clearDiskCache: jest.fn(async () => true) } }));
 
 beforeEach(() => jest.clearAllMocks());
 afterEach(resetFileSystem);

@@ -30,7 +30,7 @@ const ISO_OFFSET = /(\dt\d\d:\d\d[\d:.]*)[+-]\d\d(:?\d\d)?$/;
 const SERIAL_NUMBER = /^[34]\d{4}([.,]\d+)?$/;
 
 const START = String.raw`(?<![\d:.])`;
-const GAP = String.raw`[\s\-/.,'’]*`;
+const GAP = String.raw`[\s\-/.,'\u2019]*`;
 const SEPARATOR = String.raw` ?[-/.] ?`;
 const MONTH_NAME = `((?:${MONTHS.join("|")})[a-z]*)`;
 // The lookahead keeps the hour of "3 Jun 15:20" from being read as a year.
