@@ -1,5 +1,6 @@
 import Feather from "@expo/vector-icons/Feather";
 import type { ReactElement } from "react";
+import { StyleSheet, Text } from "react-native";
 
 import type { ColorName } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
@@ -14,5 +15,18 @@ interface IconProps {
 /** Decorative: the enclosing control supplies the accessible name. */
 export function Icon({ name, size = 20, color = "onSurface" }: IconProps): ReactElement {
   const { colors } = useTheme();
-  return <Feather aria-hidden name={name} size={size} color={colors[color]} />;
+  // Startup loads the font, so the Feather component's font check per icon is unnecessary.
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, { fontSize: size, color: colors[color] }]}
+    >
+      {String.fromCodePoint(Number(Feather.glyphMap[name]))}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Feather.getFontFamily(), userSelect: "none" },
+});

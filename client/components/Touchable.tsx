@@ -14,6 +14,7 @@ import Animated, {
   withSpring,
 } from "react-native-reanimated";
 
+import { PRESSED_HIGHLIGHT_COLOR } from "@/constants/theme";
 import { IsLockedContext } from "@/contexts/AppLockContext";
 import { useAdapters } from "@/contexts/ServicesContext";
 import { recordPress } from "@/stores/sheetStore";
@@ -34,8 +35,11 @@ interface BaseProps extends Omit<
 }
 
 export interface TouchableProps extends Omit<BaseProps, "ref"> {
-  /** `dim` mounts no animation, which suits rows and cells that repeat many times. */
-  feedback?: "spring" | "dim";
+  /**
+   * `dim` mounts no animation, which suits rows and cells that repeat many times. `highlight` suits
+   * a transparent target above content that it does not contain.
+   */
+  feedback?: "spring" | "dim" | "highlight";
 }
 
 function SpringPressable({ style, ...pressableProps }: BaseProps): ReactElement {
@@ -51,26 +55,18 @@ function SpringPressable({ style, ...pressableProps }: BaseProps): ReactElement 
   );
 }
 
-function DimPressable({ style, ...pressableProps }: BaseProps): ReactElement {
-  return (
-    <Pressable {...pressableProps} style={({ pressed }) => [style, pressed && styles.pressed]} />
-  );
-}
-
 /** The app's only pressable: button role, press feedback and a haptic. */
 export function Touchable({
   feedback = "spring",
   role = "button",
   onPress,
   style,
-  ...pressableProps
+  ...otherProps
 }: TouchableProps): ReactElement {
   const { haptics } = useAdapters();
   const isLocked = useContext(IsLockedContext);
   const isMotionReduced = useReducedMotion();
   const pressableRef = useRef<View>(null);
-  const FeedbackPressable =
-    feedback === "spring" && !isMotionReduced ? SpringPressable : DimPressable;
 
   function handlePress(): void {
     if (!isLocked) {
@@ -80,19 +76,28 @@ export function Touchable({
     }
   }
 
+  const pressableProps: BaseProps = {
+    ...otherProps,
+    ...(isLocked && { tabIndex: -1 }),
+    role,
+    onPress: handlePress,
+  };
+  const baseStyle = [style, otherProps.disabled && styles.disabled];
+  if (feedback === "spring" && !isMotionReduced) {
+    return <SpringPressable {...pressableProps} ref={pressableRef} style={baseStyle} />;
+  }
+  const pressedStyle = feedback === "highlight" ? styles.highlighted : styles.dimmed;
   return (
-    <FeedbackPressable
+    <Pressable
       {...pressableProps}
-      {...(isLocked && { tabIndex: -1 })}
       ref={pressableRef}
-      role={role}
-      onPress={handlePress}
-      style={[style, pressableProps.disabled && styles.disabled]}
+      style={({ pressed }) => [baseStyle, pressed && pressedStyle]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  pressed: { opacity: 0.6 },
+  dimmed: { opacity: 0.6 },
+  highlighted: { backgroundColor: PRESSED_HIGHLIGHT_COLOR },
   disabled: { opacity: 0.45 },
 });

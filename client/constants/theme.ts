@@ -88,6 +88,12 @@ export const DARK_THEME: Theme = {
   },
 };
 
+/** Work that finishes sooner shows no skeleton or spinner. */
+export const BUSY_INDICATOR_DELAY_MS = 300;
+
+/** Visible above both light and dark content. */
+export const PRESSED_HIGHLIGHT_COLOR = "rgba(118, 139, 142, 0.3)";
+
 /** Identical in both themes. */
 export const AVATAR_COLORS = [
   { fill: "#CFE3F7", text: "#173F6B" },

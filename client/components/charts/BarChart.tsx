@@ -3,9 +3,10 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
+import { formatNumber } from "@/lib/i18n/formatNumber";
 import { listAxisTicks } from "@/lib/statistics/chartLayout";
 
-import { ChartBar } from "./ChartBar";
+import { type BarShape, ChartBars } from "./ChartBars";
 import { ChartMark } from "./ChartMark";
 import { CHART_TEXT_HEIGHT, ChartText } from "./ChartText";
 import { MissingMarker } from "./MissingMarker";
@@ -18,7 +19,7 @@ const ZERO_BAR_HEIGHT = 2;
 const MIN_BAR_HEIGHT = 4;
 
 export interface BarDatum {
-  /** The text equivalent; unique within the chart. */
+  /** The text equivalent. */
   label: string;
   /** Null when nothing was logged. */
   incidentCount: number | null;
@@ -47,45 +48,65 @@ export function BarChart({
   const { colors } = useTheme();
   const { digitWidth } = useChartMetrics();
   const maxCount = Math.max(1, ...bars.map(({ incidentCount }) => incidentCount ?? 0));
-  const getTextWidth = (count: number): number => String(count).length * digitWidth;
+  const getTextWidth = (count: number): number => formatNumber(count).length * digitWidth;
   const hasAxis = getTextWidth(maxCount) + SPACING.xs > width / bars.length;
   const ticks = listAxisTicks(maxCount);
   const domainMax = hasAxis ? Math.max(...ticks) : maxCount;
   const plotWidth = hasAxis ? width - getTextWidth(domainMax) - SPACING.sm : width;
-  const barWidth = Math.min(MAX_BAR_WIDTH, Math.floor((BAR_WIDTH_RATIO * plotWidth) / bars.length));
+  const columnWidth = plotWidth / bars.length;
+  const columnHeight = plotHeight + CHART_TEXT_HEIGHT;
+  const barWidth = Math.min(MAX_BAR_WIDTH, Math.floor(BAR_WIDTH_RATIO * columnWidth));
   const getBarHeight = (count: number): number =>
     count === 0
       ? ZERO_BAR_HEIGHT
       : Math.max(MIN_BAR_HEIGHT, Math.round((count / domainMax) * plotHeight));
 
+  const shapes = bars.flatMap(({ incidentCount, fill, outline }, index): BarShape[] => {
+    const left = Math.round((index + 0.5) * columnWidth - barWidth / 2);
+    return incidentCount === null
+      ? []
+      : [{ left, width: barWidth, height: getBarHeight(incidentCount), fill, outline }];
+  });
+
+  function renderBarLabel(incidentCount: number | null): ReactNode {
+    if (incidentCount === null) {
+      return (
+        <View style={[styles.barLabel, { height: columnHeight }]}>
+          <MissingMarker maxSize={barWidth} />
+        </View>
+      );
+    }
+    return (
+      !hasAxis && (
+        <View style={[styles.barLabel, { height: columnHeight - getBarHeight(incidentCount) }]}>
+          <ChartText
+            weight="semibold"
+            color="onSurface"
+            style={{ backgroundColor: colors.surface }}
+          >
+            {formatNumber(incidentCount)}
+          </ChartText>
+        </View>
+      )
+    );
+  }
+
   return (
     <View style={{ width }}>
       {hasAxis && <ValueAxis ticks={ticks} plotWidth={plotWidth} plotHeight={plotHeight} />}
       {renderAnnotations?.(plotWidth)}
+      <ChartBars shapes={shapes} width={plotWidth} height={columnHeight} style={styles.bars} />
       <View style={[styles.columns, { width: plotWidth }]}>
-        {bars.map(({ fill, outline, footer, ...mark }) => (
-          <ChartMark key={mark.label} {...mark} style={styles.column}>
-            <View style={[styles.plot, { height: plotHeight + CHART_TEXT_HEIGHT }]}>
-              {mark.incidentCount !== null && !hasAxis && (
-                <ChartText
-                  weight="semibold"
-                  color="onSurface"
-                  style={{ backgroundColor: colors.surface }}
-                >
-                  {mark.incidentCount}
-                </ChartText>
-              )}
-              {mark.incidentCount === null ? (
-                <MissingMarker maxSize={barWidth} />
-              ) : (
-                <ChartBar
-                  width={barWidth}
-                  height={getBarHeight(mark.incidentCount)}
-                  fill={fill}
-                  outline={outline}
-                />
-              )}
-            </View>
+        {bars.map(({ label, incidentCount, footer, onPress }, index) => (
+          <ChartMark
+            key={index}
+            label={label}
+            incidentCount={incidentCount}
+            feedback="highlight"
+            onPress={onPress}
+            style={[styles.column, { paddingTop: columnHeight }]}
+          >
+            {renderBarLabel(incidentCount)}
             {footer}
           </ChartMark>
         ))}
@@ -95,7 +116,15 @@ export function BarChart({
 }
 
 const styles = StyleSheet.create({
+  bars: { position: "absolute" },
   columns: { flexDirection: "row" },
-  column: { flex: 1 },
-  plot: { alignItems: "center", justifyContent: "flex-end" },
+  column: { flex: 1, borderRadius: SPACING.xs },
+  barLabel: {
+    position: "absolute",
+    top: 0,
+    left: 0,
+    right: 0,
+    alignItems: "center",
+    justifyContent: "flex-end",
+  },
 });

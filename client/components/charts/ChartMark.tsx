@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 
-import { Touchable } from "../Touchable";
+import { Touchable, type TouchableProps } from "../Touchable";
 
 interface ChartMarkProps {
   /** The text equivalent of the mark. */
@@ -9,6 +9,7 @@ interface ChartMarkProps {
   /** The mark is pressable only when it stands for at least one incident. */
   incidentCount: number | null;
   onPress: () => void;
+  feedback?: TouchableProps["feedback"];
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -17,6 +18,7 @@ interface ChartMarkProps {
 export function ChartMark({
   label,
   incidentCount,
+  feedback = "dim",
   onPress,
   ...viewProps
 }: ChartMarkProps): ReactElement {
@@ -24,7 +26,7 @@ export function ChartMark({
     <Touchable
       testID="chart-mark"
       aria-label={label}
-      feedback="dim"
+      feedback={feedback}
       onPress={onPress}
       {...viewProps}
     />

@@ -6,7 +6,7 @@ import { useTheme } from "@/contexts/ThemeContext";
 
 import { AppText } from "../AppText";
 import { BarHeading } from "./BarHeading";
-import { ChartBar } from "./ChartBar";
+import { type BarShape, ChartBars } from "./ChartBars";
 import { useChartMetrics } from "./useChartMetrics";
 
 const BAR_HEIGHT = 12;
@@ -24,19 +24,20 @@ interface ShareBarProps {
 export function ShareBar({ label, value, fraction, caption }: ShareBarProps): ReactElement {
   const { colors } = useTheme();
   const { width } = useChartMetrics();
+  const shape: BarShape = {
+    left: 0,
+    width: Math.max(BAR_RADIUS, Math.round(fraction * width)),
+    height: BAR_HEIGHT,
+    fill: colors.primary,
+    startRadius: BAR_RADIUS,
+    endRadius: BAR_RADIUS,
+  };
   return (
     <View>
       <BarHeading label={label} value={value} />
       <View style={[styles.track, { backgroundColor: colors.background }]}>
         {fraction > 0 && (
-          <ChartBar
-            isHorizontal
-            width={Math.max(BAR_RADIUS, Math.round(fraction * width))}
-            height={BAR_HEIGHT}
-            fill={colors.primary}
-            startRadius={BAR_RADIUS}
-            endRadius={BAR_RADIUS}
-          />
+          <ChartBars isHorizontal shapes={[shape]} width={shape.width} height={BAR_HEIGHT} />
         )}
       </View>
       {caption !== undefined && (

@@ -6,13 +6,14 @@ import { SEVERITIES } from "@/constants/severities";
 import { SPACING } from "@/constants/theme";
 import { useFormatter } from "@/contexts/LocaleContext";
 import { useTheme } from "@/contexts/ThemeContext";
+import { formatNumber } from "@/lib/i18n/formatNumber";
 import { listSegmentWidths } from "@/lib/statistics/chartLayout";
 import { sumBy } from "@/lib/sumBy";
 import type { Severity } from "@/types/entities";
 import type { SeverityCounts } from "@/types/statistics";
 
 import { SeverityBadge } from "../SeverityBadge";
-import { ChartBar } from "./ChartBar";
+import { type BarShape, ChartBars } from "./ChartBars";
 import { ChartMark } from "./ChartMark";
 import { ChartText } from "./ChartText";
 import { useChartMetrics } from "./useChartMetrics";
@@ -47,33 +48,43 @@ export function StackedBar({
   const segments = severities.map((severity, index) => {
     const count = severityCounts[severity];
     const width = widths[index] ?? 0;
-    return { severity, count, width, isCountInside: width > String(count).length * digitWidth + 1 };
+    const isCountInside = width > formatNumber(count).length * digitWidth + 1;
+    return { severity, count, width, isCountInside };
   });
+  const getSegmentLeft = (index: number): number =>
+    sumBy(widths.slice(0, index), (width) => width + SEGMENT_GAP);
+  const shapes = segments.map(({ severity, width }, index): BarShape => ({
+    left: getSegmentLeft(index),
+    width,
+    height: BAR_HEIGHT,
+    fill: severityColors[severity].fill,
+    startRadius: index === 0 ? BAR_RADIUS : 0,
+    endRadius: index === segments.length - 1 ? BAR_RADIUS : 0,
+  }));
 
   return (
     <View style={styles.row}>
       <View style={styles.segments}>
-        {segments.map(({ severity, count, width, isCountInside }, index) => (
+        <ChartBars
+          isHorizontal
+          shapes={shapes}
+          width={getSegmentLeft(segments.length) - SEGMENT_GAP}
+          height={BAR_HEIGHT}
+          style={styles.bars}
+        />
+        {segments.map(({ severity, count, width, isCountInside }) => (
           <ChartMark
             key={severity}
             label={`${label}, ${formatter.formatSeverity(severity)}: ${t("common.incidentCount", { count })}`}
             incidentCount={count}
+            feedback="highlight"
             onPress={() => onPressSegment(severity)}
+            style={[styles.segment, { width }]}
           >
-            <ChartBar
-              isHorizontal
-              width={width}
-              height={BAR_HEIGHT}
-              fill={severityColors[severity].fill}
-              startRadius={index === 0 ? BAR_RADIUS : 0}
-              endRadius={index === segments.length - 1 ? BAR_RADIUS : 0}
-            />
             {isCountInside && (
-              <View style={styles.innerCount}>
-                <ChartText weight="semibold" style={{ color: severityColors[severity].text }}>
-                  {count}
-                </ChartText>
-              </View>
+              <ChartText weight="semibold" style={{ color: severityColors[severity].text }}>
+                {formatNumber(count)}
+              </ChartText>
             )}
           </ChartMark>
         ))}
@@ -83,7 +94,7 @@ export function StackedBar({
         .map(({ severity, count }) => (
           <View key={severity} aria-hidden style={styles.outerCount}>
             <SeverityBadge severity={severity} size={16} />
-            <ChartText>{`×${count}`}</ChartText>
+            <ChartText>{`×${formatNumber(count)}`}</ChartText>
           </View>
         ))}
     </View>
@@ -99,6 +110,7 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xs,
   },
   segments: { flexDirection: "row", gap: SEGMENT_GAP },
-  innerCount: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
+  bars: { position: "absolute" },
+  segment: { height: BAR_HEIGHT, alignItems: "center", justifyContent: "center" },
   outerCount: { flexDirection: "row", alignItems: "center", gap: 2 },
 });

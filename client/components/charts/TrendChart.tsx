@@ -12,13 +12,15 @@ import type { IncidentFilter } from "@/types/incidentQuery";
 import type { Trend } from "@/types/statistics";
 
 import { BarChart, type BarDatum } from "./BarChart";
-import { ChartBar } from "./ChartBar";
+import { ChartBars } from "./ChartBars";
 import { ChartLegend, LEGEND_SYMBOL_SIZE, type LegendEntry } from "./ChartLegend";
 import { CHART_TEXT_HEIGHT } from "./ChartText";
 import { DateAxis } from "./DateAxis";
 import { MissingMarker } from "./MissingMarker";
 import { PhaseLegend, PhaseLines } from "./PhaseLines";
 import { useChartMetrics } from "./useChartMetrics";
+
+const SYMBOL_SIZE = { width: LEGEND_SYMBOL_SIZE, height: LEGEND_SYMBOL_SIZE };
 
 interface TrendChartProps {
   trend: Trend;
@@ -57,7 +59,7 @@ export function TrendChart({
     legendEntries.push({
       label: t(`stats.trend.${unit}.partial`),
       symbol: (
-        <ChartBar width={LEGEND_SYMBOL_SIZE} height={LEGEND_SYMBOL_SIZE} {...partialColors} />
+        <ChartBars {...SYMBOL_SIZE} shapes={[{ left: 0, ...SYMBOL_SIZE, ...partialColors }]} />
       ),
     });
   }

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useTheme } from "@/contexts/ThemeContext";
+import { formatNumber } from "@/lib/i18n/formatNumber";
 
 import { CHART_TEXT_HEIGHT, ChartText } from "./ChartText";
 
@@ -20,7 +21,7 @@ export function ValueAxis({ ticks, plotWidth, plotHeight }: ValueAxisProps): Rea
       {ticks.map((tick) => (
         <View key={tick} style={styles.tick}>
           <View style={{ width: plotWidth, height: 1, backgroundColor: colors.divider }} />
-          <ChartText>{tick}</ChartText>
+          <ChartText>{formatNumber(tick)}</ChartText>
         </View>
       ))}
     </View>

@@ -1,14 +1,16 @@
-import { addMonths } from "date-fns/addMonths";
+import { millisecondsInDay } from "date-fns/constants";
 
 import type { DateRange, LocalDate } from "@/types/dates";
 
-import { addDays, toDeviceDate, toLocalDate } from "./localDate";
+import { fromEpochDay } from "./localDate";
 
 /** The calendar month that is `monthOffset` months after the month of `date`. */
 export function getMonthRange(date: LocalDate, monthOffset: number): DateRange {
-  const firstDay = toDeviceDate(`${date.slice(0, 7)}-01`);
+  const monthIndex = new Date(date).getUTCMonth() + monthOffset;
+  const getFirstEpochDay = (index: number): number =>
+    new Date(date).setUTCMonth(index, 1) / millisecondsInDay;
   return {
-    startDate: toLocalDate(addMonths(firstDay, monthOffset)),
-    endDate: addDays(toLocalDate(addMonths(firstDay, monthOffset + 1)), -1),
+    startDate: fromEpochDay(getFirstEpochDay(monthIndex)),
+    endDate: fromEpochDay(getFirstEpochDay(monthIndex + 1) - 1),
   };
 }

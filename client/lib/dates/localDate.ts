@@ -31,7 +31,7 @@ export function toEpochDay(date: LocalDate): number {
   return Date.parse(date) / millisecondsInDay;
 }
 
-function fromEpochDay(epochDay: number): LocalDate {
+export function fromEpochDay(epochDay: number): LocalDate {
   return new Date(epochDay * millisecondsInDay).toISOString().slice(0, 10);
 }
 
