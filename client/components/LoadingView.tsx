@@ -2,12 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { RADII, SPACING } from "@/constants/theme";
+import { BUSY_INDICATOR_DELAY_MS, RADII, SPACING } from "@/constants/theme";
 import { useInsetColor } from "@/contexts/ThemeContext";
 import { useHasDelayElapsed } from "@/hooks/useHasDelayElapsed";
 
-/** Reads that finish sooner show no skeleton. */
-const SKELETON_DELAY_MS = 300;
 const BLOCK_HEIGHTS = [48, 180, 72, 72];
 const INLINE_BLOCK_HEIGHTS = [48, 180, 48];
 
@@ -19,7 +17,7 @@ interface LoadingViewProps {
 export function LoadingView({ isInline = false }: LoadingViewProps): ReactElement {
   const { t } = useTranslation();
   const backgroundColor = useInsetColor();
-  const isVisible = useHasDelayElapsed(SKELETON_DELAY_MS);
+  const isVisible = useHasDelayElapsed(BUSY_INDICATOR_DELAY_MS);
   const blockHeights = isInline ? INLINE_BLOCK_HEIGHTS : BLOCK_HEIGHTS;
   return (
     <View

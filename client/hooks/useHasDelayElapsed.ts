@@ -1,11 +1,17 @@
 import { useEffect, useState } from "react";
 
-/** Becomes true `delayMs` after the component mounts. */
-export function useHasDelayElapsed(delayMs: number): boolean {
+/** True once `isActive` has been true for `delayMs` without interruption. */
+export function useHasDelayElapsed(delayMs: number, isActive = true): boolean {
   const [hasElapsed, setHasElapsed] = useState(false);
   useEffect(() => {
+    if (!isActive) {
+      return undefined;
+    }
     const timeoutId = setTimeout(() => setHasElapsed(true), delayMs);
-    return () => clearTimeout(timeoutId);
-  }, [delayMs]);
-  return hasElapsed;
+    return () => {
+      clearTimeout(timeoutId);
+      setHasElapsed(false);
+    };
+  }, [delayMs, isActive]);
+  return isActive && hasElapsed;
 }

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import useLatestCallback from "use-latest-callback";
 
 import { Button } from "@/components/Button";
 import { CategorySheet } from "@/components/categories/CategorySheet";
@@ -47,10 +48,11 @@ export function CategoryGrid({ control, kind, categories }: CategoryGridProps): 
       category.kind === kind && (!category.archived || initialIds.includes(category.id)),
   );
 
-  function setSelected(categoryId: string, isSelected: boolean): void {
+  // A stable callback limits a tap's render to the tiles that change.
+  const setSelected = useLatestCallback((categoryId: string, isSelected: boolean) => {
     const otherIds = isSingleSelect ? [] : selectedIds.filter((id) => id !== categoryId);
     onChange(isSelected ? [...otherIds, categoryId] : otherIds);
-  }
+  });
 
   return (
     <Section
@@ -68,7 +70,7 @@ export function CategoryGrid({ control, kind, categories }: CategoryGridProps): 
             category={category}
             width={tileWidth}
             isSelected={selectedIds.includes(category.id)}
-            onPress={() => setSelected(category.id, !selectedIds.includes(category.id))}
+            onChange={setSelected}
           />
         ))}
       </View>

@@ -17,14 +17,14 @@ interface CategoryTileProps {
   category: Category;
   width: number;
   isSelected: boolean;
-  onPress: () => void;
+  onChange: (categoryId: string, isSelected: boolean) => void;
 }
 
 export function CategoryTile({
   category,
   width,
   isSelected,
-  onPress,
+  onChange,
 }: CategoryTileProps): ReactElement {
   const { colors } = useTheme();
   const isNarrow = width < NARROW_TILE_WIDTH;
@@ -34,7 +34,7 @@ export function CategoryTile({
       aria-label={category.label}
       aria-checked={isSelected}
       feedback="dim"
-      onPress={onPress}
+      onPress={() => onChange(category.id, !isSelected)}
       style={[
         styles.tile,
         isNarrow && styles.narrowTile,

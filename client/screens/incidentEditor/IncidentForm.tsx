@@ -7,9 +7,10 @@ import { Keyboard, StyleSheet } from "react-native";
 import { FormContent } from "@/components/FormContent";
 import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
-import { SPACING } from "@/constants/theme";
+import { BUSY_INDICATOR_DELAY_MS, SPACING } from "@/constants/theme";
 import { useAdapters } from "@/contexts/ServicesContext";
 import { useAddMedia } from "@/hooks/useAddMedia";
+import { useHasDelayElapsed } from "@/hooks/useHasDelayElapsed";
 import { useIndividuals } from "@/hooks/useIndividuals";
 import type { EditorSnapshot } from "@/lib/incidents/editorSnapshot";
 import { incidentFormSchema, type IncidentFormValues } from "@/lib/incidents/incidentForm";
@@ -51,7 +52,8 @@ export function IncidentForm({ snapshot, categories }: IncidentFormProps): React
   const { control, handleSubmit, setFocus, setValue, trigger } = form;
   const individualId = useWatch({ control, name: "individualId" });
   const draft = useIncidentDraft(snapshot, form);
-  const saveMutation = useSaveIncident(snapshot, form, draft);
+  const { mutateIfIdle: saveIncident, isPending } = useSaveIncident(snapshot, form, draft);
+  const isSaveSlow = useHasDelayElapsed(BUSY_INDICATOR_DELAY_MS, isPending);
   const deleteIncident = useDeleteIncident(snapshot, draft);
   const { scrollViewRef, recordLayout, scrollToField } = useFieldScroll();
   const { openMenu: openMediaMenu } = useAddMedia(async () => {
@@ -75,7 +77,7 @@ export function IncidentForm({ snapshot, categories }: IncidentFormProps): React
   function submitForm({ targetIndividualId, shouldLogAnother = false }: SubmitOptions = {}): void {
     void handleSubmit(
       () =>
-        saveMutation.mutateIfIdle({
+        saveIncident({
           individualId: targetIndividualId ?? individualId,
           shouldLogAnother,
         }),
@@ -111,7 +113,7 @@ export function IncidentForm({ snapshot, categories }: IncidentFormProps): React
         footer={
           <EditorFooter
             snapshot={snapshot}
-            isSaving={saveMutation.isPending}
+            isSaving={isSaveSlow}
             onAddMedia={openMediaMenu}
             onWriteNote={() => setFocus(`noteBodies.${noteIds[0]}`)}
             onSave={() => submitForm()}
