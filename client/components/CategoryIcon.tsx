@@ -16,13 +16,20 @@ function isGlyphName(name: string): name is keyof typeof MaterialCommunityIcons.
   return Object.hasOwn(MaterialCommunityIcons.glyphMap, name);
 }
 
+/** Otherwise the icons of the first editor appear after its tiles. */
+export function preloadCategoryFont(): void {
+  MaterialCommunityIcons.loadFont().catch((error: unknown) =>
+    console.warn("MaterialCommunityIcons.loadFont failed", error),
+  );
+}
+
 export function CategoryIcon({
   name,
   size = 24,
   color = "primary",
 }: CategoryIconProps): ReactElement {
   const { colors } = useTheme();
-  // The 1.3 MB font loads on first use; the fixed-size wrapper prevents a layout shift.
+  // The 1.3 MB font loads after the launch; the fixed-size wrapper prevents a layout shift.
   return (
     <View aria-hidden style={{ width: size, height: size }}>
       <MaterialCommunityIcons

@@ -14,6 +14,18 @@ export async function refreshQueries(queryClient: QueryClient): Promise<void> {
   await queryClient.invalidateQueries(filters);
 }
 
+/** Refetches what a write invalidated while the now focused screen was hidden. */
+export function refetchStaleQueries(queryClient: QueryClient): Promise<void> {
+  return queryClient.refetchQueries(
+    {
+      queryKey: [LIVE_QUERY_KEY],
+      type: "active",
+      predicate: (query) => query.isStaleByTime(Infinity),
+    },
+    { cancelRefetch: false },
+  );
+}
+
 /** The launch check reads few pages, so a later query can be the first to detect corruption. */
 function failStartupIfCorrupt(queryClient: QueryClient, error: Error): void {
   if (hasErrorCode(error, "databaseCorrupt")) {

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import {
   type InfiniteData,
   keepPreviousData,
@@ -11,6 +10,7 @@ import type { PageRequest } from "@/types/pagination";
 import type { Repositories } from "@/types/repositories";
 
 import { LIVE_QUERY_KEY } from "./createQueryClient";
+import { useFetchCondition } from "./useFetchCondition";
 
 const PAGE_SIZE = 60;
 
@@ -43,7 +43,7 @@ export function usePagedQuery<Item>(
         lastPage.length < PAGE_SIZE ? undefined : offset + PAGE_SIZE,
       select: flattenPages<Item>,
       placeholderData: keepPreviousData,
-      subscribed: useIsFocused(),
+      enabled: useFetchCondition(),
     });
 
   return {

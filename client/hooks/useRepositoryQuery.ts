@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import {
   keepPreviousData,
   type QueryKey,
@@ -10,6 +9,7 @@ import { useServices } from "@/contexts/ServicesContext";
 import type { Repositories } from "@/types/repositories";
 
 import { LIVE_QUERY_KEY } from "./createQueryClient";
+import { useFetchCondition } from "./useFetchCondition";
 
 interface RepositoryQueryOptions {
   isEnabled?: boolean;
@@ -27,11 +27,11 @@ export function useRepositoryQuery<Data>(
   { isEnabled = true, shouldKeepPreviousData = false }: RepositoryQueryOptions = {},
 ): UseQueryResult<Data> {
   const { repositories } = useServices();
+  const shouldFetch = useFetchCondition();
   return useQuery({
     queryKey: [LIVE_QUERY_KEY, ...queryKey],
     queryFn: () => readData(repositories),
-    enabled: isEnabled,
-    subscribed: useIsFocused(),
+    enabled: isEnabled && shouldFetch,
     placeholderData: shouldKeepPreviousData ? keepPreviousData : undefined,
   });
 }

@@ -1,4 +1,5 @@
 import { type RouteProp, useNavigation, useRoute } from "@react-navigation/native";
+import useLatestCallback from "use-latest-callback";
 
 import { useToday } from "@/contexts/LocaleContext";
 import type { LocalDate } from "@/types/dates";
@@ -16,10 +17,10 @@ export function useSelectedDate(): [LocalDate, (date: LocalDate) => void] {
   const navigation = useNavigation<TabScreenProps<DatedTabName>["navigation"]>();
   const { params } = useRoute<RouteProp<IndividualTabParams, DatedTabName>>();
   const today = useToday();
-
-  function selectDate(date: LocalDate): void {
-    navigation.setParams(createDateParams(date, today));
-  }
+  // `navigation` changes when a preloaded screen opens, which must not re-render every day cell.
+  const selectDate = useLatestCallback((date: LocalDate) =>
+    navigation.setParams(createDateParams(date, today)),
+  );
 
   return [params?.date ?? today, selectDate];
 }

@@ -1,5 +1,6 @@
 import { PortalProvider } from "@gorhom/portal";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { useQueryClient } from "@tanstack/react-query";
 import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -10,11 +11,11 @@ import { QuickLogHost } from "@/components/quickLog/QuickLogHost";
 import { ReminderHost } from "@/components/reminder/ReminderHost";
 import { ToastHost } from "@/components/ToastHost";
 import { useTheme } from "@/contexts/ThemeContext";
+import { refetchStaleQueries } from "@/hooks/createQueryClient";
 import { useSheetStore } from "@/stores/sheetStore";
 
 import { AppStack } from "./AppStack";
 import { useFocusReturn } from "./useFocusReturn";
-import { useModulePreloading } from "./useModulePreloading";
 
 /** Hides the screens from screen readers while a sheet covers them. */
 function ScreenLayer({ children }: PropsWithChildren): ReactElement {
@@ -30,14 +31,18 @@ function ScreenLayer({ children }: PropsWithChildren): ReactElement {
 /** Stacks the app's layers, bottom to top: screens, sheets, toast, double-tap guard. */
 export function AppNavigation(): ReactElement {
   const { colors, isDark } = useTheme();
-  useModulePreloading();
+  const queryClient = useQueryClient();
   const navigationTheme = {
     ...DefaultTheme,
     dark: isDark,
     colors: { ...DefaultTheme.colors, background: colors.background },
   };
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+      onStateChange={() => refetchStaleQueries(queryClient)}
+    >
       <PortalProvider>
         <ScreenLayer>
           <AppStack />

@@ -2,12 +2,15 @@ import { type ReactElement, useDeferredValue } from "react";
 import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/Card";
+import { preloadCategoryFont } from "@/components/CategoryIcon";
 import { QueryView } from "@/components/QueryView";
 import { ScrollContent } from "@/components/ScrollContent";
 import { SPACING } from "@/constants/theme";
 import { useToday } from "@/contexts/LocaleContext";
 import { useCategoryLabels } from "@/hooks/useCategories";
+import { useIdleEffect } from "@/hooks/useIdleEffect";
 import { isDateInRange } from "@/lib/dates/localDate";
+import type { TabScreenProps } from "@/types/routes";
 
 import { CalendarLegend } from "./CalendarLegend";
 import { DayHeading } from "./DayHeading";
@@ -18,7 +21,7 @@ import { MonthSwipeArea } from "./MonthSwipeArea";
 import { useDayRecords, useMonthRecords } from "./useCalendarRecords";
 import { useCalendarSelection } from "./useCalendarSelection";
 
-export function CalendarScreen(): ReactElement {
+export function CalendarScreen({ navigation }: TabScreenProps<"Calendar">): ReactElement {
   const today = useToday();
   const { selectedDate, visibleMonth, selectDate, shiftMonth } = useCalendarSelection();
   // Reads run in this order, so the grid loads first and the labels load before the incidents.
@@ -28,6 +31,8 @@ export function CalendarScreen(): ReactElement {
   // Deferred, so that the day's rows never delay the grid's paint.
   const dayQuery = { data: useDeferredValue(data), isError, refetch };
   const isShowingToday = selectedDate === today && isDateInRange(today, visibleMonth);
+  useIdleEffect(preloadCategoryFont);
+  useIdleEffect(() => navigation.preload("Stats"));
 
   return (
     <QueryView query={monthQuery}>

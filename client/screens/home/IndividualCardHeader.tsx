@@ -48,6 +48,7 @@ export function IndividualCardHeader({
       <Touchable
         aria-label={t("home.openIndividual", { name: individual.name })}
         accessibilityHint={lastIncidentText}
+        feedback="dim"
         onPress={() => navigation.navigate("Individual", { individualId: individual.id })}
         style={styles.link}
       >

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Card } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
 import { ScrollContent } from "@/components/ScrollContent";
+import { useIdleEffect } from "@/hooks/useIdleEffect";
 import type { IndividualListItem } from "@/types/repositories/individuals";
 
 import { BackupPrompt } from "./BackupPrompt";
@@ -22,6 +23,12 @@ export function IndividualList({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // Renders the likeliest next screen in advance, which also evaluates the modules of the others.
+  useIdleEffect(() => {
+    if (individuals[0]) {
+      navigation.preload("Individual", { individualId: individuals[0].id });
+    }
+  });
   return (
     <ScrollContent>
       <Greeting />

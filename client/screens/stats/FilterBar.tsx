@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import {
@@ -9,15 +9,19 @@ import {
   countSelectedCategories,
 } from "@/components/CategoryFilterSheet";
 import { Chip } from "@/components/Chip";
-import { SPACING } from "@/constants/theme";
+import { BUSY_INDICATOR_DELAY_MS, SPACING } from "@/constants/theme";
 import { useFormatter } from "@/contexts/LocaleContext";
+import { useTheme } from "@/contexts/ThemeContext";
 import { useCategoryLabels } from "@/hooks/useCategories";
+import { useHasDelayElapsed } from "@/hooks/useHasDelayElapsed";
 import type { Overview } from "@/types/statistics";
 
 interface FilterBarProps {
   filter: CategoryFilter;
   /** Undefined while it loads. */
   overview: Overview | undefined;
+  /** True while `overview` belongs to the previous range or filter. */
+  isLoading: boolean;
   onChange: (filter: CategoryFilter) => void;
 }
 
@@ -33,9 +37,11 @@ function SelectedLabels({ filter }: Pick<FilterBarProps, "filter">): ReactElemen
   );
 }
 
-export function FilterBar({ filter, overview, onChange }: FilterBarProps): ReactElement {
+export function FilterBar({ filter, overview, isLoading, onChange }: FilterBarProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { colors } = useTheme();
+  const isLoadSlow = useHasDelayElapsed(BUSY_INDICATOR_DELAY_MS, isLoading);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const count = countSelectedCategories(filter);
   return (
@@ -46,6 +52,14 @@ export function FilterBar({ filter, overview, onChange }: FilterBarProps): React
         </AppText>
         {count > 0 && <SelectedLabels filter={filter} />}
       </View>
+      {isLoadSlow && (
+        <ActivityIndicator
+          accessible
+          role="progressbar"
+          aria-label={t("common.loading")}
+          color={colors.primary}
+        />
+      )}
       <Chip
         icon="filter"
         label={count > 0 ? t("stats.filter.active", { count }) : t("stats.filter.open")}

@@ -1,5 +1,12 @@
-import { useScrollToTop } from "@react-navigation/native";
-import { type ReactElement, useRef, useState } from "react";
+import { useFocusEffect, useScrollToTop } from "@react-navigation/native";
+import {
+  type ReactElement,
+  startTransition,
+  useCallback,
+  useDeferredValue,
+  useRef,
+  useState,
+} from "react";
 import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
 
@@ -15,6 +22,7 @@ import { HeadlineFigures } from "./HeadlineFigures";
 import { listCards, type StatsSection } from "./listCards";
 import { RangeControl } from "./RangeControl";
 import { SectionChips } from "./SectionChips";
+import { TrendCard } from "./TrendCard";
 import { useIncrementalMount } from "./useIncrementalMount";
 import { useOverview } from "./useOverview";
 
@@ -26,13 +34,18 @@ export function StatsScreen({ route }: TabScreenProps<"Stats">): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
   const overviewQuery = useOverview(rangeSelection, categoryFilter);
+  // Deferred, so that the lower cards never delay the paint of the headline figures and the trend.
+  const deferredOverview = useDeferredValue(overviewQuery.data);
+  // While preloaded, the screen mounts only what fits in the window.
+  const [hasBeenFocused, setHasBeenFocused] = useState(false);
+  useFocusEffect(useCallback(() => startTransition(() => setHasBeenFocused(true)), []));
   const cards =
-    overviewQuery.data && overviewQuery.data.period.incidentCount > 0
-      ? listCards(t, overviewQuery.data, firstSection)
+    hasBeenFocused && deferredOverview?.period.incidentCount
+      ? listCards(t, deferredOverview, firstSection)
       : [];
   const { mountedCount, scrollProps, mountAll } = useIncrementalMount(
     cards.length,
-    JSON.stringify([overviewQuery.data?.filter, firstSection]),
+    JSON.stringify([deferredOverview?.filter, firstSection]),
   );
 
   return (
@@ -41,11 +54,12 @@ export function StatsScreen({ route }: TabScreenProps<"Stats">): ReactElement {
       <FilterBar
         filter={categoryFilter}
         overview={overviewQuery.data}
+        isLoading={overviewQuery.isPlaceholderData}
         onChange={setCategoryFilter}
       />
       <QueryView query={overviewQuery} isInline>
         {(overview) =>
-          cards.length === 0 ? (
+          overview.period.incidentCount === 0 ? (
             <EmptyPeriodView
               overview={overview}
               isAllTime={rangeSelection === "all"}
@@ -56,6 +70,7 @@ export function StatsScreen({ route }: TabScreenProps<"Stats">): ReactElement {
             <>
               <HeadlineFigures overview={overview} />
               <SectionChips selectedSection={firstSection} onSelect={setFirstSection} />
+              {firstSection === "overview" && <TrendCard overview={overview} />}
               {cards.slice(0, mountedCount)}
             </>
           )

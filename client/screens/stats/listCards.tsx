@@ -13,13 +13,12 @@ import { InterventionsSummary } from "./InterventionsSummary";
 import { SectionStart } from "./SectionStart";
 import { SequencesCard } from "./SequencesCard";
 import { SeverityCard } from "./SeverityCard";
-import { TrendCard } from "./TrendCard";
 
 export const SECTIONS = ["overview", "responses", "factors", "patterns", "interventions"] as const;
 
 export type StatsSection = (typeof SECTIONS)[number];
 
-/** The cards of `firstSection` and of every later section. A card runs its query when it mounts. */
+/** The cards below the trend, from `firstSection` on. A card runs its query when it mounts. */
 export function listCards(
   t: TFunction,
   overview: Overview,
@@ -28,7 +27,6 @@ export function listCards(
   const { filter } = overview;
   const cardsBySection = {
     overview: [
-      <TrendCard key="trend" overview={overview} />,
       <CategorySeverityCard key="precipitators" filter={filter} kind="precipitator" />,
       <CategorySeverityCard key="locations" filter={filter} kind="location" />,
       <SeverityCard key="severity" filter={filter} />,

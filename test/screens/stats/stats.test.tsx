@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createFakeDevice } from "../../fakes/device";
 import { insertDailyLog, insertIncident, insertIndividual } from "../../fixtures";
-import { flushUpdates, launchApp, TODAY } from "../../support/app";
+import { advanceTime, flushUpdates, launchApp, TODAY } from "../../support/app";
 import {
   confirmDatePicker,
   openIndividual,
@@ -11,6 +11,7 @@ import {
   pressElement,
 } from "../../support/interactions";
 import { getCategoryId } from "../../support/records";
+import { injectDelay } from "../../support/sqlFaults";
 
 let device;
 let individualId;
@@ -70,6 +71,17 @@ it("counts the same 56 days under 8 wk as the report does", async () => {
   await openStats();
 
   expect(screen.getByLabelText(/^16 Apr – 19 Apr 2026: 1 incident/)).toBeOnTheScreen();
+});
+
+it("shows a spinner while a changed range loads slowly", async () => {
+  await insertIncidents({});
+  await openStats();
+  injectDelay(device.sqlDriver, /FROM daily_logs/, 5000);
+
+  await pressByRole("radio", "All");
+  await advanceTime(1000);
+
+  expect(screen.getByRole("progressbar")).toBeOnTheScreen();
 });
 
 it("offers all time when the period has no incidents", async () => {
