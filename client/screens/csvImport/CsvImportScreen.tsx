@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Screen } from "@/components/Screen";
+import { BACK_ACTION_TYPES } from "@/constants/backActionTypes";
 import type { StackScreenProps } from "@/types/routes";
 
 import { ColumnsStep } from "./ColumnsStep";
@@ -13,8 +14,6 @@ import { PreviewStep } from "./PreviewStep";
 import { QuestionsStep } from "./QuestionsStep";
 import { ResultStep } from "./ResultStep";
 import { type ImportFlow, useImportFlow } from "./useImportFlow";
-
-const BACK_ACTION_TYPES = ["GO_BACK", "POP"];
 
 function CurrentStep({ flow }: { flow: ImportFlow }): ReactElement {
   const { step } = flow;

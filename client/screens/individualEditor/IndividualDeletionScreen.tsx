@@ -1,3 +1,4 @@
+import { usePreventRemove } from "@react-navigation/native";
 import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,6 +10,7 @@ import { MessageView } from "@/components/MessageView";
 import { ProgressBar } from "@/components/ProgressBar";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
+import { BACK_ACTION_TYPES } from "@/constants/backActionTypes";
 import { SIZES } from "@/constants/theme";
 import { useFormatter } from "@/contexts/LocaleContext";
 import { useProgressMutation } from "@/hooks/useProgressMutation";
@@ -49,6 +51,15 @@ export function IndividualDeletionScreen({
     showToast({
       message: t("individualEditor.deletion.deleted", { name: summaryQuery.data?.name ?? "" }),
     });
+  });
+
+  // Unmounting would abort the deletion unnoticed, so Back acts as Cancel and stays on the screen.
+  usePreventRemove(deleteMutation.isPending, ({ data: { action } }) => {
+    if (BACK_ACTION_TYPES.includes(action.type)) {
+      deleteMutation.abortOperation();
+    } else {
+      navigation.dispatch(action);
+    }
   });
 
   return (

@@ -123,13 +123,13 @@ describe("individual menu", () => {
     expect(screen.getByText("Add the first person you track")).toBeOnTheScreen();
   });
 
-  it("keeps the individual when a running deletion is cancelled", async () => {
+  it.each(["Cancel", "Close"])("rolls back a running deletion on %s", async (buttonName) => {
     injectDelay(device.sqlDriver, /DELETE FROM incidents/, 5000);
     await pressButton("Delete person");
     await pressButton("Delete");
     expect(screen.getByRole("progressbar", { name: "Deleting…" })).toBeOnTheScreen();
 
-    await pressButton("Cancel");
+    await pressButton(buttonName);
     await advanceTime(5000);
 
     expect(screen.getByRole("button", { name: "Delete" })).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { clickButtons } from "../../e2e/support";
+import { clickButtons, suspendDatabase } from "../../e2e/support";
 import type { ScreenState } from "../screenState";
 
 async function openContacts(page: Page) {
@@ -28,6 +28,16 @@ export const screenStates: ScreenState[] = [
     name: "delete",
     scenario: "sample",
     navigateToState: (page) => openMenuItem(page, "Delete person", "Delete"),
+  },
+  {
+    name: "delete-progress",
+    scenario: "sample",
+    async navigateToState(page) {
+      await openMenuItem(page, "Delete person", "Delete");
+      await suspendDatabase(page);
+      await clickButtons(page, "Delete");
+      await page.getByTestId("progress-spinner").waitFor();
+    },
   },
   {
     name: "severity-levels",
