@@ -4,6 +4,9 @@ import { Keyboard } from "react-native";
 
 import { useBottomPadding } from "@/hooks/useBottomPadding";
 
+// By default FlashList fills the first screen two rows at a time, with a layout pass for each.
+const OVERRIDE_PROPS = { initialDrawBatchSize: 12 };
+
 // With a keyExtractor, FlashList 2.0.2 can keep the cell of a deleted item and draw a row twice.
 interface PagedListProps<Item> extends Omit<FlashListProps<Item>, "keyExtractor"> {
   ref?: Ref<FlashListRef<Item>>;
@@ -26,6 +29,7 @@ export function PagedList<Item>({
       onScrollBeginDrag={Keyboard.dismiss}
       // The default follows the first visible row, which hides rows inserted or sorted above it.
       maintainVisibleContentPosition={{ disabled: true }}
+      overrideProps={OVERRIDE_PROPS}
       {...listProps}
       contentContainerStyle={[{ paddingBottom }, contentContainerStyle]}
     />

@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
@@ -38,13 +38,15 @@ function DurationBadge({ durationSec }: Pick<Media, "durationSec">): ReactElemen
   );
 }
 
-/** The image covers an icon that remains visible when the thumbnail file is missing. */
+/** Shows an icon when there is no thumbnail or its file is missing. */
 export function MediaThumbnail({ media, style, onPress }: MediaThumbnailProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { fileSystem } = useAdapters();
   const backgroundColor = useInsetColor();
   const isVideo = media.type === "video";
+  // A recycled tile keeps its state, so a failure is stored with its path.
+  const [failedUri, setFailedUri] = useState<string | null>(null);
   return (
     <Touchable
       aria-label={describeMedia(t, formatter, media)}
@@ -52,13 +54,16 @@ export function MediaThumbnail({ media, style, onPress }: MediaThumbnailProps): 
       onPress={onPress}
       style={[styles.tile, { backgroundColor }, style]}
     >
-      <Icon name={isVideo ? "video" : "image"} size={24} color="outline" />
+      {(media.thumbUri === null || media.thumbUri === failedUri) && (
+        <Icon name={isVideo ? "video" : "image"} size={24} color="outline" />
+      )}
       {media.thumbUri !== null && (
         <Image
           source={fileSystem.resolveDocumentUri(media.thumbUri)}
           recyclingKey={media.id}
           accessibilityLabel=""
           cachePolicy="memory"
+          onError={() => setFailedUri(media.thumbUri)}
           style={StyleSheet.absoluteFill}
         />
       )}

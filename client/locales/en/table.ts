@@ -11,6 +11,16 @@ export const table = {
     ascending: "Sort by {{column}}, now ascending",
     descending: "Sort by {{column}}, now descending",
   },
+  sortBar: {
+    title: "Sort by",
+    columnButton: "Sort by {{column}}",
+    directionButton: "{{direction}}, reverse the order",
+    date: { name: "Date", ascending: "Oldest first", descending: "Newest first" },
+    severity: { name: "Severity", ascending: "Lowest first", descending: "Highest first" },
+    location: { name: "Location", ascending: "A to Z", descending: "Z to A" },
+    precipitators: { name: "Precipitators", ascending: "A to Z", descending: "Z to A" },
+    duration: { name: "Duration", ascending: "Shortest first", descending: "Longest first" },
+  },
   filters: {
     title: "Filter incidents",
     severityTitle: "Filter by severity",

@@ -1,3 +1,4 @@
+import type { ListRenderItemInfo } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -14,6 +15,7 @@ import { SPACING } from "@/constants/theme";
 import { useFormatter } from "@/contexts/LocaleContext";
 import { useCategoryLabels } from "@/hooks/useCategories";
 import { useIncidentCount, useIncidentPages } from "@/hooks/useIncidentPages";
+import type { IncidentListItem } from "@/types/incidentQuery";
 import type { StackScreenProps } from "@/types/routes";
 
 export function IncidentListScreen({
@@ -36,6 +38,15 @@ export function IncidentListScreen({
     .filter(Boolean)
     .join(" · ");
 
+  // Inside QueryView's render prop, this would be a new function that re-renders every row.
+  function renderRow({ item }: ListRenderItemInfo<IncidentListItem>): ReactElement {
+    return (
+      <View style={styles.item}>
+        <IncidentRow incident={item} categoryLabels={categoryLabels} isDateHidden={isSingleDay} />
+      </View>
+    );
+  }
+
   return (
     <Screen title={title}>
       <QueryView query={incidentsQuery}>
@@ -51,15 +62,7 @@ export function IncidentListScreen({
           ) : (
             <PagedList
               data={incidents}
-              renderItem={({ item }) => (
-                <View style={styles.item}>
-                  <IncidentRow
-                    incident={item}
-                    categoryLabels={categoryLabels}
-                    isDateHidden={isSingleDay}
-                  />
-                </View>
-              )}
+              renderItem={renderRow}
               ListHeaderComponent={
                 <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.item}>
                   {summary}

@@ -23,6 +23,17 @@ interface GridRowProps extends Pick<MediaGridProps, "onOpen"> {
   tileWidth: number;
 }
 
+interface GridTileProps extends Omit<GridRowProps, "row"> {
+  media: Media;
+}
+
+/** Keeps the thumbnail's props stable when a further page rebuilds the rows. */
+function GridTile({ media, tileWidth, onOpen }: GridTileProps): ReactElement {
+  return (
+    <MediaThumbnail media={media} style={{ width: tileWidth }} onPress={() => onOpen(media.id)} />
+  );
+}
+
 function GridRow({ row, tileWidth, onOpen }: GridRowProps): ReactElement {
   const formatter = useFormatter();
   return (
@@ -34,13 +45,8 @@ function GridRow({ row, tileWidth, onOpen }: GridRowProps): ReactElement {
       )}
       <View style={styles.tiles}>
         {row.mediaItems.map((media, columnIndex) => (
-          <MediaThumbnail
-            // An ID key would remount the tiles of a recycled row.
-            key={columnIndex}
-            media={media}
-            style={{ width: tileWidth }}
-            onPress={() => onOpen(media.id)}
-          />
+          // An ID key would remount the tiles of a recycled row.
+          <GridTile key={columnIndex} media={media} tileWidth={tileWidth} onOpen={onOpen} />
         ))}
       </View>
     </View>

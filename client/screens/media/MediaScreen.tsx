@@ -31,6 +31,11 @@ export function MediaScreen({ navigation }: TabScreenProps<"Media">): ReactEleme
   const isEmpty = filter.selection === "all" && mediaQuery.data?.length === 0;
   useAnnouncement(actions.isLibraryDenied ? t("permissions.photos.title") : undefined);
 
+  // Inside renderContent, this would be a new function that re-renders every thumbnail.
+  function openMedia(mediaId: string): void {
+    navigation.navigate("MediaViewer", { filter: mediaFilter, mediaId });
+  }
+
   function renderContent(mediaItems: Media[]): ReactElement {
     if (isEmpty) {
       return <EmptyGallery actions={actions} />;
@@ -55,7 +60,7 @@ export function MediaScreen({ navigation }: TabScreenProps<"Media">): ReactEleme
         // Resets the scroll position.
         key={JSON.stringify(mediaFilter)}
         mediaItems={mediaItems}
-        onOpen={(mediaId) => navigation.navigate("MediaViewer", { filter: mediaFilter, mediaId })}
+        onOpen={openMedia}
         onEndReached={mediaQuery.loadNextPage}
       />
     );

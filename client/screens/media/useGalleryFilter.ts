@@ -22,6 +22,7 @@ export function useGalleryFilter(individualId: string): GalleryFilter {
   const { data: incident, isFetching } = useRepositoryQuery(
     ["galleryIncident", incidentId],
     async ({ incidents }) => (incidentId === null ? null : incidents.getIncident(incidentId)),
+    { isEnabled: incidentId !== null },
   );
 
   // The selected incident was deleted, or moved to another individual.

@@ -7,12 +7,12 @@ import { Button } from "@/components/Button";
 import { MessageView } from "@/components/MessageView";
 import { PagedList } from "@/components/PagedList";
 import { SPACING } from "@/constants/theme";
-import type { NoteFilter, NoteListItem } from "@/types/repositories/notes";
+import type { NoteFilter } from "@/types/repositories/notes";
 
-import { NoteRow } from "./NoteRow";
+import { NoteRow, type NoteSearchResult } from "./NoteRow";
 
 interface NoteListProps {
-  notes: NoteListItem[];
+  notes: NoteSearchResult[];
   searchTerm: string;
   scope: NoteFilter["scope"];
   onEndReached: () => void;
@@ -27,7 +27,7 @@ export function NoteList({
   onClearFilters,
 }: NoteListProps): ReactElement {
   const { t } = useTranslation();
-  const listRef = useRef<FlashListRef<NoteListItem>>(null);
+  const listRef = useRef<FlashListRef<NoteSearchResult>>(null);
   const emptyReason = searchTerm === "" && scope !== undefined ? scope : "search";
 
   useEffect(() => {
@@ -38,7 +38,7 @@ export function NoteList({
     <PagedList
       ref={listRef}
       data={notes}
-      renderItem={({ item }) => <NoteRow note={item} searchTerm={searchTerm} />}
+      renderItem={({ item }) => <NoteRow note={item} />}
       onEndReached={onEndReached}
       hasFloatingButton
       contentContainerStyle={styles.content}

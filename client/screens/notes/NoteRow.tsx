@@ -17,12 +17,12 @@ import type { NoteListItem } from "@/types/repositories/notes";
 
 const BADGE_SIZE = 28;
 
-interface NoteRowProps {
-  note: NoteListItem;
+export interface NoteSearchResult extends NoteListItem {
+  /** The term that found the note, so that typing re-renders no row until its results load. */
   searchTerm: string;
 }
 
-export function NoteRow({ note, searchTerm }: NoteRowProps): ReactElement {
+export function NoteRow({ note }: { note: NoteSearchResult }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatSeverity, formatStart } = useFormatter();
@@ -56,7 +56,7 @@ export function NoteRow({ note, searchTerm }: NoteRowProps): ReactElement {
         variant="bodySmall"
         numberOfLines={3}
         text={excerpt}
-        searchTerms={[searchTerm]}
+        searchTerms={[note.searchTerm]}
       />
     </Touchable>
   );

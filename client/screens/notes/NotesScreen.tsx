@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
+import { ListSpinner } from "@/components/ListSpinner";
 import { MessageView } from "@/components/MessageView";
 import { QueryView } from "@/components/QueryView";
 import { useCurrentIndividual } from "@/contexts/IndividualContext";
@@ -22,9 +23,10 @@ export function NotesScreen({ navigation }: TabScreenProps<"Notes">): ReactEleme
   const [scope, setScope] = useState<NoteFilter["scope"]>();
   const searchTerm = useDeferredValue(toSearchTerm(searchText));
   const filter = { individualId, searchText: searchTerm, scope };
-  const notesQuery = usePagedQuery(["notes", filter], ({ notes }, page) =>
-    notes.listNotes(filter, page),
-  );
+  const notesQuery = usePagedQuery(["notes", filter], async ({ notes }, page) => {
+    const items = await notes.listNotes(filter, page);
+    return items.map((item) => ({ ...item, searchTerm }));
+  });
   const hasNotesQuery = useRepositoryQuery(["hasNotes", individualId], async ({ notes }) => {
     const firstPage = await notes.listNotes({ individualId }, { offset: 0, limit: 1 });
     return firstPage.length > 0;
@@ -63,6 +65,7 @@ export function NotesScreen({ navigation }: TabScreenProps<"Notes">): ReactEleme
                 />
               )}
             </QueryView>
+            {notesQuery.isPlaceholderData && <ListSpinner />}
           </View>
         ) : (
           <MessageView

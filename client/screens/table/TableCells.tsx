@@ -1,11 +1,9 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { SeverityBadge } from "@/components/SeverityBadge";
 import { SPACING } from "@/constants/theme";
-import { useFormatter } from "@/contexts/LocaleContext";
 import type { Severity } from "@/types/entities";
 
 import { columnStyles } from "./tableLayout";
@@ -17,8 +15,8 @@ export interface CellValues {
   time: string;
   severity: Severity;
   location?: string;
-  precipitators: string[];
-  durationMin: number | null;
+  precipitators?: string;
+  duration?: string;
   sender?: string;
   detailsPrompt?: string;
 }
@@ -29,23 +27,19 @@ export function ColumnCells({
   severity,
   location,
   precipitators,
-  durationMin,
+  duration,
   sender,
   detailsPrompt,
 }: CellValues): ReactElement {
-  const { t } = useTranslation();
-  const firstPrecipitator = precipitators[0] ?? EMPTY_CELL;
   return (
     <>
       <View style={styles.columns}>
-        <View style={columnStyles.date}>
-          <AppText variant="caption" weight="bold">
-            {date}
-          </AppText>
+        <AppText variant="caption" weight="bold" style={columnStyles.date}>
+          {`${date}\n`}
           <AppText variant="caption" color="onSurfaceVariant">
             {time}
           </AppText>
-        </View>
+        </AppText>
         <View style={columnStyles.severity}>
           <SeverityBadge severity={severity} size={26} />
         </View>
@@ -59,17 +53,12 @@ export function ColumnCells({
               {location ?? EMPTY_CELL}
             </AppText>
             <AppText variant="caption" style={columnStyles.precipitators}>
-              {precipitators.length > 1
-                ? t("table.row.moreLabels", {
-                    label: firstPrecipitator,
-                    count: precipitators.length - 1,
-                  })
-                : firstPrecipitator}
+              {precipitators ?? EMPTY_CELL}
             </AppText>
           </>
         )}
         <AppText variant="caption" weight="semibold" align="right" style={columnStyles.duration}>
-          {durationMin === 0 ? t("table.row.underMinute") : (durationMin ?? EMPTY_CELL)}
+          {duration ?? EMPTY_CELL}
         </AppText>
       </View>
       {sender && (
@@ -87,21 +76,20 @@ export function StackedCells({
   severity,
   location,
   precipitators,
-  durationMin,
+  duration,
   sender,
   detailsPrompt,
 }: CellValues): ReactElement {
-  const formatter = useFormatter();
-  const details = [location, ...precipitators, sender].filter(Boolean).join(" · ");
+  const details = [location, precipitators, sender].filter(Boolean).join(" · ");
   return (
-    <View style={styles.stack}>
+    <>
       <SeverityBadge severity={severity} size={30} />
       <View style={styles.fill}>
         <View style={styles.firstLine}>
           <AppText variant="label">{`${date}, ${time}`}</AppText>
-          {durationMin !== null && (
+          {duration && (
             <AppText variant="caption" weight="semibold">
-              {formatter.formatDuration(durationMin)}
+              {duration}
             </AppText>
           )}
         </View>
@@ -116,7 +104,7 @@ export function StackedCells({
           </AppText>
         )}
       </View>
-    </View>
+    </>
   );
 }
 
@@ -124,12 +112,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   columns: { flexDirection: "row", alignItems: "center" },
   sender: { paddingHorizontal: SPACING.sm },
-  stack: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.sm,
-  },
   firstLine: {
     flexDirection: "row",
     flexWrap: "wrap",

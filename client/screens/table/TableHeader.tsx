@@ -9,28 +9,19 @@ import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import type { IncidentSort, IncidentSortColumn } from "@/types/incidentQuery";
 
-import { columnStyles } from "./tableLayout";
-
-const COLUMNS: IncidentSortColumn[] = ["date", "severity", "location", "precipitators", "duration"];
+import { columnStyles, DIRECTION_ICONS, TABLE_COLUMNS } from "./tableLayout";
 
 interface TableHeaderProps {
   sort: IncidentSort;
-  isStacked: boolean;
   onPressColumn: (column: IncidentSortColumn) => void;
 }
 
-export function TableHeader({ sort, isStacked, onPressColumn }: TableHeaderProps): ReactElement {
+export function TableHeader({ sort, onPressColumn }: TableHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <View
-      style={[
-        styles.header,
-        isStacked && styles.stackedHeader,
-        { backgroundColor: colors.surface },
-      ]}
-    >
-      {COLUMNS.map((column) => {
+    <View style={[styles.header, { backgroundColor: colors.surface }]}>
+      {TABLE_COLUMNS.map((column) => {
         const isSorted = column === sort.column;
         return (
           <Touchable
@@ -40,11 +31,7 @@ export function TableHeader({ sort, isStacked, onPressColumn }: TableHeaderProps
             })}
             feedback="dim"
             onPress={() => onPressColumn(column)}
-            style={[
-              styles.cell,
-              isStacked ? styles.stackedCell : columnStyles[column],
-              !isStacked && column === "duration" && styles.numericCell,
-            ]}
+            style={[styles.cell, columnStyles[column], column === "duration" && styles.numericCell]}
           >
             <AppText
               variant="caption"
@@ -54,13 +41,7 @@ export function TableHeader({ sort, isStacked, onPressColumn }: TableHeaderProps
             >
               {t(`table.columns.${column}.label`)}
             </AppText>
-            {isSorted && (
-              <Icon
-                name={sort.direction === "ascending" ? "arrow-up" : "arrow-down"}
-                size={12}
-                color="primary"
-              />
-            )}
+            {isSorted && <Icon name={DIRECTION_ICONS[sort.direction]} size={12} color="primary" />}
           </Touchable>
         );
       })}
@@ -70,13 +51,11 @@ export function TableHeader({ sort, isStacked, onPressColumn }: TableHeaderProps
 
 const styles = StyleSheet.create({
   header: { flexDirection: "row", marginHorizontal: SPACING.sm, borderRadius: RADII.segment },
-  stackedHeader: { flexWrap: "wrap" },
   cell: {
     minWidth: SIZES.touchTarget,
     minHeight: SIZES.touchTarget,
     flexDirection: "row",
     alignItems: "center",
   },
-  stackedCell: { flexGrow: 1, justifyContent: "center", paddingHorizontal: 2 },
   numericCell: { justifyContent: "flex-end" },
 });

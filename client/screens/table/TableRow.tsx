@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -19,6 +20,12 @@ interface TableRowProps {
   isStacked: boolean;
 }
 
+function summarizeLabels(t: TFunction, [label, ...otherLabels]: string[]): string | undefined {
+  return label !== undefined && otherLabels.length > 0
+    ? t("table.row.moreLabels", { label, count: otherLabels.length })
+    : label;
+}
+
 export function TableRow({ incident, categoryLabels, isStacked }: TableRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -28,6 +35,9 @@ export function TableRow({ incident, categoryLabels, isStacked }: TableRowProps)
   const { id: incidentId, individualId, localDate, severity, durationMin, receivedFrom } = incident;
   const isCurrentYear = localDate.slice(0, 4) === today.slice(0, 4);
   const shortDate = formatter.formatShortDate(localDate);
+  const precipitators = listCategoryLabels(incident, "precipitator", categoryLabels);
+  const duration = durationMin === null ? undefined : formatter.formatDuration(durationMin);
+  const minutes = durationMin === 0 ? t("table.row.underMinute") : durationMin?.toString();
   const values: CellValues = {
     // A four-digit year does not fit on one line of the date column.
     date:
@@ -40,8 +50,8 @@ export function TableRow({ incident, categoryLabels, isStacked }: TableRowProps)
     time: formatter.formatStartTime(incident),
     severity,
     location: listCategoryLabels(incident, "location", categoryLabels)[0],
-    precipitators: listCategoryLabels(incident, "precipitator", categoryLabels),
-    durationMin,
+    precipitators: isStacked ? precipitators.join(" · ") : summarizeLabels(t, precipitators),
+    duration: isStacked ? duration : minutes,
     sender: receivedFrom ? t("table.row.receivedFrom", { name: receivedFrom }) : undefined,
     detailsPrompt: isMissingDetails(incident) ? t("table.row.addDetails") : undefined,
   };
@@ -50,8 +60,8 @@ export function TableRow({ incident, categoryLabels, isStacked }: TableRowProps)
     values.time,
     formatter.formatSeverity(severity),
     values.location,
-    ...values.precipitators,
-    durationMin !== null && formatter.formatDuration(durationMin),
+    ...precipitators,
+    duration,
     values.sender,
     values.detailsPrompt,
   ]
@@ -64,7 +74,7 @@ export function TableRow({ incident, categoryLabels, isStacked }: TableRowProps)
       aria-label={accessibleName}
       feedback="dim"
       onPress={() => navigation.navigate("IncidentEditor", { individualId, incidentId })}
-      style={[styles.row, { borderColor: colors.divider }]}
+      style={[styles.row, isStacked && styles.stackedRow, { borderColor: colors.divider }]}
     >
       {isStacked ? <StackedCells {...values} /> : <ColumnCells {...values} />}
     </Touchable>
@@ -78,5 +88,11 @@ const styles = StyleSheet.create({
     marginHorizontal: SPACING.sm,
     paddingVertical: SPACING.sm,
     borderBottomWidth: 1,
+  },
+  stackedRow: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.sm,
   },
 });

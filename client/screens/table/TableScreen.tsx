@@ -1,6 +1,7 @@
-import type { FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef, ListRenderItemInfo } from "@shopify/flash-list";
 import { type ReactElement, useRef, useState } from "react";
 
+import { ListSpinner } from "@/components/ListSpinner";
 import { PagedList } from "@/components/PagedList";
 import { QueryView } from "@/components/QueryView";
 import { NEWEST_FIRST } from "@/constants/incidentSort";
@@ -12,12 +13,13 @@ import { getNextSort } from "@/lib/incidents/getNextSort";
 import type { IncidentListItem, IncidentSortColumn } from "@/types/incidentQuery";
 
 import { EmptyTableView } from "./EmptyTableView";
+import { SortSheet } from "./SortSheet";
 import { INITIAL_TABLE_FILTER, type TableFilter, toIncidentFilter } from "./tableFilter";
 import { TableFilterBar } from "./TableFilterBar";
 import { TableHeader } from "./TableHeader";
 import { useIsTableStacked } from "./tableLayout";
 import { TableRow } from "./TableRow";
-import { TableSpinner } from "./TableSpinner";
+import { TableSortBar } from "./TableSortBar";
 
 export function TableScreen(): ReactElement {
   const { id: individualId } = useCurrentIndividual();
@@ -26,6 +28,7 @@ export function TableScreen(): ReactElement {
   const listRef = useRef<FlashListRef<IncidentListItem>>(null);
   const [tableFilter, setTableFilter] = useState(INITIAL_TABLE_FILTER);
   const [sort, setSort] = useState(NEWEST_FIRST);
+  const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
   const incidentFilter = toIncidentFilter(tableFilter, individualId, today);
   const categoryLabels = useCategoryLabels();
   const incidentCount = useIncidentCount(incidentFilter);
@@ -45,31 +48,45 @@ export function TableScreen(): ReactElement {
     scrollToTop();
   }
 
-  // A stacked header can wrap to several lines, so it scrolls with the rows instead of being pinned.
-  const header =
-    incidentCount === 0 ? null : (
-      <TableHeader sort={sort} isStacked={isStacked} onPressColumn={sortByColumn} />
-    );
+  // Inside QueryView's render prop, this would be a new function that re-renders every row.
+  function renderRow({ item }: ListRenderItemInfo<IncidentListItem>): ReactElement {
+    return <TableRow incident={item} categoryLabels={categoryLabels} isStacked={isStacked} />;
+  }
+
+  // The sort bar can wrap to several lines, so it scrolls with the rows instead of being pinned.
+  const sortBar = (
+    <TableSortBar
+      sort={sort}
+      onPressColumn={() => setIsSortSheetOpen(true)}
+      onPressDirection={() => sortByColumn(sort.column)}
+    />
+  );
+  const hasRows = incidentCount !== 0;
 
   return (
     <QueryView query={incidentsQuery}>
       {(incidents) => (
         <>
           <TableFilterBar filter={tableFilter} matchCount={incidentCount} onChange={changeFilter} />
-          {!isStacked && header}
+          {hasRows && !isStacked && <TableHeader sort={sort} onPressColumn={sortByColumn} />}
           <PagedList
             ref={listRef}
             testID="incident-table"
             data={incidents}
-            renderItem={({ item }) => (
-              <TableRow incident={item} categoryLabels={categoryLabels} isStacked={isStacked} />
-            )}
-            ListHeaderComponent={isStacked ? header : null}
+            renderItem={renderRow}
+            ListHeaderComponent={hasRows && isStacked ? sortBar : null}
             ListEmptyComponent={<EmptyTableView onChangeFilter={changeFilter} />}
             onEndReached={incidentsQuery.loadNextPage}
             hasFloatingButton
           />
-          {incidentsQuery.isPlaceholderData && <TableSpinner />}
+          {incidentsQuery.isPlaceholderData && <ListSpinner />}
+          {isSortSheetOpen && (
+            <SortSheet
+              selectedColumn={sort.column}
+              onChange={sortByColumn}
+              onClose={() => setIsSortSheetOpen(false)}
+            />
+          )}
         </>
       )}
     </QueryView>

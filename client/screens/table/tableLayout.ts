@@ -1,6 +1,17 @@
 import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { SPACING } from "@/constants/theme";
+import type { IncidentSortColumn } from "@/types/incidentQuery";
+
+export const TABLE_COLUMNS: IncidentSortColumn[] = [
+  "date",
+  "severity",
+  "location",
+  "precipitators",
+  "duration",
+];
+
+export const DIRECTION_ICONS = { ascending: "arrow-up", descending: "arrow-down" } as const;
 
 /** The narrowest window in which five columns fit the default labels at font scale 1. */
 const MIN_COLUMN_LAYOUT_WIDTH = 360;

@@ -1,6 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { Image } from "expo-image";
 
+import { Icon } from "@/components/Icon";
 import { MAX_ATTACHMENT_BYTES } from "@/lib/sharing/shareByEmail";
 
 import { createFakeDevice } from "../../fakes/device";
@@ -49,6 +50,17 @@ it("loads every image after the document directory moves", async () => {
   expect(new Set(screen.UNSAFE_getAllByType(Image).map(({ props }) => props.source))).toEqual(
     new Set([photoUri, photo.thumbUri, photo.fileUri].map((path) => `file:///moved/${path}`)),
   );
+});
+
+it("shows an icon on a tile only once its thumbnail fails to load", async () => {
+  await insertMedia(device.repositories, { individualId });
+  await openGallery();
+  const tile = screen.getByRole("button", { name: /^Photo,/ });
+  expect(tile.findAllByType(Icon)).toHaveLength(0);
+
+  act(() => tile.findByType(Image).props.onError());
+
+  expect(tile.findAllByType(Icon)).toHaveLength(1);
 });
 
 describe("with a general photo and an older video of an incident", () => {

@@ -10,6 +10,7 @@ import { insertIncident, insertIndividual, insertNote } from "../../fixtures";
 import { advanceTime, flushUpdates, launchApp, restartApp } from "../../support/app";
 import { enterText, openIndividual, pressButton, pressByRole } from "../../support/interactions";
 import { createDeviceWithIndividual } from "../../support/records";
+import { injectDelay } from "../../support/sqlFaults";
 import { delayWrites, WRITE_DELAY_MS } from "../dailyLog/support";
 
 let device;
@@ -90,6 +91,19 @@ describe("list", () => {
 
     expect(screen.getByTestId("search-match")).toHaveTextContent("Émile");
     expect(screen.queryByText("School rang.")).toBeNull();
+  });
+
+  it("shows a spinner until a slow search completes", async () => {
+    await insertGeneralNote("Slept well");
+    await openNotes();
+    injectDelay(device.sqlDriver, /instr\(/, 5000);
+
+    await enterText("Search notes", "dentist");
+    await advanceTime(1000);
+    expect(screen.getByRole("progressbar")).toBeOnTheScreen();
+
+    await advanceTime(5000);
+    expect(screen.queryByRole("progressbar")).toBeNull();
   });
 
   it("offers to clear a search without results", async () => {

@@ -85,6 +85,25 @@ describe("sorting", () => {
     expect(listRowIds()).toEqual([...expectedIds].reverse());
   });
 
+  it("sorts stacked rows by the column chosen in the sheet", async () => {
+    setWindow(320, 1);
+    await openTable();
+
+    await pressButton("Sort by Date");
+    await pressByRole("radio", "Severity");
+
+    expect(listRowIds()).toEqual([1, 0, 2].map((index) => incidentIds[index]));
+  });
+
+  it("reverses the order of stacked rows", async () => {
+    setWindow(320, 1);
+    await openTable();
+
+    await pressButton("Newest first, reverse the order");
+
+    expect(listRowIds()).toEqual(incidentIds);
+  });
+
   it("shows a spinner until a slow sort completes", async () => {
     await openTable();
     injectDelay(device.sqlDriver, /ORDER BY severity/, 60_000);

@@ -148,6 +148,13 @@ const states: ScreenState[] = [
     },
   },
   {
+    name: "gallery-missing-files",
+    async navigateToState(page) {
+      await deleteMediaFiles(page);
+      await openGallery(page);
+    },
+  },
+  {
     name: "viewer-missing-file",
     async navigateToState(page) {
       await deleteMediaFiles(page);

@@ -1,6 +1,12 @@
 import type { Page } from "@playwright/test";
 
-import { addIndividual, clickButtons, openIndividual, reloadApp } from "../../e2e/support";
+import {
+  addIndividual,
+  clickButtons,
+  openIndividual,
+  reloadApp,
+  suspendDatabase,
+} from "../../e2e/support";
 import { getNoteInput, openNewNote } from "../../e2e/support/notes";
 import { LONG_NAME, type ScreenState } from "../screenState";
 
@@ -38,6 +44,16 @@ export const screenStates: ScreenState[] = [
     async navigateToState(page) {
       await searchNotes(page, "school");
       await page.getByTestId("search-match").first().waitFor();
+    },
+  },
+  {
+    name: "slow-search",
+    scenario: "sample",
+    async navigateToState(page) {
+      await openNotes(page);
+      await suspendDatabase(page);
+      await page.getByLabel("Search notes").fill("school");
+      await page.getByRole("progressbar").waitFor();
     },
   },
   {

@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test";
 
 import { addIndividual, clickButtons, openIndividual, selectDateRange } from "../../e2e/support";
-import { LONG_NAME, type ScreenState } from "../screenState";
+import { setViewportWidth } from "../appearance";
+import { LONG_NAME, type ScreenState, VIEWPORT_WIDTHS } from "../screenState";
 
 async function openTable(page: Page) {
   await openIndividual(page, "Maya", "Table");
@@ -26,6 +27,16 @@ export const screenStates: ScreenState[] = [
       await openTable(page);
       await selectDateRange(page, "All time");
       await clickButtons(page, "Sort by precipitators");
+    },
+  },
+  {
+    name: "sort-sheet",
+    scenario: "sample",
+    async navigateToState(page) {
+      await openTable(page);
+      await setViewportWidth(page, VIEWPORT_WIDTHS.narrow);
+      await clickButtons(page, "Sort by Date");
+      await page.getByRole("radio", { name: "Duration" }).waitFor();
     },
   },
   {

@@ -16,7 +16,7 @@ const records: HelpPage = {
       heading: "Sort and filter the table",
       keywords: "list find search",
       paragraphs: [
-        "In the **Table**, tap a column’s heading to sort by it, and tap again to reverse the order. The buttons at the top narrow the list by date, severity or category. Tap a row to open that incident.",
+        "In the **Table**, tap a column’s heading to sort by it, and tap again to reverse the order. On a small screen or with large text, tap **Sort by** instead. The buttons at the top narrow the list by date, severity or category. Tap a row to open that incident.",
       ],
     },
   ],

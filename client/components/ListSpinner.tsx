@@ -9,8 +9,8 @@ import { useHasDelayElapsed } from "@/hooks/useHasDelayElapsed";
 /** Reads that finish sooner show no spinner. */
 const SPINNER_DELAY_MS = 400;
 
-/** Floats over the previous rows while a changed sort or filter loads. */
-export function TableSpinner(): ReactNode {
+/** Floats over the previous rows while a changed sort, filter or search loads. */
+export function ListSpinner(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isVisible = useHasDelayElapsed(SPINNER_DELAY_MS);
