@@ -11,7 +11,7 @@ import type { LocalDate } from "@/types/dates";
 import type { Intervention } from "@/types/entities";
 
 import { summarizePeriod } from "./dailyRate";
-import { estimateRateRatio, exceedsSlowVariation, getEffectDirection } from "./estimateRateRatio";
+import { estimateRateRatio, getEffectDirection } from "./estimateRateRatio";
 import { getDayType } from "./observations";
 import { isRequirementUnmet, MIN_INCIDENT_COUNT } from "./requirements";
 
@@ -66,10 +66,7 @@ function classifyOutcome(
   const estimate = unmetRequirements.length === 0 ? estimateRateRatio(observations) : null;
   if (!estimate) return { state: "countsOnly", unmetRequirements };
 
-  const isSignificant =
-    estimate.pValue <= INTERVENTION_SIGNIFICANCE_LEVEL &&
-    exceedsSlowVariation(estimate, INTERVENTION_SIGNIFICANCE_LEVEL);
-  return isSignificant
+  return estimate.pValue <= INTERVENTION_SIGNIFICANCE_LEVEL
     ? { state: "significant", estimate, direction: getEffectDirection(estimate) }
     : { state: "ordinary", estimate };
 }

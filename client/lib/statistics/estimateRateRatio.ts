@@ -78,24 +78,6 @@ export function getEffectDirection({ rateRatio }: RateRatioEstimate): EffectDire
   return rateRatio > 1 ? "more" : "fewer";
 }
 
-/** Equivalent degrees of freedom of a Bartlett-weighted variance, less one for the fitted rate. */
-function computeBartlettDegrees(dayCount: number): number {
-  return (1.5 * dayCount) / (MAX_LAG_DAYS + 1) - 1;
-}
-
-/** Welch's test of two consecutive periods, of at least 6 days each, with the Newey-West variance. */
-export function exceedsSlowVariation(
-  { rateRatio, neweyWestVariance, retainedCounts: { exposed, unexposed } }: RateRatioEstimate,
-  significanceLevel: number,
-): boolean {
-  const dayCounts = [exposed.dayCount, unexposed.dayCount];
-  const degreesOfFreedom =
-    sumBy(dayCounts, (dayCount) => 1 / dayCount) ** 2 /
-    sumBy(dayCounts, (dayCount) => (1 / dayCount) ** 2 / computeBartlettDegrees(dayCount));
-  const criticalValue = jStat.studentt.inv(1 - significanceLevel / 2, degreesOfFreedom);
-  return Math.abs(Math.log(rateRatio)) >= criticalValue * Math.sqrt(neweyWestVariance);
-}
-
 function summarizeStratum(observations: Observation[]): Stratum {
   const { exposed, unexposed } = countByExposure(observations);
   return {

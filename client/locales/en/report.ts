@@ -102,7 +102,7 @@ export const report = {
     },
     interventions: {
       title: "Changes",
-      text: "The same estimator compares the {{afterDayCount}} days from a change with the {{beforeDayCount}} days before it, and needs a p of {{interventionLevel}} or less, also with the Newey-West variance at its equivalent degrees of freedom. There is no control period, so it cannot show what caused a difference.",
+      text: "The same estimator compares the {{afterDayCount}} days from a change with the {{beforeDayCount}} days before it, and needs a p of {{interventionLevel}} or less. There is no control period, so it cannot show what caused a difference.",
     },
     scaleTitle: "Severity scale",
     scaleCaption: "Rates the worst moment. It is descriptive, not a validated instrument.",

@@ -11,7 +11,7 @@ export const MAYA_PROFILE: Profile = {
   ],
   interventions: [
     { daysAgo: 115, kind: "school", label: "Moved to a quieter table", rateRatio: 1 },
-    { daysAgo: 42, kind: "supportPlan", label: "Started a picture timetable", rateRatio: 0.38 },
+    { daysAgo: 42, kind: "supportPlan", label: "Started a picture timetable", rateRatio: 0.45 },
   ],
   situations: [
     {
