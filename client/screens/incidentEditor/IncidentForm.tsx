@@ -4,9 +4,11 @@ import { type FieldErrors, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet } from "react-native";
 
+import { DeferredContent } from "@/components/DeferredContent";
 import { FormContent } from "@/components/FormContent";
 import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
+import { CATEGORY_KINDS } from "@/constants/categoryKinds";
 import { BUSY_INDICATOR_DELAY_MS, SPACING } from "@/constants/theme";
 import { useAdapters } from "@/contexts/ServicesContext";
 import { useAddMedia } from "@/hooks/useAddMedia";
@@ -16,7 +18,7 @@ import type { EditorSnapshot } from "@/lib/incidents/editorSnapshot";
 import { incidentFormSchema, type IncidentFormValues } from "@/lib/incidents/incidentForm";
 import type { Category, Individual } from "@/types/entities";
 
-import { CategoryGrids } from "./CategoryGrids";
+import { CategoryGrid } from "./CategoryGrid";
 import { EditorFooter } from "./EditorFooter";
 import { EditorMenu } from "./EditorMenu";
 import { EditorNotices } from "./EditorNotices";
@@ -29,6 +31,9 @@ import { useDeleteIncident } from "./useDeleteIncident";
 import { useFieldScroll } from "./useFieldScroll";
 import { useIncidentDraft } from "./useIncidentDraft";
 import { useSaveIncident } from "./useSaveIncident";
+
+/** The first grid reaches the bottom of a phone screen. */
+const [FIRST_KIND, ...OTHER_KINDS] = CATEGORY_KINDS;
 
 interface SubmitOptions {
   targetIndividualId?: string;
@@ -131,11 +136,16 @@ export function IncidentForm({ snapshot, categories }: IncidentFormProps): React
           individual={individual}
           onLayout={(event) => recordLayout("severity", event)}
         />
-        <CategoryGrids control={control} categories={categories} />
-        <NoteFields control={control} noteIds={noteIds} />
-        <Section title={t("incidentEditor.media.title")}>
-          <MediaAttachments incidentId={incidentId} draftId={draftId} onAdd={openMediaMenu} />
-        </Section>
+        <CategoryGrid control={control} kind={FIRST_KIND} categories={categories} />
+        <DeferredContent>
+          {OTHER_KINDS.map((kind) => (
+            <CategoryGrid key={kind} control={control} kind={kind} categories={categories} />
+          ))}
+          <NoteFields control={control} noteIds={noteIds} />
+          <Section title={t("incidentEditor.media.title")}>
+            <MediaAttachments incidentId={incidentId} draftId={draftId} onAdd={openMediaMenu} />
+          </Section>
+        </DeferredContent>
       </FormContent>
     </Screen>
   );

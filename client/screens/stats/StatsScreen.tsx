@@ -36,7 +36,7 @@ export function StatsScreen({ route }: TabScreenProps<"Stats">): ReactElement {
   const overviewQuery = useOverview(rangeSelection, categoryFilter);
   // Deferred, so that the lower cards never delay the paint of the headline figures and the trend.
   const deferredOverview = useDeferredValue(overviewQuery.data);
-  // While preloaded, the screen mounts only what fits in the window.
+  // Preloading stops at the trend, so that it cannot delay a tap on the calendar for long.
   const [hasBeenFocused, setHasBeenFocused] = useState(false);
   useFocusEffect(useCallback(() => startTransition(() => setHasBeenFocused(true)), []));
   const cards =
