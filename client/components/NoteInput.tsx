@@ -11,7 +11,7 @@ import { truncateText } from "@/lib/text";
 import { AppText } from "./AppText";
 import { TextField, type TextFieldProps } from "./TextField";
 
-interface NoteInputProps extends Omit<TextFieldProps, "value" | "maxLength" | "multiline"> {
+export interface NoteInputProps extends Omit<TextFieldProps, "value" | "maxLength" | "multiline"> {
   /** Read once, on mount. Change the component's `key` to replace the text. */
   defaultValue: string;
   /** Receives at most `MAX_NOTE_LENGTH` code units, never ending inside a surrogate pair. */

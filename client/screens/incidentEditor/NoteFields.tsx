@@ -1,35 +1,10 @@
 import type { ReactElement } from "react";
-import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { NoteInput } from "@/components/NoteInput";
+import { FormNoteInput } from "@/components/FormNoteInput";
 import { Section } from "@/components/Section";
 
 import type { IncidentControl } from "./formTypes";
-
-interface NoteFieldProps {
-  control: IncidentControl;
-  noteId: string;
-  label: string;
-}
-
-function NoteField({ control, noteId, label }: NoteFieldProps): ReactElement {
-  const { t } = useTranslation();
-  const {
-    field: { ref, value, onChange },
-    fieldState: { error },
-  } = useController({ control, name: `noteBodies.${noteId}` });
-  return (
-    <NoteInput
-      ref={ref}
-      label={label}
-      placeholder={t("incidentEditor.notes.placeholder")}
-      defaultValue={value}
-      onChangeText={onChange}
-      error={error?.message}
-    />
-  );
-}
 
 interface NoteFieldsProps {
   control: IncidentControl;
@@ -42,10 +17,11 @@ export function NoteFields({ control, noteIds }: NoteFieldsProps): ReactElement 
   return (
     <Section title={t("incidentEditor.notes.title")}>
       {noteIds.map((noteId, index) => (
-        <NoteField
+        <FormNoteInput
           key={noteId}
           control={control}
-          noteId={noteId}
+          name={`noteBodies.${noteId}`}
+          placeholder={t("incidentEditor.notes.placeholder")}
           label={
             noteIds.length === 1
               ? t("incidentEditor.notes.label")

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
-import { Controller, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView, useKeyboardState } from "react-native-keyboard-controller";
 
 import { BOTTOM_BAR_HEIGHT, BottomBar } from "@/components/BottomBar";
 import { Button } from "@/components/Button";
+import { FormNoteInput } from "@/components/FormNoteInput";
 import { IconButton } from "@/components/IconButton";
-import { NoteInput } from "@/components/NoteInput";
 import { Notice } from "@/components/Notice";
 import { SPACING } from "@/constants/theme";
 import { useIsLargeText } from "@/hooks/useIsLargeText";
@@ -40,25 +40,15 @@ export function NoteForm({ editorData }: { editorData: NoteEditorData }): ReactE
           {!isKeyboardVisible && isRecovered && (
             <Notice icon="edit-3" message={t("notes.editor.draftRestored")} />
           )}
-          <Controller
+          <FormNoteInput
             control={control}
             name="body"
-            render={({ field: { ref, value, onChange }, fieldState: { error } }) => (
-              <NoteInput
-                ref={ref}
-                label={t("notes.editor.label")}
-                isLabelHidden
-                shouldFillParent
-                autoFocus={!isSaved && !isRecovered}
-                placeholder={t("notes.editor.placeholder")}
-                defaultValue={value}
-                error={error?.message}
-                onChangeText={(body) => {
-                  onChange(body);
-                  scheduleDraftSave();
-                }}
-              />
-            )}
+            label={t("notes.editor.label")}
+            isLabelHidden
+            shouldFillParent
+            autoFocus={!isSaved && !isRecovered}
+            placeholder={t("notes.editor.placeholder")}
+            onEdit={scheduleDraftSave}
           />
         </View>
       </KeyboardAvoidingView>
