@@ -15,6 +15,7 @@ import { expireToast } from "@/stores/toastStore";
 import type { RootServices, Services } from "@/types/services";
 
 import { LIVE_QUERY_KEY, SERVICES_QUERY_KEY } from "./createQueryClient";
+import { prefetchIndividuals } from "./useIndividuals";
 
 const FONTS = {
   Montserrat_400Regular,
@@ -33,15 +34,18 @@ interface Startup {
 export function createServicesQuery(rootServices: RootServices): FetchQueryOptions<Services> {
   return {
     queryKey: [SERVICES_QUERY_KEY],
-    queryFn: ({ client }) => {
+    queryFn: async ({ client }) => {
       // After a recovery, cached results and a pending Undo belong to the previous database.
       client.removeQueries({ queryKey: [LIVE_QUERY_KEY] });
       expireToast();
       const settingsPromise = readSettings(rootServices.adapters);
       // The failure screen needs the settings too, because the app lock covers it.
-      return openServices(rootServices).finally(async () =>
+      const services = await openServices(rootServices).finally(async () =>
         useSettingsStore.setState(await settingsPromise),
       );
+      // The splash screen then gives way to the home screen's content, not to its loading state.
+      await prefetchIndividuals(client, services.repositories);
+      return services;
     },
     structuralSharing: false,
   };
