@@ -7,6 +7,7 @@ import sirv from "sirv";
 
 const EXPORT_DIRECTORY = path.resolve(__dirname, "../../dist/preview");
 const LOOPBACK_HOST = "127.0.0.1";
+const CACHE_LIFETIME_SEC = 86_400;
 
 export interface PreviewServer {
   url: string;
@@ -18,7 +19,9 @@ export async function startPreviewServer(): Promise<PreviewServer> {
   if (!existsSync(path.join(EXPORT_DIRECTORY, "index.html"))) {
     throw new Error(`${EXPORT_DIRECTORY} has no index.html; run npm run export:preview`);
   }
-  const server = createServer(sirv(EXPORT_DIRECTORY, { etag: true })).listen(0, LOOPBACK_HOST);
+  // The export cannot change while this server runs, so a reload needs no revalidation.
+  const serveFile = sirv(EXPORT_DIRECTORY, { maxAge: CACHE_LIFETIME_SEC, immutable: true });
+  const server = createServer(serveFile).listen(0, LOOPBACK_HOST);
   await once(server, "listening");
   return {
     url: `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`,
