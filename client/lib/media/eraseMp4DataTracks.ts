@@ -1,6 +1,7 @@
 import { sumBy } from "@/lib/sumBy";
 import type { RandomAccessFile } from "@/types/adapters/files";
 
+import { hasOverlap } from "./hasOverlap";
 import { type ByteRange, listChunkRanges } from "./listChunkRanges";
 import { listFragmentRanges } from "./listFragmentRanges";
 import { type Box, eraseBox, findBoxes, findPayload, getFourCharacterCode } from "./mp4Boxes";
@@ -10,12 +11,26 @@ import { writeZeros } from "./writeZeros";
 const RETAINED_HANDLER_TYPES = ["vide", "auxv", "soun", "tmcd"];
 const HANDLER_TYPE_OFFSET = 8;
 
-async function isDataTrack(file: RandomAccessFile, track: Box): Promise<boolean> {
+async function readHandlerType(file: RandomAccessFile, track: Box): Promise<string | null> {
   const handler = await findPayload(file, "mdia/hdlr", track);
-  return (
-    handler.byteLength > 0 &&
-    !RETAINED_HANDLER_TYPES.includes(getFourCharacterCode(handler, HANDLER_TYPE_OFFSET))
-  );
+  return handler.byteLength > 0 ? getFourCharacterCode(handler, HANDLER_TYPE_OFFSET) : null;
+}
+
+async function isDataTrack(file: RandomAccessFile, track: Box): Promise<boolean> {
+  const handlerType = await readHandlerType(file, track);
+  return handlerType !== null && !RETAINED_HANDLER_TYPES.includes(handlerType);
+}
+
+/** The movie box and the video chunks. QuickTime's sound tables do not give sizes in bytes. */
+async function listProtectedRanges(file: RandomAccessFile): Promise<ByteRange[]> {
+  const movies = await findBoxes(file, "moov");
+  let ranges = movies.map(({ offset, endOffset }) => ({ offset, sizeBytes: endOffset - offset }));
+  for (const track of await findBoxes(file, "moov/trak")) {
+    if ((await readHandlerType(file, track)) === "vide") {
+      ranges = ranges.concat(await listChunkRanges(file, track));
+    }
+  }
+  return ranges;
 }
 
 async function readTrackId(file: RandomAccessFile, track: Box): Promise<number> {
@@ -33,6 +48,10 @@ async function eraseRanges(file: RandomAccessFile, ranges: ByteRange[]): Promise
     throw new RangeError(
       `ranges must total at most ${file.sizeBytes} bytes, received ${totalBytes}`,
     );
+  }
+  // A player ignores a data track, so a playable file can have wrong offsets in one.
+  if (hasOverlap(ranges, await listProtectedRanges(file))) {
+    throw new RangeError("ranges must not overlap the movie box or a video chunk");
   }
   for (const range of ranges) {
     await writeZeros(file, range.offset, range.offset + getStoredBytes(range));

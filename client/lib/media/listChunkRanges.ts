@@ -9,6 +9,7 @@ const ENTRIES_OFFSET = 8;
 /** A sample-to-chunk entry has a 1-based first chunk, a sample count and a description index. */
 const RUN_ENTRY_BYTES = 12;
 const CONSTANT_SIZE_OFFSET = 4;
+const SAMPLE_COUNT_OFFSET = 8;
 const SAMPLE_SIZES_OFFSET = 12;
 
 export interface ByteRange {
@@ -61,8 +62,11 @@ export async function listChunkRanges(file: RandomAccessFile, track: Box): Promi
       samplesPerChunk = runTable.getUint32(runOffset + 4);
       nextRunIndex += 1;
     }
-    ranges.push({ offset, sizeBytes: sumSampleSizes(sizeTable, sampleIndex, samplesPerChunk) });
-    sampleIndex += samplesPerChunk;
+    // The last chunk can have fewer samples than its run declares.
+    const remainingCount = sizeTable.getUint32(SAMPLE_COUNT_OFFSET) - sampleIndex;
+    const sampleCount = Math.min(samplesPerChunk, remainingCount);
+    ranges.push({ offset, sizeBytes: sumSampleSizes(sizeTable, sampleIndex, sampleCount) });
+    sampleIndex += sampleCount;
   }
   return ranges;
 }

@@ -77,6 +77,38 @@ describe("an MP4 file", () => {
     await expect(processFile(buildFile("meta", offsets, sizes))).rejects.toThrow(RangeError);
   });
 
+  it("keeps the bytes after a last chunk that has fewer samples than declared", async () => {
+    const twoSamplesPerChunk = buildTable("stsc", 0, 1, ...[1, 2, 1]);
+    const track = buildTrack("meta", chunkOffsets, twoSamplesPerChunk, buildTable("stsz", 0, 3, 3));
+
+    expect(await processFile(mediaData, buildBox("moov", track))).toContain("vv......vv...vv");
+  });
+
+  describe.each([
+    ["video samples", 8],
+    ["the movie box", 30],
+  ])("whose data track points into %s", (_, offset) => {
+    const buildTables = (chunkOffset) => [
+      buildTable("stco", 0, 1, chunkOffset),
+      buildTable("stsc", 0, 1, ...[1, 1, 1]),
+      buildTable("stsz", 0, 2, 1),
+    ];
+    const tracks = [
+      buildTrack("vide", ...buildTables(8)),
+      buildTrack("meta", ...buildTables(offset)),
+    ];
+    const file = Buffer.concat([mediaData, buildBox("moov", ...tracks)]);
+
+    it("is refused without being modified", async () => {
+      const fileSystem = createFakeFileSystem();
+      const uri = fileSystem.writeFile("file:///video.mp4", Buffer.from(file));
+
+      await expect(removeVideoMetadata(fileSystem, uri)).rejects.toThrow(RangeError);
+
+      expect(fileSystem.readFile(uri)).toEqual(file);
+    });
+  });
+
   it("loses a stored data track before it is shared", async () => {
     const fileSystem = createFakeFileSystem();
     const media = buildMedia({ type: "video" });
