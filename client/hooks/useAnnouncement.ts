@@ -1,14 +1,21 @@
-import { useContext, useEffect, useState } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { useContext, useEffect, useEffectEvent, useState } from "react";
 
 import { IsLockedContext } from "@/contexts/AppLockContext";
 import { useAdapters } from "@/contexts/ServicesContext";
 
-/** Speaks `message` through VoiceOver or TalkBack whenever it changes, but never while locked. */
+/**
+ * Speaks `message` through VoiceOver or TalkBack whenever it changes, but never while the app is
+ * locked or from a hidden screen, which still receives query results.
+ */
 export function useAnnouncement(message: string | undefined): void {
   const { screenReader } = useAdapters();
   const isLocked = useContext(IsLockedContext);
+  // Undefined outside a screen, as in a sheet.
+  const navigation = useContext(NavigationContext);
+  const isVisible = useEffectEvent(() => navigation?.isFocused() ?? true);
   useEffect(() => {
-    if (message && !isLocked) {
+    if (message && !isLocked && isVisible()) {
       screenReader.announceMessage(message);
     }
   }, [message, isLocked, screenReader]);

@@ -12,6 +12,7 @@ import {
   pressByRole,
   pressElement,
   selectSeverity,
+  suspendAppUntil,
 } from "../support/interactions";
 import { createDeviceWithIndividual } from "../support/records";
 
@@ -144,5 +145,18 @@ describe("preloaded Stats", () => {
     await pressByRole("tab", "Stats");
 
     expect(getCurrentWeekBar()).toHaveAccessibleName(/: 2 incidents,/);
+  });
+});
+
+describe("hidden table", () => {
+  it("does not announce the count of a new day's date range", async () => {
+    await launchApp(device);
+    await openIndividual("Maya");
+    await pressByRole("tab", "Table");
+    await pressByRole("tab", "Calendar");
+
+    await suspendAppUntil(device, "2026-07-20T07:00+01:00");
+
+    expect(device.adapters.screenReader.announceMessage).not.toHaveBeenCalled();
   });
 });
