@@ -43,7 +43,7 @@ export function createServicesQuery(rootServices: RootServices): FetchQueryOptio
       const services = await openServices(rootServices).finally(async () =>
         useSettingsStore.setState(await settingsPromise),
       );
-      // The splash screen then gives way to the home screen's content, not to its loading state.
+      // Otherwise the home screen renders its loading state after the splash screen hides.
       await prefetchIndividuals(client, services.repositories);
       return services;
     },

@@ -6,7 +6,7 @@ import { Bar } from "victory-native/lib/components/victory-primitives/bar";
 
 const OUTLINE_WIDTH = 1;
 
-/** A rectangle that stands on the bottom edge of its drawing. */
+/** A rectangle aligned with the bottom edge of its `Svg`. */
 export interface BarShape {
   left: number;
   width: number;

@@ -23,7 +23,7 @@ export function IndividualList({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  // Renders the likeliest next screen in advance, which also evaluates the modules of the others.
+  // Opening another individual reuses the preloaded route and its evaluated modules.
   useIdleEffect(() => {
     if (individuals[0]) {
       navigation.preload("Individual", { individualId: individuals[0].id });
