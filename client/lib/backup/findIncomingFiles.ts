@@ -37,9 +37,10 @@ export async function findIncomingFiles(
     (await fileSystem.getFileSize(fileSystem.resolveDocumentUri(path))) !== null;
 
   const localMedia = indexById(local.media);
+  const localFraction = localMedia.size > 0 ? 0.5 : 0;
   const requiredMedia = await filterInBatches(
     snapshot.media,
-    scaleProgress(options, 0, 0.5),
+    scaleProgress(options, 0, localFraction),
     async ({ id }) => {
       const localPath = localMedia.get(id)?.fileUri;
       return localPath === undefined || !(await isStored(localPath));
@@ -47,7 +48,7 @@ export async function findIncomingFiles(
   );
   return filterInBatches(
     listFilePaths({ individuals: snapshot.individuals, media: requiredMedia }),
-    scaleProgress(options, 0.5, 1),
+    scaleProgress(options, localFraction, 1),
     async (path) => fileUris.has(path) || (isFreshRestore(manifest, local) && isStored(path)),
   );
 }

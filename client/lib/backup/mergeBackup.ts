@@ -46,12 +46,12 @@ export async function mergeBackup(
   const { localPaths, moves } = await planFileMoves(
     services,
     backup,
-    scaleProgress(options, 0, 0.05),
+    scaleProgress(options, 0, 0.1),
   );
   const queuedPaths = moves.map(({ localPath }) => localPath);
   const completedMoves: FileMove[] = [];
-  const fileFraction = moves.length > 0 ? 0.25 : 0.05;
-  const { onProgress, signal } = scaleProgress(options, 0.05, fileFraction);
+  const fileFraction = moves.length > 0 ? 0.25 : 0.1;
+  const { onProgress, signal } = scaleProgress(options, 0.1, fileFraction);
 
   await repositories.fileDeletions.enqueuePaths(queuedPaths);
   try {

@@ -54,8 +54,15 @@ export async function planFileMoves(
   }
 
   const plan: FileMovePlan = { localPaths: new Map(), moves: [] };
-  const paths = await findIncomingFiles(fileSystem, backup, local, scaleProgress(options, 0, 0.5));
-  const { onProgress, signal } = scaleProgress(options, 0.5, 1);
+  // Without files in the archive, no destination has to be chosen.
+  const searchFraction = backup.fileUris.size > 0 ? 0.5 : 1;
+  const paths = await findIncomingFiles(
+    fileSystem,
+    backup,
+    local,
+    scaleProgress(options, 0, searchFraction),
+  );
+  const { onProgress, signal } = scaleProgress(options, searchFraction, 1);
   for (const [index, path] of paths.entries()) {
     throwIfAborted(signal);
     const sourceUri = backup.fileUris.get(path);
