@@ -85,7 +85,7 @@ export interface DailyLog extends RevisionedRecord {
   gluten: IntakeLevel;
   casein: IntakeLevel;
   sleep: SleepQuality;
-  /** The revision in which each known value was entered. Unrecorded for imported and 1.0 values. */
+  /** The revision that entered or cleared each value. Unrecorded for imported and 1.0 values. */
   factorRevisionIds?: { gluten?: string; casein?: string; sleep?: string };
   medicationDoses: StoredDose[];
   updatedAt: Timestamp;

@@ -29,9 +29,10 @@ function buildFactorRevisionIds(
   values: Pick<DailyLog, Factor>,
   revisionId: string,
 ): DailyLog["factorRevisionIds"] {
-  const entries = FACTORS.filter((factor) => values[factor] !== "unknown").map((factor) => {
-    const isNewValue = storedLog === null || storedLog[factor] === "unknown";
-    return [factor, isNewValue ? revisionId : storedLog.factorRevisionIds?.[factor]];
+  const entries = FACTORS.map((factor) => {
+    const wasKnown = storedLog !== null && storedLog[factor] !== "unknown";
+    const isKnown = values[factor] !== "unknown";
+    return [factor, isKnown === wasKnown ? storedLog?.factorRevisionIds?.[factor] : revisionId];
   });
   return Object.fromEntries(entries);
 }

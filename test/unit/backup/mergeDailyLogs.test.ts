@@ -112,6 +112,20 @@ it("does not restore a cleared value whose revision is unrecorded", async () => 
   expect(await listLogs(parent)).toMatchObject([{ gluten: "unknown", sleep: "poor" }]);
 });
 
+it("combines added values whose revisions are unrecorded", async () => {
+  await saveLog(parent, { sleep: "poor" });
+  await sendRecords(parent, teacher);
+  await saveLog(parent, { gluten: "some" });
+  await saveLog(teacher, { casein: "none" });
+  for (const { sqlDriver } of [parent, teacher]) {
+    await sqlDriver.executeScript("UPDATE daily_logs SET factor_revision_ids = NULL");
+  }
+
+  await sendRecords(teacher, parent, { side: "local" });
+
+  expect(await listLogs(parent)).toMatchObject([{ gluten: "some", casein: "none" }]);
+});
+
 it("lists a dose that both caregivers entered once", async () => {
   await saveDoses(parent, { name: "Ritalin", dose: "10 mg", time: "08:00" });
   await saveDoses(

@@ -39,11 +39,11 @@ function selectFactorSource(preferred: DailyLog, other: DailyLog, factor: Factor
     return preferred;
   }
   // A log that has the revision of a value, but not the value, has cleared it. When that revision
-  // is unrecorded, it can be any revision of `other`.
+  // is unrecorded, only a recorded clearing of a shared log counts.
   const revisionId = other.factorRevisionIds?.[factor];
   const isCleared =
     revisionId === undefined
-      ? hasCommonRevision(preferred, other)
+      ? preferred.factorRevisionIds?.[factor] !== undefined && hasCommonRevision(preferred, other)
       : preferred.revisionIds.includes(revisionId);
   return isCleared ? preferred : other;
 }
