@@ -38,11 +38,11 @@ async function deleteEveryItem(page: Page, itemCount: number) {
   }
 }
 
-function deleteMediaFiles(page: Page) {
-  return page.evaluate(() => {
+function deleteDocumentDirectory(page: Page, directoryName: string) {
+  return page.evaluate((path) => {
     const { fileSystem } = window.previewControls.adapters;
-    return fileSystem.deleteDirectory(fileSystem.resolveDocumentUri("media"));
-  });
+    return fileSystem.deleteDirectory(fileSystem.resolveDocumentUri(path));
+  }, directoryName);
 }
 
 const states: ScreenState[] = [
@@ -150,14 +150,14 @@ const states: ScreenState[] = [
   {
     name: "gallery-missing-files",
     async navigateToState(page) {
-      await deleteMediaFiles(page);
+      await deleteDocumentDirectory(page, "thumbnails");
       await openGallery(page);
     },
   },
   {
     name: "viewer-missing-file",
     async navigateToState(page) {
-      await deleteMediaFiles(page);
+      await deleteDocumentDirectory(page, "media");
       await openViewer(page, /^Photo,/);
     },
   },
