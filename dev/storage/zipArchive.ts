@@ -21,7 +21,8 @@ const ERROR_CODES: Record<string, AppErrorCode> = {
   [ERR_UNSAFE_FILENAME]: "unsafeArchiveEntry",
 };
 
-configure({ useWebWorkers: false });
+// The default baseURI, import.meta.url, is null in a module that is evaluated after its script.
+configure({ useWebWorkers: false, baseURI: location.href });
 
 function throwReadError(cause: Error): never {
   const code = ERROR_CODES[cause.message] ?? "invalidArchive";
