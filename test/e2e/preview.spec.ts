@@ -6,7 +6,7 @@ test("keeps the sample data across a reload", async ({ page }) => {
 
   await reloadApp(page);
 
-  await expect(page.getByText("Maya", { exact: true })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Open Maya" })).toBeVisible();
 });
 
 test("does not apply the URL parameters again on a reload", async ({ page }) => {
@@ -23,8 +23,8 @@ test("replaces the stored data with the next scenario", async ({ page }) => {
 
   await openApp(page, { scenario: "large", incidentCount: 10 });
 
-  await expect(page.getByText("Maya", { exact: true })).toBeVisible();
-  await expect(page.getByText("Theo", { exact: true })).toBeHidden();
+  await expect(page.getByRole("button", { name: "Open Maya" })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Open Theo" })).toBeHidden();
 });
 
 test("names an invalid URL parameter", async ({ page, expectedErrors }) => {
@@ -43,7 +43,7 @@ test("holds a second tab at a message until the first tab closes", async ({ page
   await expect(secondPage.getByText("Ebbnote is open in another tab")).toBeVisible();
   await page.close();
 
-  await expect(secondPage.getByText("Maya", { exact: true })).toBeVisible();
+  await expect(secondPage.getByRole("button", { name: "Open Maya" })).toBeVisible();
 });
 
 test.describe("in a wide window", () => {
@@ -60,7 +60,9 @@ test.describe("in a wide window", () => {
 
     await page.getByRole("button", { name: "Sample data" }).click();
 
-    await expect(page.frameLocator("iframe").getByText("Maya", { exact: true })).toBeVisible();
+    await expect(
+      page.frameLocator("iframe").getByRole("button", { name: "Open Maya" }),
+    ).toBeVisible();
   });
 
   test("applies a panel switch to the framed app", async ({ page }) => {
@@ -78,7 +80,7 @@ test.describe("in a wide window", () => {
   test("sends Escape to the framed app after the app icon shortcut", async ({ page }) => {
     await page.goto("/?scenario=sample");
     const app = page.frameLocator("iframe");
-    await app.getByText("Maya", { exact: true }).waitFor();
+    await app.getByRole("button", { name: "Open Maya" }).waitFor();
     await page.getByRole("button", { name: "App icon shortcut" }).click();
     await app.getByRole("dialog").waitFor();
 

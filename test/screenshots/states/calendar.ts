@@ -42,7 +42,7 @@ export const screenStates: ScreenState[] = [
     scenario: "sample",
     async navigateToState(page) {
       await openPastDay(page, INTERVENTION_DAYS_AGO);
-      await page.getByText("Started a picture timetable").waitFor();
+      await page.getByText("Started a picture timetable").filter({ visible: true }).waitFor();
     },
   },
   {

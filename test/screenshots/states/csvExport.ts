@@ -35,7 +35,7 @@ export const screenStates: ScreenState[] = [
     async navigateToState(page) {
       await selectImportedIndividual(page);
       await selectDateRange(page, "Last 7 days");
-      await page.getByText("No incidents in this period.").waitFor();
+      await page.getByText("No incidents in this period.").filter({ visible: true }).waitFor();
     },
   },
   {

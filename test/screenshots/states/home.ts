@@ -54,7 +54,7 @@ export const screenStates: ScreenState[] = [
     name: "shortcut",
     scenario: "sample",
     async navigateToState(page) {
-      await page.getByText("Maya").waitFor();
+      await page.getByRole("button", { name: "Open Maya" }).waitFor();
       await triggerLogAction(page);
       await page.getByRole("dialog").waitFor();
     },
