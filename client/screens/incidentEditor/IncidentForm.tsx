@@ -32,7 +32,7 @@ import { useFieldScroll } from "./useFieldScroll";
 import { useIncidentDraft } from "./useIncidentDraft";
 import { useSaveIncident } from "./useSaveIncident";
 
-/** The first grid reaches the bottom of a phone screen. */
+/** Only the first grid is fully visible when the editor opens. */
 const [FIRST_KIND, ...OTHER_KINDS] = CATEGORY_KINDS;
 
 interface SubmitOptions {

@@ -31,7 +31,7 @@ export const screenStates: ScreenState[] = [
     name: "loading",
     scenario: "sample",
     async navigateToState(page) {
-      await openTabAfterFault(page, "Stats", suspendDatabase);
+      await openTabAfterFault(page, "Table", suspendDatabase);
       await waitForSkeleton(page);
     },
   },
