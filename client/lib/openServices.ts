@@ -7,11 +7,12 @@ export async function openServices({
   adapters,
   openRepositories,
 }: RootServices): Promise<Services> {
-  // Clearing runs first because it can free the space that the database needs to open.
-  await adapters.fileSystem
+  // A phone deletes the files synchronously, which can free the space that the database needs.
+  const clearingPromise = adapters.fileSystem
     .clearTemporaryFiles()
     .catch((error: unknown) => console.warn("clearTemporaryFiles failed", error));
   const services = { adapters, repositories: await openRepositories() };
+  await clearingPromise;
   await deleteQueuedFiles(services, await services.repositories.fileDeletions.listQueuedPaths());
   return services;
 }
