@@ -11,10 +11,12 @@ const ALL_ROWS = { offset: 0, limit: 2 ** 31 - 1 };
 
 /** Every photo and video of an incident, a draft or both, newest first. */
 export function useAttachedMedia(filter: AttachmentFilter): UseQueryResult<Media[]> {
-  return useRepositoryQuery([QUERY_KEY, filter], ({ media }) => media.listMedia(filter, ALL_ROWS));
+  return useRepositoryQuery([QUERY_KEY, filter], ({ media }) => media.listMedia(filter, ALL_ROWS), {
+    shouldRefetchWhileHidden: true,
+  });
 }
 
-/** Unlike `refreshQueries`, also refetches for an editor that is not focused. */
+/** Resolves once an editor beneath the current screen has the stored rows. */
 export function refetchAttachedMedia(queryClient: QueryClient): Promise<void> {
   return queryClient.refetchQueries({ queryKey: [LIVE_QUERY_KEY, QUERY_KEY] });
 }
