@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 import { type ScrollViewProps, useWindowDimensions } from "react-native";
 
-const INITIAL_COUNT = 1;
+const INITIAL_COUNT = 2;
 /** Content is kept mounted to this many window heights below the scroll offset. */
 const LOOKAHEAD_WINDOW_COUNT = 1.5;
 
@@ -14,7 +14,7 @@ interface IncrementalMount {
 
 /**
  * Mounts a scroll view's items one at a time, as the end of its content approaches the window. A
- * changed `resetKey` starts again from the first item.
+ * changed `resetKey` starts again from the first items.
  */
 export function useIncrementalMount(itemCount: number, resetKey: string): IncrementalMount {
   const { height: windowHeight } = useWindowDimensions();
