@@ -26,6 +26,8 @@ import { TrendCard } from "./TrendCard";
 import { useIncrementalMount } from "./useIncrementalMount";
 import { useOverview } from "./useOverview";
 
+const INITIAL_CARD_COUNT = 2;
+
 export function StatsScreen({ route }: TabScreenProps<"Stats">): ReactElement {
   const { t } = useTranslation();
   const [rangeSelection, setRangeSelection] = useState(route.params?.rangeSelection ?? "8weeks");
@@ -43,8 +45,10 @@ export function StatsScreen({ route }: TabScreenProps<"Stats">): ReactElement {
     hasBeenFocused && deferredOverview?.period.incidentCount
       ? listCards(t, deferredOverview, firstSection)
       : [];
+  const hasTrend = firstSection === "overview";
   const { mountedCount, scrollProps, mountAll } = useIncrementalMount(
     cards.length,
+    hasTrend ? INITIAL_CARD_COUNT - 1 : INITIAL_CARD_COUNT,
     JSON.stringify([deferredOverview?.filter, firstSection]),
   );
 
@@ -70,7 +74,7 @@ export function StatsScreen({ route }: TabScreenProps<"Stats">): ReactElement {
             <>
               <HeadlineFigures overview={overview} />
               <SectionChips selectedSection={firstSection} onSelect={setFirstSection} />
-              {firstSection === "overview" && <TrendCard overview={overview} />}
+              {hasTrend && <TrendCard overview={overview} />}
               {cards.slice(0, mountedCount)}
             </>
           )

@@ -1,7 +1,6 @@
 import { useRef, useState } from "react";
 import { type ScrollViewProps, useWindowDimensions } from "react-native";
 
-const INITIAL_COUNT = 2;
 /** Content is kept mounted to this many window heights below the scroll offset. */
 const LOOKAHEAD_WINDOW_COUNT = 1.5;
 
@@ -14,16 +13,20 @@ interface IncrementalMount {
 
 /**
  * Mounts a scroll view's items one at a time, as the end of its content approaches the window. A
- * changed `resetKey` starts again from the first items.
+ * changed `resetKey` starts again from `initialCount` items.
  */
-export function useIncrementalMount(itemCount: number, resetKey: string): IncrementalMount {
+export function useIncrementalMount(
+  itemCount: number,
+  initialCount: number,
+  resetKey: string,
+): IncrementalMount {
   const { height: windowHeight } = useWindowDimensions();
-  const [mountedCount, setMountedCount] = useState(INITIAL_COUNT);
+  const [mountedCount, setMountedCount] = useState(initialCount);
   const scrollOffsetRef = useRef(0);
   const [previousKey, setPreviousKey] = useState(resetKey);
   if (resetKey !== previousKey) {
     setPreviousKey(resetKey);
-    setMountedCount(INITIAL_COUNT);
+    setMountedCount(initialCount);
   }
 
   function mountNextIfNear(contentHeight: number): void {
