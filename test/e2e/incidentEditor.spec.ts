@@ -33,6 +33,8 @@ test("dragging a category changes its position in the editor", async ({ page }) 
   await openCategories(page);
   await clickButtons(page, /^Locations/);
   const handles = page.getByTestId("drag-handle");
+  // react-native-sortables ignores a drag until it has measured the rows and positioned them.
+  await page.locator("[style*='position: absolute']").getByTestId("drag-handle").first().waitFor();
   await handles.first().hover();
   const target = await handles.nth(2).boundingBox();
 
