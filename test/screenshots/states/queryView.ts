@@ -47,6 +47,17 @@ export const screenStates: ScreenState[] = [
     },
   },
   {
+    name: "loading-range",
+    scenario: "sample",
+    async navigateToState(page) {
+      await openIndividual(page, "Maya", "Stats");
+      await page.getByText(/came before/).waitFor();
+      await suspendDatabase(page);
+      await page.getByRole("radio", { name: "All", exact: true }).click();
+      await page.getByRole("progressbar").locator("svg").waitFor();
+    },
+  },
+  {
     name: "refresh-error",
     scenario: "sample",
     async navigateToState(page) {
